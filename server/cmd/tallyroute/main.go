@@ -1,0 +1,78 @@
+// Command tallyroute runs the office server and its operator commands.
+package main
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/spf13/cobra"
+
+	"tallyroute/server/internal/config"
+	"tallyroute/server/internal/service"
+	"tallyroute/server/internal/storage"
+)
+
+// application holds what every command needs.
+type application struct {
+	settings config.Config
+	logger   *slog.Logger
+	service  *service.Service
+}
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := newRootCommand().ExecuteContext(ctx)
+	stop()
+	if err != nil {
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cobra.Command {
+	root := &cobra.Command{Use: "tallyroute", Short: "The Tallyroute office server", SilenceUsage: true}
+	root.CompletionOptions.DisableDefaultCmd = true
+	root.SetOut(os.Stdout)
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateUserCommand(), newResetPasswordCommand())
+	return root
+}
+
+func newMigrateCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "migrate",
+		Short: "Apply pending database migrations",
+		Args:  cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error {
+			return runApplication(command, func(application) error {
+				command.Println("The database schema is current.")
+				return nil
+			})
+		},
+	}
+}
+
+// runApplication opens and migrates the database, runs callback and closes the database.
+func runApplication(command *cobra.Command, callback func(app application) error) (err error) {
+	settings, err := config.Load()
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel}))
+	store, err := storage.Open(settings.DatabaseURL, settings.DatabaseMaxConnections)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, store.Close()) }()
+
+	migrationCount, err := store.Migrate(command.Context())
+	if err != nil {
+		return err
+	}
+	if migrationCount > 0 {
+		logger.InfoContext(command.Context(), "applied migrations", "count", migrationCount)
+	}
+	return callback(application{settings: settings, logger: logger, service: service.New(store, service.DefaultOptions())})
+}

@@ -1,0 +1,23 @@
+// Package config reads the server's settings from the environment.
+package config
+
+import (
+	"log/slog"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// Config holds every setting. docs/deployment.md describes them.
+type Config struct {
+	DatabaseURL            string     `env:"DATABASE_URL,notEmpty"`
+	DatabaseMaxConnections int        `env:"DATABASE_MAX_CONNECTIONS" envDefault:"16"`
+	ListenAddress          string     `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	CORSAllowedOrigins     []string   `env:"CORS_ALLOWED_ORIGINS"`
+	TrustedProxies         []string   `env:"TRUSTED_PROXIES"`
+	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+}
+
+// Load parses the process's environment.
+func Load() (Config, error) {
+	return env.ParseAs[Config]()
+}

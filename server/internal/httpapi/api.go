@@ -1,0 +1,55 @@
+// Package httpapi serves the JSON API of api/openapi.yaml.
+package httpapi
+
+//go:generate go tool oapi-codegen -config oapi-codegen.yaml -o server.gen.go ../../api/openapi.yaml
+
+import (
+	"context"
+	"log/slog"
+
+	"github.com/gin-gonic/gin"
+
+	"tallyroute/server/internal/service"
+)
+
+// handler implements the generated StrictServerInterface. Its methods return domain errors,
+// which abortWithError converts to problem responses.
+type handler struct {
+	service  *service.Service
+	contract *Contract
+	logger   *slog.Logger
+}
+
+// Register adds the API's routes to engine, and answers unknown routes with problem responses.
+func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger) error {
+	contract, err := LoadContract()
+	if err != nil {
+		return err
+	}
+	h := &handler{service: services, contract: contract, logger: logger}
+	strictHandler := NewStrictHandlerWithOptions(h, nil, StrictGinServerOptions{
+		RequestErrorHandlerFunc:  h.abortWithRequestError,
+		HandlerErrorFunc:         h.abortWithError,
+		ResponseErrorHandlerFunc: h.abortWithError,
+	})
+	// Validation reads the whole body, so authorization runs before it.
+	routes := engine.Group("", h.authorizeRequest, h.validateRequest)
+	RegisterHandlersWithOptions(routes, strictHandler, GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { h.abortWithRequestError(c, err) },
+	})
+	engine.NoRoute(h.abortWithRouteNotFound)
+	engine.NoMethod(h.abortWithMethodNotAllowed)
+	return nil
+}
+
+func (h *handler) GetHealth(ctx context.Context, _ GetHealthRequestObject) (GetHealthResponseObject, error) {
+	return GetHealth200JSONResponse{Status: "ok"}, h.service.CheckHealth(ctx)
+}
+
+func getValueOrZero[T any](pointer *T) T {
+	if pointer == nil {
+		var zero T
+		return zero
+	}
+	return *pointer
+}

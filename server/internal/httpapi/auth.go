@@ -1,0 +1,17 @@
+package httpapi
+
+import "context"
+
+func (h *handler) LogIn(ctx context.Context, request LogInRequestObject) (LogInResponseObject, error) {
+	result, err := h.service.LogIn(ctx, *request.Body)
+	return LogIn200JSONResponse(result), err
+}
+
+func (h *handler) LogOut(ctx context.Context, _ LogOutRequestObject) (LogOutResponseObject, error) {
+	return LogOut204Response{}, h.service.LogOut(ctx, getToken(ctx))
+}
+
+func (h *handler) CreateUser(ctx context.Context, request CreateUserRequestObject) (CreateUserResponseObject, error) {
+	user, err := h.service.CreateUser(ctx, getActor(ctx), *request.Body)
+	return CreateUser201JSONResponse(user), err
+}

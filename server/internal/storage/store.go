@@ -1,0 +1,99 @@
+// Package storage holds all of the server's SQL.
+//
+// Updates name their columns, because GORM skips the zero values of a struct.
+// A transaction locks venues before machines, and each kind in id order.
+package storage
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"time"
+
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+	"gorm.io/gorm/logger"
+
+	"tallyroute/server/internal/domain"
+)
+
+// insertBatchSize keeps a multi-row INSERT below PostgreSQL's limit of 65,535 parameters.
+const insertBatchSize = 1000
+
+// rowLock excludes other writers of a row, but not the foreign key checks that refer to it.
+var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
+
+// Store runs queries on a connection pool, or within one transaction.
+type Store struct {
+	db   *gorm.DB
+	pool *sql.DB
+}
+
+// Open connects to the PostgreSQL database at databaseURL.
+func Open(databaseURL string, maxConnections int) (*Store, error) {
+	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+		Logger:                 logger.Discard, // GORM's log would contain query parameters.
+		SkipDefaultTransaction: true,
+		TranslateError:         true,
+		CreateBatchSize:        insertBatchSize,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, fmt.Errorf("get connection pool: %w", err)
+	}
+	pool.SetMaxOpenConns(maxConnections)
+	pool.SetMaxIdleConns(maxConnections)
+	pool.SetConnMaxIdleTime(5 * time.Minute)
+	return &Store{db: db, pool: pool}, nil
+}
+
+// Close closes the connection pool.
+func (s *Store) Close() error {
+	return s.pool.Close()
+}
+
+// Ping reports whether the database answers.
+func (s *Store) Ping(ctx context.Context) error {
+	return s.pool.PingContext(ctx)
+}
+
+// RunTransaction commits if callback returns nil, and rolls back otherwise.
+func (s *Store) RunTransaction(ctx context.Context, callback func(tx *Store) error) error {
+	return s.runTransaction(ctx, &sql.TxOptions{}, callback)
+}
+
+// ReadSnapshot runs callback in a read-only transaction whose queries all see the same commits.
+func (s *Store) ReadSnapshot(ctx context.Context, callback func(tx *Store) error) error {
+	return s.runTransaction(ctx, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}, callback)
+}
+
+// GetSyncCursor returns a time that no uncommitted row's updated_at precedes.
+// Call it outside any transaction, before reading the rows.
+func (s *Store) GetSyncCursor(ctx context.Context) (time.Time, error) {
+	var cursor time.Time
+	err := s.db.WithContext(ctx).
+		Raw("SELECT min(xact_start) FROM pg_stat_activity WHERE datname = current_database()").
+		Scan(&cursor).Error
+	return cursor.UTC(), err
+}
+
+func (s *Store) runTransaction(ctx context.Context, options *sql.TxOptions, callback func(tx *Store) error) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return callback(&Store{db: tx, pool: s.pool})
+	}, options)
+}
+
+// takeRow returns the one row that query matches, or a CodeNotFound error that names entity and key.
+func takeRow[T any](query *gorm.DB, entity string, key any) (T, error) {
+	var row T
+	err := query.Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, domain.Errorf(domain.CodeNotFound, "%s %q does not exist", entity, key)
+	}
+	return row, err
+}
