@@ -581,7 +581,7 @@ components:
       required: [visitId, closedAt, netCents]
       properties:
         visitId: { type: string, format: uuid }
-        closedAt: { type: string, format: date-time }
+        closedAt: { type: string, format: date-time, description: The visit's `effectiveAt`. }
         netCents: { $ref: '#/components/schemas/SignedCents' }
 
     MachineInput:
@@ -913,7 +913,9 @@ components:
               items: { $ref: '#/components/schemas/Machine' }
             refusedPhotoIds:
               type: array
-              description: Photos of this request that are not JPEG files or exceed the size limit.
+              description: >
+                Photos of this request that are not JPEG files, exceed the size limit,
+                or have the id of another visit's photo.
               items: { type: string, format: uuid }
 
     MovementStatus:

@@ -21,6 +21,7 @@ var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	if err != nil {
 		return nil, err
 	}
+	openapi3filter.RegisterBodyDecoder("image/jpeg", openapi3filter.FileBodyDecoder)
 	return gorillamux.NewRouter(contract.Document)
 })
 

@@ -2,6 +2,7 @@ package domain
 
 import (
 	"math"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -122,6 +123,26 @@ func NewMachine(id string, input MachineInput) (Machine, error) {
 		PendingMovements: []PendingMovement{},
 		SearchText:       NormalizeSearchText(input.Code, input.Serial, id),
 	}, v.Err()
+}
+
+// ValidateMeterDigits requires the machine's last readings to fit in meterDigits digits.
+func (machine Machine) ValidateMeterDigits(meterDigits int) error {
+	highestValue := max(getValueOrDefault(machine.LastIn, 0), getValueOrDefault(machine.LastOut, 0))
+	var v Validator
+	if requiredDigits := len(strconv.FormatInt(highestValue, 10)); meterDigits < requiredDigits {
+		v.Addf(FieldError{Field: "meterDigits", Rule: RuleRange, Min: float64(requiredDigits), Max: maxMeterDigits},
+			"=%d cannot hold the last reading %d", meterDigits, highestValue)
+	}
+	return v.Err()
+}
+
+// Validate reports every field that is invalid for a machine with meterDigits digits.
+func (correction MeterCorrection) Validate(meterDigits int) error {
+	var v Validator
+	v.checkMeterValue("lastIn", &correction.LastIn, meterDigits)
+	v.checkMeterValue("lastOut", &correction.LastOut, meterDigits)
+	v.CheckRequiredText("reason", correction.Reason, MaxNoteLength)
+	return v.Err()
 }
 
 // getMeterModulus returns the value at which a meter of meterDigits digits returns to 0.

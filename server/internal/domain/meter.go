@@ -20,12 +20,7 @@ type meter struct {
 // CalculateReadingAmounts converts a reading's meter deltas to cents.
 // fieldPrefix is the reading's JSON path with a trailing dot, and prefixes the field in errors.
 func CalculateReadingAmounts(reading Reading, fieldPrefix string) (ReadingAmounts, error) {
-	inMeter := meter{field: fieldPrefix + "in", previous: reading.PrevIn, current: reading.In}
-	outMeter := meter{field: fieldPrefix + "out", previous: reading.PrevOut, current: reading.Out}
-	if reset := reading.MeterReset; reset != nil {
-		inMeter.final, inMeter.initial = reset.FinalIn, reset.InitialIn
-		outMeter.final, outMeter.initial = reset.FinalOut, reset.InitialOut
-	}
+	inMeter, outMeter := splitMeters(reading, fieldPrefix)
 	grossInCents, err := calculateGrossCents(reading, inMeter)
 	if err != nil {
 		return ReadingAmounts{}, err
@@ -40,6 +35,16 @@ func CalculateReadingAmounts(reading Reading, fieldPrefix string) (ReadingAmount
 // ConvertUnitsToCents is exact, because meterMultiplier has at most 2 decimals.
 func ConvertUnitsToCents(units int64, meterMultiplier float64) int64 {
 	return decimal.NewFromFloat(meterMultiplier).Shift(2).Mul(decimal.NewFromInt(units)).IntPart()
+}
+
+func splitMeters(reading Reading, fieldPrefix string) (inMeter, outMeter meter) {
+	inMeter = meter{field: fieldPrefix + "in", previous: reading.PrevIn, current: reading.In}
+	outMeter = meter{field: fieldPrefix + "out", previous: reading.PrevOut, current: reading.Out}
+	if reset := reading.MeterReset; reset != nil {
+		inMeter.final, inMeter.initial = reset.FinalIn, reset.InitialIn
+		outMeter.final, outMeter.initial = reset.FinalOut, reset.InitialOut
+	}
+	return inMeter, outMeter
 }
 
 func calculateGrossCents(reading Reading, m meter) (int64, error) {

@@ -140,10 +140,3 @@ func getTaxBaseCents(basis TaxBasis, kind MachineKind, amounts ReadingAmounts) i
 func applyPercent(cents int64, percent float64) int64 {
 	return decimal.NewFromInt(cents).Mul(decimal.NewFromFloat(percent)).Shift(-2).Round(0).IntPart()
 }
-
-func getValueOrDefault[T any](pointer *T, defaultValue T) T {
-	if pointer == nil {
-		return defaultValue
-	}
-	return *pointer
-}

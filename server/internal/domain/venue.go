@@ -47,6 +47,14 @@ type DebtAdjustment struct {
 	Reason      string    `json:"reason"`
 }
 
+// Validate reports every invalid field.
+func (adjustment DebtAdjustment) Validate() error {
+	var v Validator
+	v.CheckInteger("amountCents", adjustment.AmountCents, -MaxAmountCents, MaxAmountCents)
+	v.CheckRequiredText("reason", adjustment.Reason, MaxNoteLength)
+	return v.Err()
+}
+
 // NewVenue validates id and input, and returns a venue with no debt and no visits.
 func NewVenue(id string, input VenueInput) (Venue, error) {
 	var v Validator

@@ -67,7 +67,7 @@ type Visit struct {
 	VenueID       string    `json:"venueId"`
 	UserID        uuid.UUID `json:"userId"`
 	StartedAt     time.Time `json:"startedAt"`
-	ClosedAt      time.Time `json:"closedAt"`
+	ClosedAt      time.Time `json:"closedAt" gorm:"-"`
 	Lat           *float64  `json:"lat"`
 	Lng           *float64  `json:"lng"`
 	Terms
@@ -75,13 +75,13 @@ type Visit struct {
 	DiscountCents        int64       `json:"discountCents"`
 	NewResidualDebtCents int64       `json:"newResidualDebtCents"`
 	DebtAdjustmentReason string      `json:"debtAdjustmentReason"`
-	SignatureSVGPath     *string     `json:"signatureSvgPath"`
-	Readings             []Reading   `json:"readings"`
-	CashOps              []CashOp    `json:"cashOps"`
-	Breakdowns           []Breakdown `json:"breakdowns"`
-	Movements            []Movement  `json:"movements"`
-	Payments             []Payment   `json:"payments"`
-	Totals               Totals      `json:"totals"`
+	SignatureSVGPath     *string     `json:"signatureSvgPath" gorm:"-"`
+	Readings             []Reading   `json:"readings" gorm:"-"`
+	CashOps              []CashOp    `json:"cashOps" gorm:"-"`
+	Breakdowns           []Breakdown `json:"breakdowns" gorm:"-"`
+	Movements            []Movement  `json:"movements" gorm:"-"`
+	Payments             []Payment   `json:"payments" gorm:"-"`
+	Totals               Totals      `json:"totals" gorm:"embedded"`
 }
 
 // Reading holds one machine's meters, with the values that applied when the visit closed.

@@ -34,7 +34,18 @@ type VisitSummary struct {
 	ClosedAt             time.Time `json:"closedAt"`
 	NewResidualDebtCents int64     `json:"newResidualDebtCents"`
 	Totals               Totals    `json:"totals" gorm:"embedded"`
+	ArrivalNumber        int64     `json:"-"`
 	VisitOfficeFields
+}
+
+// VisitFilter selects visits. A zero field selects all. From is inclusive and To is exclusive.
+type VisitFilter struct {
+	VenueID  string
+	UserID   *uuid.UUID
+	State    VisitState
+	From, To *time.Time
+	Flagged  bool
+	Search   string
 }
 
 // VisitPage is one page of the visit list. NextCursor is nil on the last page.
@@ -53,4 +64,43 @@ type RejectRequest struct {
 type VoidRequest struct {
 	RejectRequest
 	KeepCashEntries bool `json:"keepCashEntries"`
+}
+
+// Reject returns the visit as rejected by request, and whether that changes it.
+func (visit StoredVisit) Reject(request RejectRequest) (rejected StoredVisit, changed bool, err error) {
+	if err := visit.validateReview(request); err != nil {
+		return visit, false, err
+	}
+	if visit.State == VisitVoided {
+		return visit, false, Errorf(CodeStateConflict, "visit %s is voided and cannot be rejected", visit.ID)
+	}
+	changed = visit.State != VisitRejected || *visit.RejectReason != request.Reason
+	visit.State, visit.RejectReason = VisitRejected, &request.Reason
+	return visit, changed, nil
+}
+
+// Void returns the visit as voided by request, and whether that changes it.
+func (visit StoredVisit) Void(request VoidRequest) (voided StoredVisit, changed bool, err error) {
+	if err := visit.validateReview(request.RejectRequest); err != nil {
+		return visit, false, err
+	}
+	if visit.State != VisitVoided {
+		visit.State, visit.RejectReason, visit.KeepCashEntries = VisitVoided, &request.Reason, request.KeepCashEntries
+		return visit, true, nil
+	}
+	if visit.KeepCashEntries != request.KeepCashEntries {
+		return visit, false, Errorf(CodeStateConflict,
+			"visit %s is already voided with keepCashEntries=%t", visit.ID, visit.KeepCashEntries)
+	}
+	return visit, false, nil
+}
+
+func (visit StoredVisit) validateReview(request RejectRequest) error {
+	if request.Revision != visit.Revision {
+		return Errorf(CodeRevisionConflict,
+			"revision=%d is not the current revision %d of visit %s", request.Revision, visit.Revision, visit.ID)
+	}
+	var v Validator
+	v.CheckRequiredText("reason", request.Reason, MaxNoteLength)
+	return v.Err()
 }

@@ -22,8 +22,8 @@ type VisitStatus struct {
 	Revision         int               `json:"revision"`
 	State            VisitState        `json:"state"`
 	RejectReason     *string           `json:"rejectReason"`
-	PreviousReadings []PreviousReading `json:"previousReadings"`
-	MissingPhotoIDs  []uuid.UUID       `json:"missingPhotoIds"`
+	PreviousReadings []PreviousReading `json:"previousReadings" gorm:"-"`
+	MissingPhotoIDs  []uuid.UUID       `json:"missingPhotoIds" gorm:"serializer:json"`
 	KeepCashEntries  bool              `json:"keepCashEntries"`
 }
 

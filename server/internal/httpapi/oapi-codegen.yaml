@@ -7,4 +7,3 @@ additional-imports:
   - package: tallyroute/server/internal/domain
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  include-operation-ids: [getHealth, logIn, logOut, getMasterData, createUser, putCompany, putVenue]

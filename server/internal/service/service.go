@@ -33,6 +33,11 @@ func New(store *storage.Store, options Options) *Service {
 	return &Service{store: store, now: options.Now, passwords: passwordHasher{cost: options.PasswordHashCost}}
 }
 
+// GetCurrentTime reads the clock that the use cases share.
+func (s *Service) GetCurrentTime() time.Time {
+	return s.now()
+}
+
 // CheckHealth returns CodeUnavailable when the database does not answer.
 func (s *Service) CheckHealth(ctx context.Context) error {
 	if err := s.store.Ping(ctx); err != nil {

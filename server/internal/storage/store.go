@@ -1,7 +1,7 @@
 // Package storage holds all of the server's SQL.
 //
 // Updates name their columns, because GORM skips the zero values of a struct.
-// A transaction locks venues before machines, and each kind in id order.
+// A transaction locks at most one visit id, then venues, then machines, each kind in id order.
 package storage
 
 import (
@@ -96,4 +96,29 @@ func takeRow[T any](query *gorm.DB, entity string, key any) (T, error) {
 		return row, domain.Errorf(domain.CodeNotFound, "%s %q does not exist", entity, key)
 	}
 	return row, err
+}
+
+// insertRows inserts rows into table in batches of insertBatchSize. No rows means no statement.
+func insertRows[T any](db *gorm.DB, table string, rows []T) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	return db.Table(table).Create(&rows).Error
+}
+
+// hasRow reports whether query matches a row.
+func hasRow(query *gorm.DB) (bool, error) {
+	var rowCount int64
+	err := query.Count(&rowCount).Error
+	return rowCount > 0, err
+}
+
+// groupRows splits each row into a key and a value, and keeps the order of each key's values.
+func groupRows[R any, K comparable, V any](rows []R, splitRow func(R) (K, V)) map[K][]V {
+	groups := map[K][]V{}
+	for _, row := range rows {
+		key, value := splitRow(row)
+		groups[key] = append(groups[key], value)
+	}
+	return groups
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 	"time"
 
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"tallyroute/server/internal/domain"
@@ -25,6 +26,16 @@ func (s *Store) LockVenue(ctx context.Context, id string) (domain.Venue, error) 
 	return takeRow[domain.Venue](s.db.WithContext(ctx).Clauses(rowLock).Where("id = ?", id), "venue", id)
 }
 
+// LockVenues locks the venues among ids that exist, and returns their ids.
+func (s *Store) LockVenues(ctx context.Context, ids []string) ([]string, error) {
+	return listVenueIDs(s.db.WithContext(ctx).Clauses(rowLock), ids)
+}
+
+// ListExistingVenueIDs returns those of ids that exist.
+func (s *Store) ListExistingVenueIDs(ctx context.Context, ids []string) ([]string, error) {
+	return listVenueIDs(s.db.WithContext(ctx), ids)
+}
+
 // InsertVenueIfAbsent reports whether it inserted venue.
 func (s *Store) InsertVenueIfAbsent(ctx context.Context, venue domain.Venue) (bool, error) {
 	result := s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&venue)
@@ -41,4 +52,13 @@ func (s *Store) ListVenuesUpdatedSince(ctx context.Context, since time.Time) ([]
 	venues := []domain.Venue{}
 	err := s.db.WithContext(ctx).Where("updated_at >= ?", since).Find(&venues).Error
 	return venues, err
+}
+
+func listVenueIDs(db *gorm.DB, ids []string) ([]string, error) {
+	if len(ids) == 0 {
+		return nil, nil
+	}
+	var existingIDs []string
+	err := db.Table("venues").Where("id IN ?", ids).Order("id").Pluck("id", &existingIDs).Error
+	return existingIDs, err
 }

@@ -1,0 +1,34 @@
+package apitest
+
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/require"
+)
+
+// ConnectDatabase opens a connection that lasts until the test ends, for state that no route exposes.
+func (s *Server) ConnectDatabase() *pgx.Conn {
+	s.t.Helper()
+	connection, err := pgx.Connect(s.t.Context(), s.DatabaseURL)
+	require.NoError(s.t, err)
+	s.t.Cleanup(func() { require.NoError(s.t, connection.Close(context.WithoutCancel(s.t.Context()))) })
+	return connection
+}
+
+// ExecuteSQL runs one statement.
+func (s *Server) ExecuteSQL(statement string, args ...any) {
+	s.t.Helper()
+	_, err := s.ConnectDatabase().Exec(s.t.Context(), statement, args...)
+	require.NoError(s.t, err)
+}
+
+// QueryColumn returns the values of a query with one column.
+func QueryColumn[T any](s *Server, query string, args ...any) []T {
+	s.t.Helper()
+	rows, err := s.ConnectDatabase().Query(s.t.Context(), query, args...)
+	require.NoError(s.t, err)
+	values, err := pgx.CollectRows(rows, pgx.RowTo[T])
+	require.NoError(s.t, err)
+	return values
+}

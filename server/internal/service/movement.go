@@ -1,0 +1,105 @@
+package service
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/storage"
+)
+
+// ApplyMovement moves a pending movement's machine to its destination. Repeating it changes nothing.
+func (s *Service) ApplyMovement(ctx context.Context, actor domain.Actor, id uuid.UUID) (domain.MovementStatus, error) {
+	return s.decideMovement(ctx, actor, domain.MovementStatus{ID: id, State: domain.MovementApplied}, domain.ActionApply)
+}
+
+// CancelMovement leaves a pending movement's machine where it is. Repeating it changes nothing.
+func (s *Service) CancelMovement(ctx context.Context, actor domain.Actor, id uuid.UUID) (domain.MovementStatus, error) {
+	return s.decideMovement(ctx, actor, domain.MovementStatus{ID: id, State: domain.MovementCancelled}, domain.ActionCancel)
+}
+
+func (s *Service) decideMovement(
+	ctx context.Context, actor domain.Actor, decision domain.MovementStatus, action domain.AuditAction,
+) (domain.MovementStatus, error) {
+	return decision, s.store.RunTransaction(ctx, func(tx *storage.Store) error {
+		movement, err := lockMovement(ctx, tx, decision.ID)
+		if err != nil || movement.State == decision.State {
+			return err
+		}
+		if movement.State != domain.MovementPending {
+			return domain.Errorf(domain.CodeStateConflict, "movement %s is already %s", movement.ID, movement.State)
+		}
+		stored, err := tx.LockMachine(ctx, movement.MachineID)
+		if err != nil {
+			return err
+		}
+		updated, err := writeMovementDecision(ctx, tx, stored, decision)
+		if err != nil {
+			return err
+		}
+		return s.recordAudit(ctx, tx, actor, auditEvent{
+			action: action, entity: domain.EntityMovement, entityID: movement.ID.String(),
+			before: map[string]any{"state": movement.State, "venueId": stored.VenueID, "status": stored.Status},
+			after:  map[string]any{"state": decision.State, "venueId": updated.VenueID, "status": updated.Status},
+		})
+	})
+}
+
+// lockMovement takes the lock of the movement's visit, and then reads the movement again.
+func lockMovement(ctx context.Context, tx *storage.Store, id uuid.UUID) (domain.StoredMovement, error) {
+	movement, err := tx.GetMovement(ctx, id)
+	if err != nil {
+		return domain.StoredMovement{}, err
+	}
+	if err := tx.LockVisitID(ctx, movement.VisitID); err != nil {
+		return domain.StoredMovement{}, err
+	}
+	return tx.GetMovement(ctx, id)
+}
+
+func writeMovementDecision(ctx context.Context, tx *storage.Store, machine domain.Machine, decision domain.MovementStatus) (domain.Machine, error) {
+	if err := tx.UpdateMovementStates(ctx, decision.State, decision.ID); err != nil {
+		return domain.Machine{}, err
+	}
+	if decision.State == domain.MovementApplied {
+		machine.ApplyMovement(decision.ID)
+	}
+	machines := map[string]domain.Machine{machine.ID: machine}
+	if err := reloadPendingMovements(ctx, tx, machines); err != nil {
+		return domain.Machine{}, err
+	}
+	return machines[machine.ID], tx.UpdateDerivedMachineColumns(ctx, machines)
+}
+
+func reloadPendingMovements(ctx context.Context, tx *storage.Store, machines map[string]domain.Machine) error {
+	pendingMovements, err := tx.ListPendingMovements(ctx, listKeys(machines))
+	if err != nil {
+		return err
+	}
+	for machineID, machine := range machines {
+		machine.PendingMovements = append([]domain.PendingMovement{}, pendingMovements[machineID]...)
+		machines[machineID] = machine
+	}
+	return nil
+}
+
+// replaceMovements stores the visit's counted movements and cancels its other pending ones.
+// It returns the movements of all its revisions, as they were before that cancellation.
+func (c *visitChange) replaceMovements(ctx context.Context) ([]domain.StoredMovement, error) {
+	if c.previous == nil && len(c.current.Movements) == 0 {
+		return nil, nil
+	}
+	if err := c.tx.UpsertPendingMovements(ctx, c.current.BuildPendingMovements()); err != nil {
+		return nil, err
+	}
+	stored, err := c.tx.ListVisitMovements(ctx, c.current.ID)
+	if err != nil {
+		return nil, err
+	}
+	counted := c.current.GetCountedRecords()
+	if err := counted.ValidateMovementIDs(stored); err != nil {
+		return nil, err
+	}
+	return stored, c.tx.UpdateMovementStates(ctx, domain.MovementCancelled, counted.ListOmittedMovementIDs(stored)...)
+}

@@ -1,0 +1,123 @@
+package service
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/storage"
+)
+
+// SubmissionResult is the answer to a submission. IsNewRevision is false for a repeated or outdated one.
+type SubmissionResult struct {
+	Acknowledgement domain.VisitAcknowledgement
+	IsNewRevision   bool
+}
+
+// SubmitVisit stores one revision of a visit exactly once, and adds the photos that are missing.
+// submission.Visit must match the contract's Visit schema, with its defaults applied.
+func (s *Service) SubmitVisit(ctx context.Context, actor domain.Actor, submission domain.Submission) (SubmissionResult, error) {
+	if submission.Visit.UserID != actor.UserID {
+		return SubmissionResult{}, domain.Errorf(domain.CodeForbidden, "userId=%s is not the token's user", submission.Visit.UserID)
+	}
+	submission.Visit = domain.NormalizeVisit(submission.Visit)
+	if err := submission.Visit.Validate(); err != nil {
+		return SubmissionResult{}, s.RefuseSubmission(ctx, actor, submission.Body, err)
+	}
+	result, err := runTransaction(ctx, s.store, func(tx *storage.Store) (SubmissionResult, error) {
+		return s.processSubmission(ctx, tx, actor, submission)
+	})
+	if err != nil {
+		return SubmissionResult{}, s.RefuseSubmission(ctx, actor, submission.Body, err)
+	}
+	return result, nil
+}
+
+// RefuseSubmission returns cause, after keeping body for the office if cause concerns its content.
+// When body cannot be kept it returns that error instead, so that the phone sends the visit again.
+func (s *Service) RefuseSubmission(ctx context.Context, actor domain.Actor, body []byte, cause error) error {
+	if !domain.IsContentError(cause) {
+		return cause
+	}
+	if err := s.store.UpsertFailedSubmission(ctx, domain.NewFailedSubmission(actor, body, cause, s.now())); err != nil {
+		return err
+	}
+	return cause
+}
+
+func (s *Service) processSubmission(ctx context.Context, tx *storage.Store, actor domain.Actor, submission domain.Submission) (SubmissionResult, error) {
+	if err := tx.LockVisitID(ctx, submission.Visit.ID); err != nil {
+		return SubmissionResult{}, err
+	}
+	previous, err := tx.FindVisit(ctx, submission.Visit.ID)
+	if err != nil {
+		return SubmissionResult{}, err
+	}
+	decision, err := domain.DecideSubmission(previous, submission.Visit)
+	if err != nil {
+		return SubmissionResult{}, err
+	}
+
+	current := previous
+	switch decision {
+	case domain.DecisionStore:
+		current, err = s.storeRevision(ctx, tx, actor, submission, previous)
+	case domain.DecisionRecordVoidedCorrection:
+		cause := domain.Errorf(domain.CodeStateConflict, "revision=%d corrects the voided visit %s", submission.Visit.Revision, previous.ID)
+		err = tx.UpsertFailedSubmission(ctx, domain.NewFailedSubmission(actor, submission.Body, cause, s.now()))
+	}
+	if err != nil {
+		return SubmissionResult{}, err
+	}
+	acknowledgement, err := acknowledgeSubmission(ctx, tx, submission, *current, listAffectedMachineIDs(previous, submission.Visit))
+	return SubmissionResult{Acknowledgement: acknowledgement, IsNewRevision: decision == domain.DecisionStore}, err
+}
+
+func (s *Service) storeRevision(
+	ctx context.Context, tx *storage.Store, actor domain.Actor, submission domain.Submission, previous *domain.StoredVisit,
+) (_ *domain.StoredVisit, err error) {
+	visit := submission.Visit
+	var storedPhotoIDs []uuid.UUID
+	if previous != nil {
+		if storedPhotoIDs, err = tx.ListPhotoIDs(ctx, visit.ID); err != nil {
+			return nil, err
+		}
+	}
+	change, err := beginVisitChange(ctx, tx, previous, domain.AcceptSubmission(submission, previous, storedPhotoIDs))
+	if err != nil {
+		return nil, err
+	}
+	revision := domain.VisitRevision{
+		VisitID: visit.ID, Revision: visit.Revision, Content: visit, DeviceID: actor.DeviceID, ReceivedAt: submission.ReceivedAt,
+	}
+	if err := tx.InsertVisitRevision(ctx, revision); err != nil {
+		return nil, err
+	}
+	if err := change.replaceEffects(ctx, s.now()); err != nil {
+		return nil, err
+	}
+	return &change.current, tx.ResolveFailedSubmissions(ctx, visit, s.now())
+}
+
+// acknowledgeSubmission adds the submission's photos to visit, and reads the state that the phone must store.
+func acknowledgeSubmission(
+	ctx context.Context, tx *storage.Store, submission domain.Submission, visit domain.StoredVisit, machineIDs []string,
+) (domain.VisitAcknowledgement, error) {
+	visit, err := addMissingPhotos(ctx, tx, visit, submission.Photos)
+	if err != nil {
+		return domain.VisitAcknowledgement{}, err
+	}
+	statuses := []domain.VisitStatus{visit.GetStatus()}
+	if err := attachPreviousReadings(ctx, tx, statuses); err != nil {
+		return domain.VisitAcknowledgement{}, err
+	}
+	acknowledgement := domain.VisitAcknowledgement{
+		VisitStatus: statuses[0], RefusedPhotoIDs: submission.ListRefusedPhotoIDs(visit.MissingPhotoIDs),
+	}
+	if acknowledgement.Venue, err = tx.GetVenue(ctx, visit.VenueID); err != nil {
+		return domain.VisitAcknowledgement{}, err
+	}
+	acknowledgement.Machines, err = tx.ListVenueMachines(ctx, visit.VenueID, machineIDs)
+	return acknowledgement, err
+}

@@ -1,0 +1,65 @@
+package storage
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tallyroute/server/internal/domain"
+)
+
+// GetVisitSummary returns a visit's list row without its flags, or CodeNotFound.
+func (s *Store) GetVisitSummary(ctx context.Context, id uuid.UUID) (domain.VisitSummary, error) {
+	return takeRow[domain.VisitSummary](s.selectVisitSummaries(ctx).Where("v.id = ?", id), "visit", id)
+}
+
+// ListVisitSummaries returns at most limit visits, newest first and without their flags.
+// A non-nil before selects the visits that precede it.
+func (s *Store) ListVisitSummaries(
+	ctx context.Context, filter domain.VisitFilter, before *domain.HistoryPosition, limit int,
+) ([]domain.VisitSummary, error) {
+	query := applyVisitFilter(s.selectVisitSummaries(ctx), filter)
+	if before != nil {
+		query = query.Where("(v.effective_at, v.arrival_number) < (?, ?)", before.EffectiveAt, before.ArrivalNumber)
+	}
+	summaries := []domain.VisitSummary{}
+	err := query.Order("v.effective_at DESC, v.arrival_number DESC").Limit(limit).Find(&summaries).Error
+	return summaries, err
+}
+
+func (s *Store) selectVisitSummaries(ctx context.Context) *gorm.DB {
+	return s.db.WithContext(ctx).Table("visits v").
+		Select("v.*, venues.name AS venue_name, users.display_name AS user_display_name").
+		Joins("JOIN venues ON venues.id = v.venue_id").
+		Joins("JOIN users ON users.id = v.user_id")
+}
+
+func applyVisitFilter(query *gorm.DB, filter domain.VisitFilter) *gorm.DB {
+	if filter.VenueID != "" {
+		query = query.Where("v.venue_id = ?", filter.VenueID)
+	}
+	if filter.UserID != nil {
+		query = query.Where("v.user_id = ?", filter.UserID)
+	}
+	if filter.State != "" {
+		query = query.Where("v.state = ?", filter.State)
+	}
+	if filter.From != nil {
+		query = query.Where("v.effective_at >= ?", filter.From)
+	}
+	if filter.To != nil {
+		query = query.Where("v.effective_at < ?", filter.To)
+	}
+	if filter.Flagged {
+		query = query.Where("EXISTS (SELECT FROM flags WHERE visit_id = v.id AND reviewed_at IS NULL)")
+	}
+	if search := domain.SanitizeText(strings.TrimSpace(filter.Search)); search != "" {
+		// strpos has no wildcards. ANY(ARRAY(...)), unlike IN, lets each side of the OR use its index.
+		query = query.Where(
+			"v.receipt_number = ? OR v.venue_id = ANY(ARRAY(SELECT id FROM venues WHERE strpos(search_text, ?) > 0))",
+			search, domain.NormalizeSearchText(search))
+	}
+	return query
+}
