@@ -1,0 +1,54 @@
+import { RuleError } from '../errors';
+import { MAX_RECORDS_PER_TYPE } from '../limits';
+import type { Visit, VisitRecords } from './types';
+
+export type RecordType = keyof VisitRecords;
+export type RecordOf<Type extends RecordType> = VisitRecords[Type][number];
+
+export const EMPTY_RECORDS: VisitRecords = { meterEntries: [], cashOps: [], breakdowns: [], movements: [] };
+
+export function isEditable(visit: Visit): boolean {
+  return visit.state === 'open' || visit.state === 'rejected';
+}
+
+/** Replaces the record that has the same id, or appends `record`. */
+export function upsertRecord<Type extends RecordType>(
+  records: VisitRecords,
+  type: Type,
+  record: RecordOf<Type>,
+): VisitRecords {
+  const list: RecordOf<Type>[] = records[type];
+  if (list.some(({ id }) => id === record.id)) {
+    return { ...records, [type]: list.map((existing) => (existing.id === record.id ? record : existing)) };
+  }
+  assertRecordCount(type, list.length + 1);
+  return { ...records, [type]: [...list, record] };
+}
+
+export function removeRecord(records: VisitRecords, type: RecordType, recordId: string): VisitRecords {
+  return { ...records, [type]: records[type].filter(({ id }) => id !== recordId) };
+}
+
+export function removeMachineRecords(records: VisitRecords, machineIds: string[]): VisitRecords {
+  const isRetained = ({ machineId }: { machineId?: string | null }) =>
+    !machineId || !machineIds.includes(machineId);
+  return {
+    meterEntries: records.meterEntries.filter(isRetained),
+    cashOps: records.cashOps.map((cashOp) => (isRetained(cashOp) ? cashOp : { ...cashOp, machineId: null })),
+    breakdowns: records.breakdowns.filter(isRetained),
+    movements: records.movements.filter(isRetained),
+  };
+}
+
+export function listInstalledMachineIds(records: VisitRecords): string[] {
+  return records.movements.filter(({ action }) => action === 'install').map(({ machineId }) => machineId);
+}
+
+export function assertRecordCount(listName: string, recordCount: number): void {
+  if (recordCount > MAX_RECORDS_PER_TYPE) {
+    throw new RuleError(
+      'record_limit_exceeded',
+      `${listName}.length=${recordCount} exceeds ${MAX_RECORDS_PER_TYPE}`,
+    );
+  }
+}
