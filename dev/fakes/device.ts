@@ -1,0 +1,54 @@
+import { createStore } from 'zustand/vanilla';
+
+import { MemoryDatabase } from './database';
+import { createMemoryStorage } from './storage';
+import type { Adapters } from '../../src/adapters/types';
+import type { NetworkType } from '../../src/domain/types';
+
+export const FAKE_POSITION = { lat: 44.2227, lng: 12.0407 };
+
+/** What a test or the preview can change about a fake device while the app runs. */
+export interface DeviceConditions {
+  networkType: NetworkType;
+  locationAllowed: boolean;
+  clockOffsetMs: number;
+}
+
+export type FakeDevice = Awaited<ReturnType<typeof createFakeDevice>>;
+
+/** A phone in memory. Its storage outlives a runtime, so a second `createRuntime` is an app restart. */
+export async function createFakeDevice({ fetch: sendRequest = fetch, ...overrides }: Partial<Adapters> = {}) {
+  const db = await MemoryDatabase.open();
+  const conditions = createStore<DeviceConditions>(() => ({
+    networkType: 'wifi',
+    locationAllowed: true,
+    clockOffsetMs: 0,
+  }));
+
+  const adapters: Adapters = {
+    openDatabase: () => db,
+    keyValueStorage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    network: {
+      getNetworkType: async () => conditions.getState().networkType,
+      subscribe: (listener) =>
+        conditions.subscribe(({ networkType }, previous) => {
+          if (networkType !== previous.networkType) listener(networkType);
+        }),
+    },
+    location: { getPosition: async () => (conditions.getState().locationAllowed ? FAKE_POSITION : null) },
+    fetch: async (input, init) => {
+      if (conditions.getState().networkType === 'none') throw new TypeError('fetch failed: networkType=none');
+      return sendRequest(input, init);
+    },
+    getCurrentTime: () => new Date(Date.now() + conditions.getState().clockOffsetMs),
+    createUuid: () => crypto.randomUUID(),
+    getLanguageCodes: () => ['en'],
+    playHaptic: () => undefined,
+    logError: console.error,
+    defaultApiUrl: '',
+    allowsHttp: true,
+    ...overrides,
+  };
+  return { adapters, conditions };
+}

@@ -1,0 +1,43 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import type { FakeDevice } from '../fakes/device';
+
+/** Launches the app on `device`. Call `screen.unmount()` first to simulate killing it. */
+export async function renderApp({ adapters }: FakeDevice): Promise<void> {
+  render(<App adapters={adapters} />);
+  await flushUpdates();
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushUpdates();
+}
+
+export async function selectOption(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+  await flushUpdates();
+}
+
+export async function enterText(label: string | RegExp, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function openTab(name: string): Promise<void> {
+  fireEvent.press(await screen.findByLabelText(name));
+  await flushUpdates();
+}
+
+/** Launches the app, then starts or resumes the visit at a venue. */
+export async function renderVisitScreen(device: FakeDevice, venueName = 'Bar Centrale'): Promise<void> {
+  await renderApp(device);
+  await openTab('Venues');
+  await pressButton(new RegExp(`^${venueName}`));
+  await pressButton(/^(Start|Resume) visit$/);
+}
+
+/** Waits for the promises and zero-delay timers that an interaction started. */
+export async function flushUpdates(): Promise<void> {
+  await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
+}

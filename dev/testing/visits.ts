@@ -1,0 +1,87 @@
+import { findVisit, saveVisit } from '../../src/db/repositories/visitRepository';
+import { calculateTotals } from '../../src/domain/settlement';
+import { buildSettlementInput, type ClosingInput } from '../../src/domain/visit/closing';
+import type { MeterEntry, Rejection, Visit } from '../../src/domain/visit/types';
+import { runTransaction, type Runtime } from '../../src/services/runtime';
+import { closeVisit } from '../../src/services/visit/closing';
+import { saveMeterEntry } from '../../src/services/visit/editing';
+import { buildVisitDetail, type VisitDetail } from '../../src/services/visit/loading';
+import { startVisit } from '../../src/services/visit/opening';
+
+export function getVisitDetail(runtime: Runtime, visitId: string): VisitDetail {
+  return buildVisitDetail(runtime, getStoredVisit(runtime, visitId));
+}
+
+/** By default reads M001 at in 2500 and out 900: a net of 1,000.00 and 400.00 due. */
+export function saveTestReading(runtime: Runtime, visitId: string, entry: Partial<MeterEntry> = {}): void {
+  saveMeterEntry(runtime, visitId, { machineId: 'M001', in: 2500, out: 900, rolloverMeters: [], ...entry });
+}
+
+/** Starts a visit at V001 and saves one reading. */
+export function createOpenVisit(runtime: Runtime, entry: Partial<MeterEntry> = {}, venueId = 'V001'): string {
+  const visitId = startVisit(runtime, venueId);
+  saveTestReading(runtime, visitId, entry);
+  return visitId;
+}
+
+/** By default with no discount and no payment. The residual debt is what remains unpaid. */
+export function closeTestVisit(
+  runtime: Runtime,
+  visitId: string,
+  overrides: Partial<ClosingInput> = {},
+): void {
+  const closing = { discountCents: 0, payments: [], newResidualDebtCents: 0, ...overrides };
+  const { amountDueCents, paidCents } = calculateTotals(
+    buildSettlementInput(getVisitDetail(runtime, visitId).visit, closing),
+  );
+  closeVisit(runtime, visitId, {
+    ...closing,
+    newResidualDebtCents: overrides.newResidualDebtCents ?? amountDueCents - paidCents,
+    expectedAmountDueCents: amountDueCents,
+  });
+}
+
+export function createClosedVisit(
+  runtime: Runtime,
+  entry: Partial<MeterEntry> = {},
+  venueId = 'V001',
+): string {
+  const visitId = createOpenVisit(runtime, entry, venueId);
+  closeTestVisit(runtime, visitId);
+  return visitId;
+}
+
+/** Sets the state that an acknowledgement sets, and leaves master data unchanged. */
+export function markVisitSynced(runtime: Runtime, visitId: string): void {
+  storeServerState(runtime, visitId, { state: 'synced' });
+}
+
+/** Sets the state that an office rejection sets. */
+export function markVisitRejected(
+  runtime: Runtime,
+  visitId: string,
+  rejection: Partial<Rejection> = {},
+): void {
+  storeServerState(runtime, visitId, {
+    state: 'rejected',
+    rejection: {
+      reason: 'The in meter differs from the photo',
+      problemCode: null,
+      previousReadings: [],
+      keepCashEntries: false,
+      ...rejection,
+    },
+  });
+}
+
+export function storeServerState(runtime: Runtime, visitId: string, changes: Partial<Visit>): void {
+  const visit = getStoredVisit(runtime, visitId);
+  const acknowledgedRevision = visit.submission?.revision ?? null;
+  runTransaction(runtime, () => saveVisit(runtime.db, { ...visit, acknowledgedRevision, ...changes }));
+}
+
+export function getStoredVisit(runtime: Runtime, visitId: string): Visit {
+  const visit = findVisit(runtime.db, visitId);
+  if (!visit) throw new Error(`visitId=${visitId} does not exist`);
+  return visit;
+}

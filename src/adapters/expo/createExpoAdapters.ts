@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { openDatabaseSync } from 'expo-sqlite';
+
+import type { Adapters } from '../types';
+import { location } from './location';
+import { network } from './network';
+import { secureStorage } from './secureStorage';
+
+const HAPTIC_TYPES = {
+  success: Haptics.NotificationFeedbackType.Success,
+  warning: Haptics.NotificationFeedbackType.Warning,
+};
+
+export function createExpoAdapters(): Adapters {
+  return {
+    openDatabase: () => openDatabaseSync('tallyroute.db'),
+    keyValueStorage: AsyncStorage,
+    secureStorage,
+    network,
+    location,
+    fetch: (input, init) => fetch(input, init),
+    getCurrentTime: () => new Date(),
+    createUuid: randomUUID,
+    getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+    playHaptic: (type) => void Haptics.notificationAsync(HAPTIC_TYPES[type]).catch(console.warn),
+    logError: console.error,
+    defaultApiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
+    allowsHttp: __DEV__,
+  };
+}

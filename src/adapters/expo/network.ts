@@ -1,0 +1,23 @@
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
+
+import type { NetworkType } from '../../domain/types';
+import type { NetworkAdapter } from '../types';
+
+export const network: NetworkAdapter = {
+  getNetworkType: async () => convertNetworkState(await getNetworkStateAsync()),
+  subscribe(listener) {
+    const subscription = addNetworkStateListener((state) => listener(convertNetworkState(state)));
+    return () => subscription.remove();
+  },
+};
+
+// isInternetReachable is ignored: Android reports false on an office LAN that has no internet access.
+function convertNetworkState({ isConnected, type }: NetworkState): NetworkType {
+  if (!isConnected) return 'none';
+  return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET ? 'wifi' : 'mobile';
+}

@@ -1,0 +1,76 @@
+/**
+ * Migration N is at index N − 1, and `PRAGMA user_version` holds the number applied.
+ * A released migration never changes: append a new one.
+ *
+ * A `data` column holds the whole record as JSON. The other columns are copies for filtering and ordering.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE metadata (
+    key   TEXT PRIMARY KEY,
+    value TEXT NOT NULL
+  );
+
+  CREATE TABLE receipt_counters (
+    company_id    TEXT PRIMARY KEY,
+    series        TEXT NOT NULL,
+    last_sequence INTEGER NOT NULL
+  );
+
+  CREATE TABLE venues (
+    id          TEXT PRIMARY KEY,
+    search_text TEXT NOT NULL,
+    active      INTEGER NOT NULL,
+    updated_at  INTEGER NOT NULL,
+    data        TEXT NOT NULL
+  );
+  CREATE INDEX venues_search_text ON venues (search_text, active, id);
+
+  CREATE TABLE machines (
+    id          TEXT PRIMARY KEY,
+    venue_id    TEXT,
+    location_id TEXT, -- venue_id after the pending movements
+    status      TEXT NOT NULL,
+    updated_at  INTEGER NOT NULL,
+    data        TEXT NOT NULL
+  );
+  CREATE INDEX machines_venue_id ON machines (venue_id);
+  CREATE INDEX machines_location_id ON machines (location_id, status);
+
+  CREATE TABLE visits (
+    id                    TEXT PRIMARY KEY,
+    company_id            TEXT NOT NULL,
+    user_id               TEXT NOT NULL,
+    venue_id              TEXT NOT NULL,
+    state                 TEXT NOT NULL CHECK (state IN ('open', 'closed', 'synced', 'rejected', 'voided')),
+    started_at            TEXT NOT NULL,
+    closed_at             TEXT,
+    receipt_sequence      INTEGER,
+    revision              INTEGER,
+    acknowledged_revision INTEGER,
+    data                  TEXT NOT NULL
+  );
+  CREATE UNIQUE INDEX visits_one_open ON visits (company_id, user_id, venue_id) WHERE state = 'open';
+  CREATE INDEX visits_state ON visits (company_id, user_id, state, receipt_sequence);
+  CREATE INDEX visits_closed_at ON visits (company_id, user_id, closed_at);
+  CREATE INDEX visits_venue ON visits (company_id, venue_id, receipt_sequence);
+  CREATE INDEX visits_unacknowledged ON visits (company_id, receipt_sequence) WHERE revision IS NOT acknowledged_revision;
+
+  -- The machines that a visit's latest closed revision refers to.
+  CREATE TABLE visit_machines (
+    visit_id       TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,
+    machine_id     TEXT NOT NULL,
+    has_reading    INTEGER NOT NULL,
+    has_movement   INTEGER NOT NULL,
+    PRIMARY KEY (visit_id, machine_id)
+  ) WITHOUT ROWID;
+  CREATE INDEX visit_machines_machine_id ON visit_machines (machine_id);
+
+  CREATE TABLE drafts (
+    visit_id TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,
+    form_key TEXT NOT NULL,
+    data     TEXT NOT NULL,
+    PRIMARY KEY (visit_id, form_key)
+  );
+  `,
+];

@@ -1,0 +1,58 @@
+import type { Database } from '../../adapters/types';
+import { getMachineLocation } from '../../domain/machine';
+import type { Machine } from '../../domain/types';
+import { selectCount, selectDocuments } from '../database';
+
+/** Inserts machines in one statement. A stored machine is kept only if its `updatedAt` is later. */
+export function upsertMachines(db: Database, machines: Machine[]): void {
+  const rows = machines.map((machine) => [
+    machine.id,
+    machine.venueId,
+    getMachineLocation(machine),
+    machine.status,
+    Date.parse(machine.updatedAt),
+    machine,
+  ]);
+  db.runSync(
+    `INSERT INTO machines (id, venue_id, location_id, status, updated_at, data)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE
+     SET venue_id = excluded.venue_id, location_id = excluded.location_id, status = excluded.status,
+         updated_at = excluded.updated_at, data = excluded.data
+     WHERE excluded.updated_at >= updated_at`,
+    [JSON.stringify(rows)],
+  );
+}
+
+export function deleteAllMachines(db: Database): void {
+  db.runSync('DELETE FROM machines', []);
+}
+
+/** Slots first, then VLTs, then change machines, each by code. Unknown ids are skipped. */
+export function listMachinesByIds(db: Database, machineIds: string[]): Machine[] {
+  return selectDocuments(
+    db,
+    `SELECT data FROM machines WHERE id IN (SELECT value FROM json_each(?))
+     ORDER BY CASE data ->> 'kind' WHEN 'slot' THEN 0 WHEN 'vlt' THEN 1 ELSE 2 END,
+              length(data ->> 'code'), data ->> 'code'`,
+    [JSON.stringify(machineIds)],
+  );
+}
+
+/** The machines assigned to the venue or on their way to it. A null `venueId` is the warehouse. */
+export function listMachineIdsByVenue(db: Database, venueId: string | null): string[] {
+  return db
+    .getAllSync<{ id: string }>('SELECT id FROM machines WHERE venue_id IS ?1 OR location_id IS ?1', [
+      venueId,
+    ])
+    .map(({ id }) => id);
+}
+
+export function countInstalledMachines(db: Database): number {
+  return selectCount(
+    db,
+    `SELECT count(*) AS row_count FROM machines
+     WHERE status <> 'removed' AND location_id IN (SELECT id FROM venues WHERE active)`,
+    [],
+  );
+}

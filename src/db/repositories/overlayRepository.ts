@@ -1,0 +1,80 @@
+// An overlay is a closed visit, of any user, that master data does not include yet.
+import type { Database } from '../../adapters/types';
+import type { VisitSubmission } from '../../domain/types';
+import { selectDocument } from '../database';
+
+export interface MachineOverlay {
+  submission: VisitSubmission;
+  /** The requested machines that the submission applies to. */
+  machineIds: string[];
+}
+
+// The correction of a visit that the server holds counts only while it is the venue's last visit.
+const IS_OVERLAY = `visit.revision IS NOT visit.acknowledged_revision
+  AND (visit.acknowledged_revision IS NULL
+       OR visit.id = (SELECT data ->> 'lastVisitId' FROM venues WHERE id = visit.venue_id))`;
+
+/** Call it in the transaction that stores a new revision. */
+export function indexSubmissionMachines(db: Database, submission: VisitSubmission): void {
+  const { id, readings, breakdowns, movements } = submission;
+  const readIds = new Set(readings.map(({ machineId }) => machineId));
+  const movedIds = new Set(movements.map(({ machineId }) => machineId));
+  const machineIds = new Set([...readIds, ...movedIds, ...breakdowns.map(({ machineId }) => machineId)]);
+  const rows = [...machineIds].map((machineId) => [
+    machineId,
+    readIds.has(machineId),
+    movedIds.has(machineId),
+  ]);
+
+  db.runSync('DELETE FROM visit_machines WHERE visit_id = ?', [id]);
+  db.runSync(
+    `INSERT INTO visit_machines (visit_id, machine_id, has_reading, has_movement)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+    [id, JSON.stringify(rows)],
+  );
+}
+
+/** The venue's newest closed visit, if it is an overlay. */
+export function findVenueOverlay(db: Database, companyId: string, venueId: string): VisitSubmission | null {
+  return selectDocument(
+    db,
+    `SELECT visit.data -> 'submission' AS data
+     FROM (SELECT * FROM visits WHERE company_id = ? AND venue_id = ? ORDER BY receipt_sequence DESC LIMIT 1) AS visit
+     WHERE ${IS_OVERLAY}`,
+    [companyId, venueId],
+  );
+}
+
+/** Oldest first. An overlay stops applying to a machine once the server holds a later reading from this phone. */
+export function listMachineOverlays(db: Database, companyId: string, machineIds: string[]): MachineOverlay[] {
+  const rows = db.getAllSync<{ submission: string; machine_ids: string }>(
+    `SELECT visit.data -> 'submission' AS submission, json_group_array(link.machine_id) AS machine_ids
+     FROM visits AS visit INDEXED BY visits_unacknowledged
+     CROSS JOIN visit_machines AS link ON link.visit_id = visit.id
+     WHERE visit.company_id = ? AND ${IS_OVERLAY}
+       AND link.machine_id IN (SELECT value FROM json_each(?))
+       AND NOT EXISTS (
+         SELECT 1 FROM visit_machines AS later_link
+         CROSS JOIN visits AS later ON later.id = later_link.visit_id
+         WHERE later_link.machine_id = link.machine_id AND later_link.has_reading
+           AND later.company_id = visit.company_id AND later.receipt_sequence > visit.receipt_sequence
+           AND later.acknowledged_revision IS NOT NULL)
+     GROUP BY visit.receipt_sequence ORDER BY visit.receipt_sequence`,
+    [companyId, JSON.stringify(machineIds)],
+  );
+  return rows.map((row) => ({
+    submission: JSON.parse(row.submission) as VisitSubmission,
+    machineIds: JSON.parse(row.machine_ids) as string[],
+  }));
+}
+
+export function listMovedMachineIds(db: Database, companyId: string): string[] {
+  const rows = db.getAllSync<{ machine_id: string }>(
+    `SELECT DISTINCT link.machine_id
+     FROM visits AS visit INDEXED BY visits_unacknowledged
+     CROSS JOIN visit_machines AS link ON link.visit_id = visit.id
+     WHERE visit.company_id = ? AND ${IS_OVERLAY} AND link.has_movement`,
+    [companyId],
+  );
+  return rows.map((row) => row.machine_id);
+}

@@ -1,0 +1,55 @@
+import type { Database } from '../../adapters/types';
+import { normalizeSearchText, splitSearchTerms } from '../../domain/text';
+import type { Venue } from '../../domain/types';
+import { selectCount, selectDocument, selectDocuments } from '../database';
+
+export interface VenueSearch {
+  query: string;
+  /** Venues to match even when they are inactive. */
+  includedIds: string[];
+  limit: number;
+}
+
+/** Inserts venues in one statement. A stored venue is kept only if its `updatedAt` is later. */
+export function upsertVenues(db: Database, venues: Venue[]): void {
+  const rows = venues.map((venue) => [
+    venue.id,
+    normalizeSearchText(`${venue.name} ${venue.town}`),
+    venue.active,
+    Date.parse(venue.updatedAt),
+    venue,
+  ]);
+  db.runSync(
+    `INSERT INTO venues (id, search_text, active, updated_at, data)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE
+     SET search_text = excluded.search_text, active = excluded.active,
+         updated_at = excluded.updated_at, data = excluded.data
+     WHERE excluded.updated_at >= updated_at`,
+    [JSON.stringify(rows)],
+  );
+}
+
+export function deleteAllVenues(db: Database): void {
+  db.runSync('DELETE FROM venues', []);
+}
+
+export function findVenue(db: Database, venueId: string): Venue | null {
+  return selectDocument(db, 'SELECT data FROM venues WHERE id = ?', [venueId]);
+}
+
+/** Lists the active venues whose name or town contains every word of the query, by name. */
+export function searchVenues(db: Database, { query, includedIds, limit }: VenueSearch): Venue[] {
+  const terms = splitSearchTerms(query);
+  return selectDocuments(
+    db,
+    `SELECT data FROM venues
+     WHERE (active OR id IN (SELECT value FROM json_each(?))) ${'AND instr(search_text, ?) '.repeat(terms.length)}
+     ORDER BY search_text LIMIT ?`,
+    [JSON.stringify(includedIds), ...terms, limit],
+  );
+}
+
+export function countActiveVenues(db: Database): number {
+  return selectCount(db, 'SELECT count(*) AS row_count FROM venues WHERE active', []);
+}

@@ -1,0 +1,7 @@
+export { common } from './common';
+export { errors } from './errors';
+export { machine } from './machine';
+export { meter } from './meter';
+export { validation } from './validation';
+export { venues } from './venues';
+export { visit } from './visit';

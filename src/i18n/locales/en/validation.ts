@@ -1,0 +1,12 @@
+export const validation = {
+  required: 'Fill in this field',
+  tooLong: 'This text is too long',
+  amount: {
+    required: 'Enter an amount',
+    invalid: 'Use digits only, like 18.50',
+    negative: 'Enter 0 or more',
+    ambiguous: 'Use at most 2 decimals, like 18.50, and write thousands like 1000',
+    tooManyDecimals: 'Use at most 2 decimals, like 18.50',
+    tooLarge: 'The largest amount is 999,999,999.99',
+  },
+};

@@ -1,0 +1,50 @@
+import type { visit as english } from '../en/visit';
+
+export const visit: typeof english = {
+  started: 'Iniziata alle {{time}}',
+  locationRecorded: 'posizione registrata',
+  progress_one: '{{readCount}} di {{count}} apparecchio letto',
+  progress_other: '{{readCount}} di {{count}} apparecchi letti',
+  noReadingsNeeded: 'Nessuna lettura richiesta',
+  pending: 'Da leggere',
+  read: 'Letto',
+  checkReading: 'Da ricontrollare',
+  lastRead: 'Ultima lettura {{date}}',
+  firstReading: 'Prima lettura',
+  deltas: 'In +{{inDelta}} · Out +{{outDelta}}',
+  netSoFar: 'Netto finora',
+  close: 'Chiudi visita',
+  blocked: {
+    title_one: '{{count}} apparecchio ancora da leggere',
+    title_other: '{{count}} apparecchi ancora da leggere',
+    message: 'Per chiudere la visita serve la lettura di ogni apparecchio attivo.',
+    read: 'Leggi {{code}}',
+  },
+  discard: {
+    action: 'Elimina visita',
+    title: 'Eliminare questa visita?',
+    message: 'Le letture e le voci verranno cancellate da questo telefono. Non si può annullare.',
+  },
+  rejected: {
+    title: 'Respinta dall’ufficio',
+    refused:
+      'Il sistema dell’ufficio non ha accettato questi dati. Controllali e chiudi di nuovo la visita, oppure chiama l’ufficio.',
+  },
+  changes: {
+    appliedTitle: 'Cambiato dall’inizio della visita',
+    dismiss: 'Ho capito',
+    availableTitle: 'Le condizioni dell’ufficio sono cambiate',
+    adopt: 'Usa le condizioni attuali',
+    change: '{{name}}: {{from}} → {{to}}',
+    managerSharePct: 'Quota locale',
+    taxRatePct: 'Imposta',
+    taxBasis: 'Base dell’imposta',
+    taxRemitter: 'Incasso dell’imposta',
+    debt: 'Debito precedente',
+    previousReading: '{{code}}, in / out precedenti',
+    machineTerms: '{{code}}: condizioni o contatori modificati',
+    none: 'nessuna',
+  },
+  taxBasis: { net: 'sul netto', grossIn: 'sul giocato' },
+  taxRemitter: { venue: 'resta al locale', operator: 'riscossa dal gestore' },
+};

@@ -1,0 +1,55 @@
+// Master data as the next visit must see it: the server's rows, with the effects of the visits that
+// this phone has closed and the server has not acknowledged. The stored rows are never overwritten.
+import { requireSession, type Runtime } from './runtime';
+import { listMachineIdsByVenue, listMachinesByIds } from '../db/repositories/machineRepository';
+import {
+  findVenueOverlay,
+  listMachineOverlays,
+  listMovedMachineIds,
+} from '../db/repositories/overlayRepository';
+import { findVenue } from '../db/repositories/venueRepository';
+import { applySubmission, getMachineLocation, getMachinePlacement } from '../domain/machine';
+import type { Machine, Venue } from '../domain/types';
+
+export function findCurrentVenue(runtime: Runtime, venueId: string): Venue | null {
+  const venue = findVenue(runtime.db, venueId);
+  return venue && applyVenueOverlay(runtime, venue);
+}
+
+export function applyVenueOverlay(runtime: Runtime, venue: Venue): Venue {
+  const submission = findVenueOverlay(runtime.db, requireSession(runtime).company.id, venue.id);
+  if (!submission) return venue;
+  return {
+    ...venue,
+    residualDebtCents: submission.newResidualDebtCents,
+    lastVisitId: submission.id,
+    lastVisitAt: submission.closedAt,
+  };
+}
+
+export function listCurrentMachines(runtime: Runtime, machineIds: string[]): Machine[] {
+  const overlays = listMachineOverlays(runtime.db, requireSession(runtime).company.id, machineIds);
+  return listMachinesByIds(runtime.db, machineIds).map((machine) =>
+    overlays
+      .filter((overlay) => overlay.machineIds.includes(machine.id))
+      .reduce((current, { submission }) => applySubmission(current, submission), machine),
+  );
+}
+
+/** The machines at the venue, and those that a pending movement has taken away from it. */
+export function listVenueMachines(runtime: Runtime, venueId: string): Machine[] {
+  return listCandidateMachines(runtime, venueId).filter(
+    (machine) => getMachinePlacement(machine, venueId) !== 'removedByOffice',
+  );
+}
+
+export function listWarehouseMachines(runtime: Runtime): Machine[] {
+  return listCandidateMachines(runtime, null).filter(
+    (machine) => machine.status !== 'removed' && getMachineLocation(machine) === null,
+  );
+}
+
+function listCandidateMachines(runtime: Runtime, venueId: string | null): Machine[] {
+  const movedMachineIds = listMovedMachineIds(runtime.db, requireSession(runtime).company.id);
+  return listCurrentMachines(runtime, [...listMachineIdsByVenue(runtime.db, venueId), ...movedMachineIds]);
+}

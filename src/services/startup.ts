@@ -1,0 +1,35 @@
+import type { Adapters, Database } from '../adapters/types';
+import { prepareDatabase } from '../db/database';
+import { getMetadata, setMetadata } from '../db/repositories/metadataRepository';
+import { createAuthStore } from '../store/authStore';
+import { createCommitStore } from '../store/commitStore';
+import { createSettingsStore } from '../store/settingsStore';
+import { restoreSession } from './auth/session';
+import type { Runtime } from './runtime';
+import { loadSettings } from './settings';
+
+/** Opens the phone's storage and restores the last session. It makes no network request. */
+export async function createRuntime(adapters: Adapters): Promise<Runtime> {
+  const db = adapters.openDatabase();
+  prepareDatabase(db);
+  const runtime: Runtime = {
+    adapters,
+    db,
+    deviceId: getOrCreateDeviceId(db, adapters),
+    authStore: createAuthStore(),
+    commitStore: createCommitStore(),
+    settingsStore: createSettingsStore(await loadSettings(adapters)),
+  };
+  await restoreSession(runtime);
+  return runtime;
+}
+
+// The id is in the same database as the receipt counter, so a counter that restarts gets a new series.
+function getOrCreateDeviceId(db: Database, adapters: Adapters): string {
+  const storedId = getMetadata(db, 'deviceId');
+  if (storedId) return storedId;
+
+  const deviceId = adapters.createUuid();
+  setMetadata(db, 'deviceId', deviceId);
+  return deviceId;
+}

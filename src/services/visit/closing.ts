@@ -1,0 +1,65 @@
+import { deleteVisitDrafts } from '../../db/repositories/draftRepository';
+import { indexSubmissionMachines } from '../../db/repositories/overlayRepository';
+import { incrementReceiptCounter } from '../../db/repositories/receiptCounterRepository';
+import { findVisit } from '../../db/repositories/visitRepository';
+import { RuleError } from '../../domain/errors';
+import { calculateTotals } from '../../domain/settlement';
+import {
+  buildSettlementInput,
+  buildSubmission,
+  type ClosingInput,
+  formatReceiptNumber,
+  type RevisionHeader,
+} from '../../domain/visit/closing';
+import type { Visit } from '../../domain/visit/types';
+import type { Runtime } from '../runtime';
+import { updateEditableVisit } from './editing';
+import { getEffectiveSnapshot } from './loading';
+
+export interface CloseVisitRequest extends ClosingInput {
+  /** The amount due that the collector saw. A sync can change the terms just before the tap. */
+  expectedAmountDueCents: number;
+}
+
+/** Locks the visit as its next revision. Closing a closed visit again does nothing. */
+export function closeVisit(runtime: Runtime, visitId: string, request: CloseVisitRequest): void {
+  const state = findVisit(runtime.db, visitId)?.state;
+  if (state === 'closed' || state === 'synced') return;
+
+  const { expectedAmountDueCents, ...closing } = request;
+  updateEditableVisit(runtime, visitId, (storedVisit) => {
+    const visit = { ...storedVisit, snapshot: getEffectiveSnapshot(runtime, storedVisit) };
+    assertAmountDue(visit, closing, expectedAmountDueCents);
+    const { receiptSequence, ...header } = allocateRevision(runtime, visit);
+    const submission = buildSubmission(visit, closing, header);
+
+    indexSubmissionMachines(runtime.db, submission);
+    deleteVisitDrafts(runtime.db, visitId);
+    return { ...visit, state: 'closed', submission, receiptSequence, rejection: null };
+  });
+}
+
+function assertAmountDue(visit: Visit, closing: ClosingInput, expectedAmountDueCents: number): void {
+  const { amountDueCents } = calculateTotals(buildSettlementInput(visit, closing));
+  if (amountDueCents !== expectedAmountDueCents) {
+    throw new RuleError(
+      'visit_figures_changed',
+      `amountDueCents=${amountDueCents} differs from expectedAmountDueCents=${expectedAmountDueCents}`,
+    );
+  }
+}
+
+/** A correction keeps the receipt number and the first `closedAt`. */
+function allocateRevision(runtime: Runtime, visit: Visit): RevisionHeader & Pick<Visit, 'receiptSequence'> {
+  if (visit.submission) {
+    const { revision, receiptNumber, closedAt } = visit.submission;
+    return { revision: revision + 1, receiptNumber, closedAt, receiptSequence: visit.receiptSequence };
+  }
+  const { series, sequence } = incrementReceiptCounter(runtime.db, visit.companyId);
+  return {
+    revision: 1,
+    receiptNumber: formatReceiptNumber(series, sequence),
+    closedAt: runtime.adapters.getCurrentTime().toISOString(),
+    receiptSequence: sequence,
+  };
+}

@@ -1,0 +1,16 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Language } from '../i18n/languages';
+
+export const THEME_MODES = ['dark', 'light', 'system'] as const;
+export type ThemeMode = (typeof THEME_MODES)[number];
+
+export interface Settings {
+  language: Language;
+  themeMode: ThemeMode;
+  syncOverMobileData: boolean;
+}
+
+export function createSettingsStore(settings: Settings) {
+  return createStore<Settings>(() => settings);
+}
