@@ -1,0 +1,30 @@
+// Keeps the preview's data in localStorage, so that reloading the page acts as restarting the app.
+import type { KeyValueStorage } from '../../src/adapters/types';
+import { MemoryDatabase } from '../fakes/database';
+
+const DATABASE_KEY = 'database';
+
+export function createBrowserStorage(prefix: string): KeyValueStorage {
+  return {
+    getItem: async (key) => localStorage.getItem(prefix + key),
+    setItem: async (key, value) => localStorage.setItem(prefix + key, value),
+    removeItem: async (key) => localStorage.removeItem(prefix + key),
+    getAllKeys: async () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+    multiGet: async (keys) => keys.map((key) => [key, localStorage.getItem(prefix + key)]),
+  };
+}
+
+export async function openBrowserDatabase(): Promise<MemoryDatabase> {
+  const storedBytes = localStorage.getItem(DATABASE_KEY) ?? '';
+  const db = await MemoryDatabase.open(Uint8Array.from(storedBytes, (character) => character.charCodeAt(0)));
+  window.addEventListener('pagehide', () => {
+    localStorage.setItem(
+      DATABASE_KEY,
+      Array.from(db.exportFile(), (byte) => String.fromCharCode(byte)).join(''),
+    );
+  });
+  return db;
+}

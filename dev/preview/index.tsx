@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+
+import { createBrowserStorage, openBrowserDatabase } from './browserStorage';
+import { App } from '../../src/App';
+import { createFakeDevice } from '../fakes/device';
+
+async function startPreview(): Promise<void> {
+  const db = await openBrowserDatabase();
+  const { adapters, conditions } = await createFakeDevice({
+    openDatabase: () => db,
+    keyValueStorage: createBrowserStorage('keyValue/'),
+    secureStorage: createBrowserStorage('secure/'),
+    getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+    defaultApiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
+  });
+  window.addEventListener('offline', () => conditions.setState({ networkType: 'none' }));
+  window.addEventListener('online', () => conditions.setState({ networkType: 'wifi' }));
+
+  registerRootComponent(() => <App adapters={adapters} />);
+}
+
+void startPreview();

@@ -1,0 +1,43 @@
+import { type PropsWithChildren, useEffect, useState } from 'react';
+
+import { AppearanceProvider } from './AppearanceProvider';
+import { LoadingScreen, RecoveryScreen } from './FallbackScreens';
+import type { Adapters } from '../../adapters/types';
+import { RuntimeContext, useSetting } from '../../hooks/useRuntime';
+import { selectLanguage } from '../../i18n/languages';
+import type { Runtime } from '../../services/runtime';
+import { createRuntime } from '../../services/startup';
+
+/** Renders `children` once the phone's storage is open. */
+export function RuntimeProvider({ adapters, children }: PropsWithChildren<{ adapters: Adapters }>) {
+  const [startup, setStartup] = useState<Runtime | 'loading' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (startup !== 'loading') return;
+    createRuntime(adapters).then(setStartup, (error: unknown) => {
+      adapters.logError(error);
+      setStartup('failed');
+    });
+  }, [adapters, startup]);
+
+  if (typeof startup === 'string') {
+    return (
+      <AppearanceProvider language={selectLanguage(adapters.getLanguageCodes())} themeMode="dark">
+        {startup === 'failed' ? <RecoveryScreen onRetry={() => setStartup('loading')} /> : <LoadingScreen />}
+      </AppearanceProvider>
+    );
+  }
+  return (
+    <RuntimeContext value={startup}>
+      <StoredAppearanceProvider>{children}</StoredAppearanceProvider>
+    </RuntimeContext>
+  );
+}
+
+function StoredAppearanceProvider({ children }: PropsWithChildren) {
+  return (
+    <AppearanceProvider language={useSetting('language')} themeMode={useSetting('themeMode')}>
+      {children}
+    </AppearanceProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Machine } from '../../domain/types';
+import type { MeterFieldResult } from '../../domain/visit/meterForm';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Tone } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+
+interface NetCardProps {
+  machine: Machine;
+  inResult: MeterFieldResult;
+  outResult: MeterFieldResult;
+}
+
+export function NetCard({ machine, inResult, outResult }: NetCardProps) {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent } = useFormatter();
+  const isChangeMachine = machine.kind === 'changeMachine';
+
+  function getContent(): { value: string; caption: string; tone: Tone } {
+    if (machine.lastIn === null)
+      return { value: formatMoney(0), caption: t('meter.baseline'), tone: 'primary' };
+    if (!inResult.ok || !outResult.ok) return { value: '–', caption: t('meter.enterBoth'), tone: 'primary' };
+
+    const netCents = inResult.grossCents - outResult.grossCents;
+    if (isChangeMachine) {
+      const caption = t('meter.shouldBalance');
+      return netCents === 0
+        ? { value: t('machine.balanced'), caption, tone: 'success' }
+        : { value: formatMoney(netCents), caption, tone: 'warning' };
+    }
+    const percent =
+      inResult.delta > 0 ? formatPercent(Math.round((100 * outResult.delta) / inResult.delta)) : '–';
+    return {
+      value: formatMoney(netCents),
+      caption: t('meter.payout', { percent }),
+      tone: netCents < 0 ? 'warning' : 'primary',
+    };
+  }
+
+  const label = t(isChangeMachine ? 'meter.difference' : 'meter.net');
+  const { value, caption, tone } = getContent();
+  return (
+    <Card tone={tone}>
+      <View accessible aria-label={`${label} ${value}`} accessibilityHint={caption}>
+        <AppText variant="label" tone={tone} align="center">
+          {label}
+        </AppText>
+        <AppText variant="display" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </AppText>
+        <AppText variant="caption" tone="secondary" align="center">
+          {caption}
+        </AppText>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { type PropsWithChildren, useEffect } from 'react';
+import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { useStyles } from '../../hooks/useTheme';
+import { type Colors, spacing } from '../../theme';
+
+interface DialogProps extends EmptyStateProps {
+  /** Called by Android's back button. */
+  onDismiss: () => void;
+}
+
+/** A modal question, shown while it is mounted. `children` are its answers. */
+export function Dialog({ onDismiss, ...contentProps }: PropsWithChildren<DialogProps>) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const verticalPadding = { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl };
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onDismiss}
+    >
+      <ScrollView
+        style={styles.backdrop}
+        contentContainerStyle={[styles.content, verticalPadding]}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+      >
+        <EmptyState {...contentProps} />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const createStyles = (colors: Colors) =>
+  StyleSheet.create({
+    backdrop: { backgroundColor: colors.backdrop },
+    content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl },
+  });

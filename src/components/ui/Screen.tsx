@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { useAction } from '../../hooks/useAction';
+import { useStyles } from '../../hooks/useTheme';
+import { type Colors, spacing } from '../../theme';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Goes at the end of the header. */
+  trailing?: ReactNode;
+}
+
+/** The background, below the status bar. */
+export function Screen({ children }: PropsWithChildren) {
+  const styles = useStyles(createStyles);
+  return <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>{children}</View>;
+}
+
+/** The root of a tab, with a large title. */
+export function TabScreen({ title, subtitle, trailing, children }: PropsWithChildren<ScreenProps>) {
+  const styles = useStyles(createStyles);
+  return (
+    <Screen>
+      <View style={[styles.header, styles.tabHeader]}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+/** A pushed screen, with a back button. */
+export function StackScreen({ title, subtitle, trailing, children }: PropsWithChildren<ScreenProps>) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const goBack = useAction(useNavigation().goBack).run;
+  return (
+    <Screen>
+      <View style={[styles.header, styles.stackHeader]}>
+        <IconButton
+          icon="chevron-back"
+          iconSize={26}
+          tone="primary"
+          label={t('common.back')}
+          onPress={goBack}
+        />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" tone="secondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const createStyles = (colors: Colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    tabHeader: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+    stackHeader: {
+      paddingLeft: spacing.xs,
+      paddingRight: spacing.lg,
+      paddingVertical: spacing.xs,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border,
+    },
+    titles: { flex: 1 },
+  });

@@ -1,0 +1,23 @@
+import { createContext, useCallback, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from './useRuntime';
+import { RuleError } from '../domain/errors';
+
+export const ErrorToastContext = createContext<((message: string) => void) | null>(null);
+
+/** Returns a function that tells the user about a failure, in the user's language. */
+export function useShowError(): (error: unknown) => void {
+  const { t } = useTranslation();
+  const { adapters } = useRuntime();
+  const showToast = useContext(ErrorToastContext);
+  if (!showToast) throw new Error('useShowError requires an ErrorToastProvider');
+
+  return useCallback(
+    (error) => {
+      if (!(error instanceof RuleError)) adapters.logError(error);
+      showToast(t(`errors.${error instanceof RuleError ? error.code : 'unexpected'}`));
+    },
+    [adapters, showToast, t],
+  );
+}

@@ -1,0 +1,49 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { TabParamList } from './types';
+import { Icon } from '../components/ui/Icon';
+import { useColors } from '../hooks/useTheme';
+import { VenuesScreen } from '../screens/venues/VenuesScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 56;
+const TAB_ICONS = { visits: 'clipboard', venues: 'storefront', sync: 'sync', settings: 'settings' } as const;
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  function getTabOptions(tab: keyof typeof TAB_ICONS): BottomTabNavigationOptions {
+    const icon = TAB_ICONS[tab];
+    return {
+      title: t(`common.tabs.${tab}`),
+      tabBarAccessibilityLabel: t(`common.tabs.${tab}`),
+      tabBarIcon: ({ focused }) => (
+        <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'primary' : 'secondary'} size={25} />
+      ),
+    };
+  }
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '600' },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: colors.background,
+          borderTopWidth: 1,
+          elevation: 0,
+        },
+      }}
+    >
+      <Tab.Screen name="Venues" component={VenuesScreen} options={getTabOptions('venues')} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,25 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Visits: undefined;
+  Venues: undefined;
+  Sync: undefined;
+  Settings: undefined;
+};
+
+export type RootParamList = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  VenueDetail: { venueId: string };
+  Visit: { visitId: string };
+  MeterEntry: { visitId: string; machineId: string };
+  TotalCount: { visitId: string };
+  Receipt: { visitId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
+
+export function useRootNavigation() {
+  return useNavigation<NativeStackNavigationProp<RootParamList>>();
+}

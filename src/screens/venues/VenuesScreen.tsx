@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { CardFlatList } from '../../components/ui/CardFlatList';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { TabScreen } from '../../components/ui/Screen';
+import { SearchField } from '../../components/ui/SearchField';
+import { VenueRow } from '../../components/venues/VenueRow';
+import { joinCaption } from '../../domain/text';
+import { useVenueList } from '../../hooks/useVenueList';
+import { useRootNavigation } from '../../navigation/types';
+
+export function VenuesScreen() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { items, venueCount, machineCount, searchText, changeSearchText, loadNextPage } = useVenueList();
+  const hasVenues = venueCount > 0;
+  const subtitle = joinCaption(
+    t('venues.count', { count: venueCount }),
+    t('machine.count', { count: machineCount }),
+  );
+
+  return (
+    <TabScreen title={t('common.tabs.venues')} subtitle={hasVenues ? subtitle : undefined}>
+      <CardFlatList
+        header={
+          hasVenues && (
+            <SearchField label={t('venues.search')} value={searchText} onChangeText={changeSearchText} />
+          )
+        }
+        items={items}
+        getKey={({ venue }) => venue.id}
+        renderRow={(item) => (
+          <VenueRow
+            item={item}
+            onPress={() => navigation.navigate('VenueDetail', { venueId: item.venue.id })}
+          />
+        )}
+        onEndReached={loadNextPage}
+        ListEmptyComponent={
+          hasVenues ? (
+            <EmptyState
+              icon="search"
+              title={t('venues.noResults.title')}
+              message={t('venues.noResults.message', { query: searchText.trim() })}
+            />
+          ) : (
+            <EmptyState
+              icon="storefront-outline"
+              title={t('venues.empty.title')}
+              message={t('venues.empty.message')}
+            />
+          )
+        }
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildMachine, buildVenue } from '../../../dev/testing/builders';
+import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
+import { pressButton, renderVisitScreen } from '../../../dev/testing/screens';
+import { createOpenVisit } from '../../../dev/testing/visits';
+
+test('a blocked Close visit leads to the unread machine', async () => {
+  const { device, runtime } = await createOfflinePhone({
+    machines: [buildMachine(), buildMachine({ id: 'M002', code: 'VL-003' })],
+  });
+  createOpenVisit(runtime, { machineId: 'M001' });
+  await renderVisitScreen(device);
+
+  await pressButton('Close visit');
+  await pressButton('Read VL-003');
+
+  expect(screen.getByRole('heading', { name: 'VL-003' })).toBeVisible();
+});
+
+test('a machine that the office removed stays on the visit, flagged', async () => {
+  const { device, runtime } = await createOfflinePhone();
+  createOpenVisit(runtime);
+  storeMasterRows(runtime, { machines: [buildMachine({ status: 'removed' })] });
+
+  await renderVisitScreen(device);
+
+  expect(screen.getByRole('button', { name: /^SL-001.*Removed by office/ })).toBeVisible();
+});
+
+test('says which term changed under the visit', async () => {
+  const { device, runtime } = await createOfflinePhone();
+  createOpenVisit(runtime);
+  storeMasterRows(runtime, { venues: [buildVenue({ managerSharePct: 60 })] });
+
+  await renderVisitScreen(device);
+
+  expect(screen.getByText('Venue share: 50% → 60%')).toBeVisible();
+});
+
+test('discarding the visit returns to a venue with no open visit', async () => {
+  const { device } = await createOfflinePhone();
+  await renderVisitScreen(device);
+
+  await pressButton('Discard visit');
+  await pressButton('Delete');
+
+  expect(screen.getByRole('button', { name: 'Start visit' })).toBeVisible();
+});

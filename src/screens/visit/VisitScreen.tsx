@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/ui/Banner';
+import { CardFlatList } from '../../components/ui/CardFlatList';
+import { DeleteButton } from '../../components/ui/DeleteButton';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { StackScreen } from '../../components/ui/Screen';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { ChangesBanner } from '../../components/visit/ChangesBanner';
+import { describeProgress } from '../../components/visit/describeProgress';
+import { EditableVisit } from '../../components/visit/EditableVisit';
+import { NetBar } from '../../components/visit/NetBar';
+import { UnreadMachinesDialog } from '../../components/visit/UnreadMachinesDialog';
+import { VisitMachineRow } from '../../components/visit/VisitMachineRow';
+import { joinCaption } from '../../domain/text';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useVisit } from '../../hooks/useVisit';
+import type { RootScreenProps } from '../../navigation/types';
+import type { VisitDetail } from '../../services/visit/loading';
+
+export function VisitScreen({ route }: RootScreenProps<'Visit'>) {
+  return (
+    <EditableVisit visitId={route.params.visitId}>
+      {(detail) => <VisitContent detail={detail} />}
+    </EditableVisit>
+  );
+}
+
+function VisitContent({ detail }: { detail: VisitDetail }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const actions = useVisit(detail);
+  const { visit, machines, progress } = detail;
+  const progressLabel = describeProgress(t, progress);
+  const subtitle = joinCaption(
+    t('visit.started', { time: formatDate(visit.startedAt, 'time') }),
+    visit.position && t('visit.locationRecorded'),
+  );
+
+  return (
+    <StackScreen title={visit.snapshot.venue.name} subtitle={subtitle}>
+      <CardFlatList
+        header={
+          <>
+            {visit.rejection && (
+              <Banner
+                tone="danger"
+                icon="alert-circle"
+                title={t('visit.rejected.title')}
+                message={visit.rejection.reason ?? t('visit.rejected.refused')}
+              />
+            )}
+            <ChangesBanner
+              title={t('visit.changes.appliedTitle')}
+              changes={detail.appliedChanges}
+              actionLabel={t('visit.changes.dismiss')}
+              onAction={actions.dismissChanges}
+            />
+            <ChangesBanner
+              title={t('visit.changes.availableTitle')}
+              changes={detail.availableChanges}
+              actionLabel={t('visit.changes.adopt')}
+              onAction={actions.adoptTerms}
+            />
+            <SectionHeader title={progressLabel} />
+            <ProgressBar label={progressLabel} value={progress.readCount} maximum={progress.machineCount} />
+          </>
+        }
+        items={machines}
+        getKey={({ machine }) => machine.id}
+        renderRow={(item) => (
+          <VisitMachineRow item={item} onPress={() => actions.openMeterEntry(item.machine.id)} />
+        )}
+        footer={
+          visit.state === 'open' && (
+            <DeleteButton
+              label={t('visit.discard.action')}
+              question={t('visit.discard.title')}
+              consequence={t('visit.discard.message')}
+              onDelete={actions.confirmDiscard}
+            />
+          )
+        }
+      />
+      <NetBar netCents={progress.netCents} onClose={actions.openTotalCount} />
+      {actions.isCloseBlocked && (
+        <UnreadMachinesDialog
+          machines={actions.unreadMachines}
+          onSelect={actions.openMeterEntry}
+          onDismiss={actions.dismissCloseBlocked}
+        />
+      )}
+    </StackScreen>
+  );
+}
