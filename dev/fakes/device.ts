@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { MemoryDatabase } from './database';
+import { createFakePhotoFiles } from './photoFiles';
 import { createMemoryStorage } from './storage';
 import type { Adapters } from '../../src/adapters/types';
 import type { NetworkType } from '../../src/domain/types';
@@ -37,6 +38,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
         }),
     },
     location: { getPosition: async () => (conditions.getState().locationAllowed ? FAKE_POSITION : null) },
+    photoFiles: createFakePhotoFiles(),
     fetch: async (input, init) => {
       if (conditions.getState().networkType === 'none') throw new TypeError('fetch failed: networkType=none');
       return sendRequest(input, init);

@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
 
-import { createBrowserStorage, openBrowserDatabase } from './browserStorage';
+import { createBrowserPhotoStore, createBrowserStorage, openBrowserDatabase } from './browserStorage';
 import { App } from '../../src/App';
 import { createFakeDevice } from '../fakes/device';
+import { createFakePhotoFiles } from '../fakes/photoFiles';
 
 async function startPreview(): Promise<void> {
   const db = await openBrowserDatabase();
@@ -10,6 +11,7 @@ async function startPreview(): Promise<void> {
     openDatabase: () => db,
     keyValueStorage: createBrowserStorage('keyValue/'),
     secureStorage: createBrowserStorage('secure/'),
+    photoFiles: createFakePhotoFiles(createBrowserPhotoStore('photo/')),
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
     defaultApiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   });

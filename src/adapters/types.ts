@@ -34,6 +34,24 @@ export interface LocationAdapter {
   getPosition(): Promise<Position | null>;
 }
 
+/** One `<photoId>.jpg` for each photo, in a directory that the system never clears. */
+export interface PhotoFiles {
+  /** Stores a captured picture as a JPEG of at most MAX_PHOTO_SIDE_PX on its longer side. */
+  importPicture(photoId: string, pictureUri: string): Promise<void>;
+  hasPhoto(photoId: string): boolean;
+  /** For display. Never store it, because the directory's path can change between launches. */
+  getUri(photoId: string): string;
+  /** A FormData value that is sent under the file's name. The file must exist. */
+  getUploadPart(photoId: string): Blob;
+  /** Milliseconds since the epoch, or null when the file does not exist. */
+  getModifiedTimeMs(photoId: string): number | null;
+  /** Rejects when the file does not exist. */
+  readBase64(photoId: string): Promise<string>;
+  /** Does nothing when the file does not exist. */
+  deletePhoto(photoId: string): void;
+  listPhotoIds(): string[];
+}
+
 /** Everything that touches the device. The entry point passes the implementations to `<App>`. */
 export interface Adapters {
   openDatabase(): Database;
@@ -41,6 +59,7 @@ export interface Adapters {
   secureStorage: SecureStorage;
   network: NetworkAdapter;
   location: LocationAdapter;
+  photoFiles: PhotoFiles;
   fetch: typeof fetch;
   getCurrentTime(): Date;
   createUuid(): string;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
 
 import { ColorSchemeContext } from '../hooks/useTheme';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { VenueDetailScreen } from '../screens/venues/VenueDetailScreen';
 import { MeterEntryScreen } from '../screens/visit/MeterEntryScreen';
 import { VisitScreen } from '../screens/visit/VisitScreen';
@@ -26,6 +27,11 @@ export function RootNavigator() {
           <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
           <Stack.Screen name="Visit" component={VisitScreen} />
           <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

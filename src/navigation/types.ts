@@ -14,6 +14,7 @@ export type RootParamList = {
   VenueDetail: { venueId: string };
   Visit: { visitId: string };
   MeterEntry: { visitId: string; machineId: string };
+  PhotoViewer: { photoId: string; caption: string };
   TotalCount: { visitId: string };
   Receipt: { visitId: string };
 };

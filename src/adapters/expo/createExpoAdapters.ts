@@ -7,6 +7,7 @@ import { openDatabaseSync } from 'expo-sqlite';
 import type { Adapters } from '../types';
 import { location } from './location';
 import { network } from './network';
+import { photoFiles } from './photoFiles';
 import { secureStorage } from './secureStorage';
 
 const HAPTIC_TYPES = {
@@ -21,6 +22,7 @@ export function createExpoAdapters(): Adapters {
     secureStorage,
     network,
     location,
+    photoFiles,
     fetch: (input, init) => fetch(input, init),
     getCurrentTime: () => new Date(),
     createUuid: randomUUID,
