@@ -1,6 +1,11 @@
-// The Jest mocks that these native libraries publish. The app's own modules are never mocked.
+import { runInThisContext } from 'node:vm';
+
 import 'react-native-gesture-handler/jestSetup';
 
+// jest-expo installs a fetch that sends nothing. Node's is in the context outside the test's sandbox.
+globalThis.fetch = runInThisContext('fetch');
+
+// The Jest mocks that these native libraries publish. The app's own modules are never mocked.
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -1,0 +1,68 @@
+import { authorizeToken, createUser, logIn } from './accounts';
+import { getMasterData, putCompany, putMachine, putVenue } from './masterData';
+import { ProblemError } from './problem';
+import type { ParsedRequest } from './request';
+import type { ServerState } from './state';
+import { submitVisit } from './submission';
+import { decideMovement, getPhoto, getVisitChanges, getVisitDetail, reviewVisit } from './visits';
+import type { paths } from '../../src/domain/contract.gen';
+import type { Schemas } from '../../src/domain/types';
+
+type Route = `${'GET' | 'POST' | 'PUT'} ${keyof paths}`;
+
+const PATH_ID_PATTERN = /(?<=^\/photos\/|^\/office\/\w+\/)[^/]+/;
+
+/** Throws a ProblemError for a request that the API refuses. */
+export function routeRequest(state: ServerState, request: ParsedRequest): Response {
+  const { method, path, token, since, json } = request;
+  const route = `${method} ${path.replace(PATH_ID_PATTERN, '{id}')}` as Route;
+  const id = decodeURIComponent(PATH_ID_PATTERN.exec(path)?.[0] ?? '');
+
+  switch (route) {
+    case 'GET /healthz':
+      return Response.json({ status: 'ok' });
+    case 'POST /auth/login':
+      return Response.json(logIn(state, json as Schemas['Credentials']));
+    case 'POST /auth/logout':
+      authorizeToken(state, token);
+      state.userIdsByToken.delete(token);
+      return new Response(null, { status: 204 });
+    case 'GET /master':
+      authorizeToken(state, token);
+      return Response.json(getMasterData(state, since));
+    case 'POST /visits':
+      return submitVisit(state, authorizeToken(state, token, 'collector'), request);
+    case 'GET /visits/changes':
+      return Response.json(getVisitChanges(state, authorizeToken(state, token, 'collector'), since));
+    case 'GET /photos/{id}':
+      return getPhoto(state, authorizeToken(state, token), id);
+    default:
+      if (path.startsWith('/office/')) authorizeToken(state, token, 'office');
+      return routeOfficeRequest(state, route, id, json);
+  }
+}
+
+function routeOfficeRequest(state: ServerState, route: Route, id: string, json: unknown): Response {
+  switch (route) {
+    case 'POST /office/users':
+      return Response.json(createUser(state, json as Schemas['UserInput']), { status: 201 });
+    case 'PUT /office/company':
+      return Response.json(putCompany(state, json as Schemas['CompanyInput']));
+    case 'PUT /office/venues/{id}':
+      return Response.json(putVenue(state, id, json as Schemas['VenueInput']));
+    case 'PUT /office/machines/{id}':
+      return Response.json(putMachine(state, id, json as Schemas['MachineInput']));
+    case 'GET /office/visits/{id}':
+      return Response.json(getVisitDetail(state, id));
+    case 'POST /office/visits/{id}/reject':
+      return Response.json(reviewVisit(state, id, 'rejected', json as Schemas['RejectRequest']));
+    case 'POST /office/visits/{id}/void':
+      return Response.json(reviewVisit(state, id, 'voided', json as Schemas['VoidRequest']));
+    case 'POST /office/movements/{id}/apply':
+      return Response.json(decideMovement(state, id, 'applied'));
+    case 'POST /office/movements/{id}/cancel':
+      return Response.json(decideMovement(state, id, 'cancelled'));
+    default:
+      throw new ProblemError('not_found', `the fake server has no route "${route}"`);
+  }
+}
