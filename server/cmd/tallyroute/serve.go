@@ -1,9 +1,6 @@
 package main
 
 import (
-	"fmt"
-	"net"
-
 	"github.com/spf13/cobra"
 
 	"tallyroute/server/internal/httpserver"
@@ -20,9 +17,9 @@ func newServeCommand() *cobra.Command {
 				if err != nil {
 					return err
 				}
-				listener, err := new(net.ListenConfig).Listen(command.Context(), "tcp", app.settings.ListenAddress)
+				listener, err := httpserver.Listen(command.Context(), app.settings)
 				if err != nil {
-					return fmt.Errorf("listen on LISTEN_ADDRESS=%q: %w", app.settings.ListenAddress, err)
+					return err
 				}
 				return httpserver.Serve(command.Context(), listener, router, app.logger)
 			})

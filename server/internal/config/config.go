@@ -12,6 +12,8 @@ type Config struct {
 	DatabaseURL            string     `env:"DATABASE_URL,notEmpty"`
 	DatabaseMaxConnections int        `env:"DATABASE_MAX_CONNECTIONS" envDefault:"16"`
 	ListenAddress          string     `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	TLSCertFile            string     `env:"TLS_CERT_FILE"`
+	TLSKeyFile             string     `env:"TLS_KEY_FILE"`
 	CORSAllowedOrigins     []string   `env:"CORS_ALLOWED_ORIGINS"`
 	TrustedProxies         []string   `env:"TRUSTED_PROXIES"`
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
