@@ -1,9 +1,13 @@
 package httpapi
 
-import "context"
+import (
+	"context"
+
+	"github.com/gin-gonic/gin"
+)
 
 func (h *handler) LogIn(ctx context.Context, request LogInRequestObject) (LogInResponseObject, error) {
-	result, err := h.service.LogIn(ctx, *request.Body)
+	result, err := h.service.LogIn(ctx, *request.Body, ctx.(*gin.Context).ClientIP())
 	return LogIn200JSONResponse(result), err
 }
 

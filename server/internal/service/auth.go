@@ -16,8 +16,8 @@ const deviceSessionLifetime = 30 * 24 * time.Hour
 var errInvalidCredentials = domain.Errorf(domain.CodeInvalidCredentials, "username or password is incorrect")
 
 // LogIn verifies credentials, registers the device and starts a session.
-func (s *Service) LogIn(ctx context.Context, credentials domain.Credentials) (domain.LoginResult, error) {
-	user, err := s.verifyCredentials(ctx, credentials.Username, credentials.Password)
+func (s *Service) LogIn(ctx context.Context, credentials domain.Credentials, clientIP string) (domain.LoginResult, error) {
+	user, err := s.verifyCredentials(ctx, credentials, clientIP)
 	if err != nil {
 		return domain.LoginResult{}, err
 	}
@@ -62,15 +62,27 @@ func (s *Service) Authenticate(ctx context.Context, token string) (domain.Actor,
 	return owner.Actor, nil
 }
 
-func (s *Service) verifyCredentials(ctx context.Context, username, password string) (domain.User, error) {
-	if !domain.IsStorableText(username) {
-		return domain.User{}, errInvalidCredentials
+// verifyCredentials is the rate-limited password check of every login. A browser has no DeviceID.
+func (s *Service) verifyCredentials(ctx context.Context, credentials domain.Credentials, clientIP string) (domain.User, error) {
+	username := domain.NormalizeUsername(domain.SanitizeText(credentials.Username))
+	isOwnDevice, err := s.store.IsLastDeviceUser(ctx, credentials.DeviceID, username)
+	if err != nil {
+		return domain.User{}, err
 	}
-	user, err := s.store.GetUserByUsername(ctx, domain.NormalizeUsername(username))
+	buckets := listLoginBuckets(username, credentials.DeviceID, isOwnDevice, clientIP)
+	if err := s.loginLimiter.checkLimits(buckets, s.now()); err != nil {
+		return domain.User{}, err
+	}
+
+	user, err := s.store.GetUserByUsername(ctx, username)
 	if err != nil && domain.GetErrorCode(err) != domain.CodeNotFound {
 		return domain.User{}, err
 	}
-	if !s.passwords.verifyPassword(user.PasswordHash, password) {
+	failed := !s.passwords.verifyPassword(user.PasswordHash, credentials.Password)
+	if err := s.loginLimiter.recordResult(buckets, failed, s.now()); err != nil {
+		return domain.User{}, err
+	}
+	if failed {
 		return domain.User{}, errInvalidCredentials
 	}
 	if !user.Active {

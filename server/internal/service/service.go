@@ -23,14 +23,20 @@ func DefaultOptions() Options {
 
 // Service implements the use cases. It is safe for concurrent use.
 type Service struct {
-	store     *storage.Store
-	now       func() time.Time
-	passwords passwordHasher
+	store        *storage.Store
+	now          func() time.Time
+	passwords    passwordHasher
+	loginLimiter *loginLimiter
 }
 
 // New returns a Service over store.
 func New(store *storage.Store, options Options) *Service {
-	return &Service{store: store, now: options.Now, passwords: passwordHasher{cost: options.PasswordHashCost}}
+	return &Service{
+		store:        store,
+		now:          options.Now,
+		passwords:    passwordHasher{cost: options.PasswordHashCost},
+		loginLimiter: newLoginLimiter(),
+	}
 }
 
 // GetCurrentTime reads the clock that the use cases share.

@@ -30,3 +30,10 @@ func (s *Store) RecordDeviceLogin(ctx context.Context, deviceID string, userID u
 func (s *Store) RecordDeviceSync(ctx context.Context, deviceID string, now time.Time) error {
 	return s.db.WithContext(ctx).Model(&domain.Device{ID: deviceID}).Update("last_sync_at", now).Error
 }
+
+// IsLastDeviceUser reports whether username, which must be normalized, made the last login on deviceID.
+func (s *Store) IsLastDeviceUser(ctx context.Context, deviceID, username string) (bool, error) {
+	return hasRow(s.db.WithContext(ctx).Table("devices").
+		Joins("JOIN users ON users.id = devices.last_user_id").
+		Where("devices.id = ? AND users.username = ?", deviceID, username))
+}
