@@ -26,13 +26,13 @@ func (c *Client) Get(path string) Response {
 // Post sends body as JSON.
 func (c *Client) Post(path string, body any) Response {
 	c.server.t.Helper()
-	return c.sendJSON(http.MethodPost, path, body)
+	return c.Do(c.NewJSONRequest(http.MethodPost, path, body))
 }
 
 // Put sends body as JSON.
 func (c *Client) Put(path string, body any) Response {
 	c.server.t.Helper()
-	return c.sendJSON(http.MethodPut, path, body)
+	return c.Do(c.NewJSONRequest(http.MethodPut, path, body))
 }
 
 // Do sends request.
@@ -47,11 +47,12 @@ func (c *Client) Do(request *http.Request) Response {
 	return response
 }
 
-func (c *Client) sendJSON(method, path string, body any) Response {
+// NewJSONRequest builds a request with body as JSON.
+func (c *Client) NewJSONRequest(method, path string, body any) *http.Request {
 	c.server.t.Helper()
 	encoded, err := json.Marshal(body)
 	require.NoError(c.server.t, err)
 	request := httptest.NewRequestWithContext(c.server.t.Context(), method, path, bytes.NewReader(encoded))
 	request.Header.Set("Content-Type", "application/json")
-	return c.Do(request)
+	return request
 }

@@ -2,6 +2,7 @@
 package apitest
 
 import (
+	"io"
 	"log/slog"
 	"net/http"
 	"sync/atomic"
@@ -41,15 +42,20 @@ func NewServer(t testing.TB) *Server {
 	server := &Server{t: t, DatabaseURL: testdb.CreateDatabase(t)}
 	store := testdb.OpenStore(t, server.DatabaseURL)
 	server.Service = service.New(store, service.Options{Now: server.Now, PasswordHashCost: bcrypt.MinCost})
-	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
-	router, err := httpserver.NewRouter(config.Config{}, server.Service, logger)
-	require.NoError(t, err)
-
-	server.Router = router
+	server.ConfigureRouter(config.Config{LogLevel: slog.LevelWarn}, t.Output())
 	server.Anonymous = &Client{server: server}
 	server.Office = server.CreateClient("office", domain.RoleOffice)
 	server.Collector = server.CreateClient("collector", domain.RoleCollector)
 	return server
+}
+
+// ConfigureRouter replaces the router with one that has settings and logs to logOutput.
+func (s *Server) ConfigureRouter(settings config.Config, logOutput io.Writer) {
+	s.t.Helper()
+	logger := slog.New(slog.NewJSONHandler(logOutput, &slog.HandlerOptions{Level: settings.LogLevel}))
+	router, err := httpserver.NewRouter(settings, s.Service, logger)
+	require.NoError(s.t, err)
+	s.Router = router
 }
 
 // Now returns the server's clock.

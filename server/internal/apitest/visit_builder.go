@@ -22,7 +22,9 @@ type VisitBuilder struct {
 }
 
 // NewVisit starts revision 1 of a visit that closes now, with the terms of NewVenueInput and no old debt.
+// Visits close in the order of these calls, whenever they are submitted.
 func (c *Client) NewVisit(venueID string) *VisitBuilder {
+	c.server.AdvanceClock(time.Microsecond)
 	closedAt := c.server.Now().UTC().Truncate(time.Microsecond)
 	return c.EditVisit(domain.Visit{
 		ID:            uuid.New(),

@@ -1,0 +1,150 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"tallyroute/server/internal/apitest"
+	"tallyroute/server/internal/domain"
+)
+
+func newFault(outOfService bool) domain.Breakdown {
+	return domain.Breakdown{MachineID: "M001", Description: "Hopper jam", Status: domain.BreakdownOpen, OutOfService: outOfService}
+}
+
+// newFix closes the first breakdown of faultVisit.
+func newFix(faultVisit domain.Visit) domain.Breakdown {
+	return domain.Breakdown{MachineID: "M001", Status: domain.BreakdownFixed, FixedBreakdownID: &faultVisit.Breakdowns[0].ID}
+}
+
+func putMachineStatus(server *apitest.Server, status domain.MachineStatus) {
+	input := apitest.NewMachineInput("V001")
+	input.Status = status
+	server.PutMachine("M001", input)
+}
+
+func requireMachineState(t *testing.T, server *apitest.Server, expectedStatus domain.MachineStatus, expectedOpenCount int) {
+	t.Helper()
+	machine := server.GetMachine("M001")
+	require.Equal(t, expectedStatus, machine.Status)
+	require.Len(t, machine.OpenBreakdowns, expectedOpenCount)
+}
+
+func TestOpenBreakdownReachesMasterData(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+
+	visit := server.Collector.NewVisit("V001").AddBreakdown(newFault(false)).Submit()
+
+	requireMachineState(t, server, domain.MachineActive, 1)
+	breakdown := server.GetMachine("M001").OpenBreakdowns[0]
+	require.Equal(t, visit.Breakdowns[0].ID, breakdown.ID)
+	require.Equal(t, "Hopper jam", breakdown.Description)
+	require.Equal(t, visit.ClosedAt, breakdown.ReportedAt.UTC())
+}
+
+func TestBreakdownTakesMachineOutOfService(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+
+	server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+
+	requireMachineState(t, server, domain.MachineOutOfService, 1)
+}
+
+func TestFixByAnotherCollectorReturnsMachineToService(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+
+	server.CreateClient("second", domain.RoleCollector).NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+
+	requireMachineState(t, server, domain.MachineActive, 0)
+}
+
+func TestMachineStaysOutOfServiceUntilEveryOutageIsFixed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).AddBreakdown(newFault(true)).Submit()
+
+	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+
+	requireMachineState(t, server, domain.MachineOutOfService, 1)
+}
+
+func TestFixThatArrivesBeforeItsFaultClosesIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Build()
+	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+
+	server.Collector.SendVisit(faultVisit).RequireStatus(http.StatusCreated)
+
+	requireMachineState(t, server, domain.MachineActive, 0)
+}
+
+func TestRevisionThatOmitsFaultReturnsMachineToService(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	visit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	server.RejectVisit(visit)
+
+	server.Collector.ReviseVisit(visit).Modify(func(visit *domain.Visit) { visit.Breakdowns = []domain.Breakdown{} }).Submit()
+
+	requireMachineState(t, server, domain.MachineActive, 0)
+}
+
+func TestVoidingFaultReturnsMachineToService(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	visit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+
+	server.VoidVisit(visit, true)
+
+	requireMachineState(t, server, domain.MachineActive, 0)
+}
+
+func TestVoidingFixReopensFault(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	fixVisit := server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+
+	server.VoidVisit(fixVisit, false)
+
+	requireMachineState(t, server, domain.MachineOutOfService, 1)
+}
+
+func TestFixEndsOutageThatOfficeSet(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(false)).Submit()
+	putMachineStatus(server, domain.MachineOutOfService)
+
+	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+
+	requireMachineState(t, server, domain.MachineActive, 0)
+}
+
+func TestMinorFaultKeepsOutageThatOfficeSet(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	putMachineStatus(server, domain.MachineOutOfService)
+
+	server.Collector.NewVisit("V001").AddBreakdown(newFault(false)).Submit()
+
+	requireMachineState(t, server, domain.MachineOutOfService, 1)
+}
+
+func TestFixDoesNotActivateRemovedMachine(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	putMachineStatus(server, domain.MachineRemoved)
+
+	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+
+	requireMachineState(t, server, domain.MachineRemoved, 0)
+}
