@@ -1,0 +1,58 @@
+import { userInfo } from 'node:os';
+
+import { Client, defaults, escapeIdentifier } from 'pg';
+
+import { SetupError } from '../setupError';
+
+const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/postgres';
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// pg's default role is $USER, which can be unset. The Go server's driver asks the operating system.
+defaults.user = userInfo().username;
+
+/** The URL of database `name` on the server of DATABASE_URL. */
+export function getDatabaseUrl(name: string): string {
+  const url = new URL(getAdminUrl());
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+export async function hasDatabase(name: string): Promise<boolean> {
+  const { rowCount } = await executeStatement('SELECT FROM pg_database WHERE datname = $1', [name]);
+  return rowCount === 1;
+}
+
+export async function createDatabase(name: string): Promise<void> {
+  await executeStatement(`CREATE DATABASE ${escapeIdentifier(name)}`);
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await executeStatement(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`);
+}
+
+export async function renameDatabase(name: string, newName: string): Promise<void> {
+  await executeStatement(`ALTER DATABASE ${escapeIdentifier(name)} RENAME TO ${escapeIdentifier(newName)}`);
+}
+
+function getAdminUrl(): string {
+  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+}
+
+async function executeStatement(statement: string, values: string[] = []) {
+  let client: Client | undefined;
+  try {
+    client = new Client({
+      connectionString: new URL(getAdminUrl()).href,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
+    await client.connect();
+    return await client.query(statement, values);
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new SetupError(
+      `Cannot use PostgreSQL (${message || code}): set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/postgres, with a role that can create databases.`,
+    );
+  } finally {
+    await client?.end();
+  }
+}

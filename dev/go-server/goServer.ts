@@ -1,0 +1,91 @@
+import type { ChildProcess } from 'node:child_process';
+import { rename } from 'node:fs/promises';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { createDatabase, dropDatabase, getDatabaseUrl } from './database';
+import type { ListenOptions, RunningServer } from '../api-client/types';
+import { PROJECT_DIRECTORY, startProcess, stopProcess, waitForSuccess } from '../childProcess';
+import { OFFICE_USER } from '../seed/users';
+
+/** For a test hook that starts the server. It covers compiling with an empty build cache. */
+export const SERVER_START_TIMEOUT_MS = 600_000;
+
+const BINARY_PATH = path.join(PROJECT_DIRECTORY, 'server/bin/tallyroute');
+
+export interface GoServer extends RunningServer {
+  process: ChildProcess;
+}
+
+let build: Promise<void> | undefined;
+
+/** Starts the Go server on a new database that has only OFFICE_USER. `stop` drops the database. */
+export async function startTestServer(options: ListenOptions = {}): Promise<RunningServer> {
+  const databaseName = `tallyroute_test_${crypto.randomUUID().replaceAll('-', '')}`;
+  try {
+    await initializeDatabase(databaseName);
+    const server = await startGoServer(databaseName, options);
+    return { ...server, stop: () => server.stop().then(() => dropDatabase(databaseName)) };
+  } catch (error) {
+    await dropDatabase(databaseName);
+    throw error;
+  }
+}
+
+/** Creates and migrates a database, and adds OFFICE_USER. */
+export async function initializeDatabase(databaseName: string): Promise<void> {
+  await createDatabase(databaseName);
+  const { username, displayName, role, password } = OFFICE_USER;
+  const args = ['create-user', '--username', username, '--display-name', displayName, '--role', role];
+  const child = await startProcess(await getBinaryPath(), args, {
+    env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseName), LOG_LEVEL: 'warn' },
+    stdio: ['pipe', 'ignore', 'inherit'],
+  });
+  child.stdin?.end(password);
+  await waitForSuccess(child);
+}
+
+/** Resolves once the server has applied its migrations and listens. */
+export async function startGoServer(
+  databaseName: string,
+  { host = '127.0.0.1', port = 0, allowedOrigins = [] }: ListenOptions = {},
+): Promise<GoServer> {
+  const child = await startProcess(await getBinaryPath(), ['serve'], {
+    env: {
+      ...process.env,
+      DATABASE_URL: getDatabaseUrl(databaseName),
+      LISTEN_ADDRESS: `${host}:${port}`,
+      CORS_ALLOWED_ORIGINS: allowedOrigins.join(','),
+      LOG_LEVEL: 'info',
+    },
+    stdio: ['ignore', 'inherit', 'pipe'],
+  });
+  const baseUrl = `http://127.0.0.1:${await readListeningPort(child)}`;
+  return { baseUrl, fetch, process: child, stop: () => stopProcess(child) };
+}
+
+/** Takes the port from the server's log, and forwards every line above the INFO level. */
+function readListeningPort(child: ChildProcess): Promise<string> {
+  return new Promise((resolve, reject) => {
+    waitForSuccess(child).catch(reject);
+    createInterface(child.stderr!).on('line', (line) => {
+      const port = /"msg":"listening","address":"[^"]*:(\d+)"/.exec(line)?.[1];
+      if (port) resolve(port);
+      if (!line.includes('"level":"INFO"')) process.stderr.write(`${line}\n`);
+    });
+  });
+}
+
+/** Builds the server on the first call. */
+async function getBinaryPath(): Promise<string> {
+  await (build ??= buildBinary());
+  return BINARY_PATH;
+}
+
+// The rename is atomic, so parallel test workers never run a partly written file.
+async function buildBinary(): Promise<void> {
+  const outputPath = `${BINARY_PATH}-${process.pid}`;
+  const args = ['-C', 'server', 'build', '-o', outputPath, './cmd/tallyroute'];
+  await waitForSuccess(await startProcess('go', args, { stdio: 'inherit' }));
+  await rename(outputPath, BINARY_PATH);
+}
