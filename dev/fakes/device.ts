@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { MemoryDatabase } from './database';
 import { createFakePhotoFiles } from './photoFiles';
+import { createFakeSharing, type SharedItem } from './sharing';
 import { createMemoryStorage } from './storage';
 import type { Adapters } from '../../src/adapters/types';
 import type { NetworkType } from '../../src/domain/types';
@@ -26,6 +27,8 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     clockOffsetMs: 0,
   }));
 
+  const sharedItems: SharedItem[] = [];
+
   const adapters: Adapters = {
     openDatabase: () => db,
     keyValueStorage: createMemoryStorage(),
@@ -43,6 +46,8 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
       if (conditions.getState().networkType === 'none') throw new TypeError('fetch failed: networkType=none');
       return sendRequest(input, init);
     },
+    ...createFakeSharing((item) => sharedItems.push(item)),
+    datePicker: { type: 'dialog', pickDate: async ({ value }) => value },
     getCurrentTime: () => new Date(Date.now() + conditions.getState().clockOffsetMs),
     createUuid: () => crypto.randomUUID(),
     getLanguageCodes: () => ['en'],
@@ -52,5 +57,5 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     allowsHttp: true,
     ...overrides,
   };
-  return { adapters, conditions };
+  return { adapters, conditions, sharedItems };
 }

@@ -1,9 +1,12 @@
 import { registerRootComponent } from 'expo';
 
+import { BrowserCalendar } from './BrowserCalendar';
+import { openSharedItem } from './browserSharing';
 import { createBrowserPhotoStore, createBrowserStorage, openBrowserDatabase } from './browserStorage';
 import { App } from '../../src/App';
 import { createFakeDevice } from '../fakes/device';
 import { createFakePhotoFiles } from '../fakes/photoFiles';
+import { createFakeSharing } from '../fakes/sharing';
 
 async function startPreview(): Promise<void> {
   const db = await openBrowserDatabase();
@@ -12,6 +15,8 @@ async function startPreview(): Promise<void> {
     keyValueStorage: createBrowserStorage('keyValue/'),
     secureStorage: createBrowserStorage('secure/'),
     photoFiles: createFakePhotoFiles(createBrowserPhotoStore('photo/')),
+    ...createFakeSharing(openSharedItem),
+    datePicker: { type: 'inline', Calendar: BrowserCalendar },
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
     defaultApiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   });

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { NetworkType, Position } from '../domain/types';
 
 export type SqlValue = string | number | null;
@@ -52,6 +54,43 @@ export interface PhotoFiles {
   listPhotoIds(): string[];
 }
 
+export interface PdfRequest {
+  html: string;
+  fileName: string;
+  /** In points. */
+  page: { width: number; height: number; margin: number };
+}
+
+export interface PrintingAdapter {
+  /** A reduced copy of a local image as a data URI, the only form in which iOS prints one. */
+  encodeImage(imageUri: string): Promise<string>;
+  /** Resolves to the URI of a temporary file. */
+  printToPdf(request: PdfRequest): Promise<string>;
+}
+
+/** Each method opens the system's share sheet, and also resolves when the user cancels it. */
+export interface SharingAdapter {
+  shareText(text: string, title: string): Promise<void>;
+  sharePdf(fileUri: string, title: string): Promise<void>;
+}
+
+export interface DatePickerOptions {
+  value: Date;
+  maximumDate: Date;
+}
+
+export interface CalendarProps extends DatePickerOptions {
+  locale: string;
+  themeVariant: 'dark' | 'light';
+  accentColor: string;
+  onChange(date: Date): void;
+}
+
+/** Android has a system dialog, which resolves to null on cancel. iOS has a view that the app presents. */
+export type DatePickerAdapter =
+  | { type: 'dialog'; pickDate(options: DatePickerOptions): Promise<Date | null> }
+  | { type: 'inline'; Calendar: ComponentType<CalendarProps> };
+
 /** Everything that touches the device. The entry point passes the implementations to `<App>`. */
 export interface Adapters {
   openDatabase(): Database;
@@ -61,6 +100,9 @@ export interface Adapters {
   location: LocationAdapter;
   photoFiles: PhotoFiles;
   fetch: typeof fetch;
+  printing: PrintingAdapter;
+  sharing: SharingAdapter;
+  datePicker: DatePickerAdapter;
   getCurrentTime(): Date;
   createUuid(): string;
   /** The phone's language codes, most preferred first. */

@@ -113,7 +113,7 @@ export function sumCashOps(cashOps: CashOp[], type: CashOp['type']): number {
   return sumBy(cashOps, (cashOp) => (cashOp.type === type ? cashOp.amountCents : 0));
 }
 
-function calculateLine(reading: Reading): SettlementLine {
+export function calculateLine(reading: Reading): SettlementLine {
   const result = calculateReading(reading);
   if (!result.ok) {
     const { meterName, errorCode } = result;

@@ -6,6 +6,8 @@ import { ColorSchemeContext } from '../hooks/useTheme';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { VenueDetailScreen } from '../screens/venues/VenueDetailScreen';
 import { MeterEntryScreen } from '../screens/visit/MeterEntryScreen';
+import { ReceiptScreen } from '../screens/visit/ReceiptScreen';
+import { TotalCountScreen } from '../screens/visit/TotalCountScreen';
 import { VisitScreen } from '../screens/visit/VisitScreen';
 import { COLORS_BY_SCHEME, type ColorScheme } from '../theme';
 import { TabNavigator } from './TabNavigator';
@@ -27,6 +29,8 @@ export function RootNavigator() {
           <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
           <Stack.Screen name="Visit" component={VisitScreen} />
           <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
+          <Stack.Screen name="TotalCount" component={TotalCountScreen} />
+          <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen
             name="PhotoViewer"
             component={PhotoViewerScreen}

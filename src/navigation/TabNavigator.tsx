@@ -6,6 +6,7 @@ import type { TabParamList } from './types';
 import { Icon } from '../components/ui/Icon';
 import { useColors } from '../hooks/useTheme';
 import { VenuesScreen } from '../screens/venues/VenuesScreen';
+import { VisitsScreen } from '../screens/visits/VisitsScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -43,6 +44,7 @@ export function TabNavigator() {
         },
       }}
     >
+      <Tab.Screen name="Visits" component={VisitsScreen} options={getTabOptions('visits')} />
       <Tab.Screen name="Venues" component={VenuesScreen} options={getTabOptions('venues')} />
     </Tab.Navigator>
   );

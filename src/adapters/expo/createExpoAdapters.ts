@@ -5,10 +5,13 @@ import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
 
 import type { Adapters } from '../types';
+import { datePicker } from './datePicker';
 import { location } from './location';
 import { network } from './network';
 import { photoFiles } from './photoFiles';
+import { printing } from './printing';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
 
 const HAPTIC_TYPES = {
   success: Haptics.NotificationFeedbackType.Success,
@@ -24,6 +27,9 @@ export function createExpoAdapters(): Adapters {
     location,
     photoFiles,
     fetch: (input, init) => fetch(input, init),
+    printing,
+    sharing,
+    datePicker,
     getCurrentTime: () => new Date(),
     createUuid: randomUUID,
     getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import type { Tone } from '../../theme';
 import { Stat } from '../ui/Stat';
 
 /** Shows a negative debt as the venue's credit. */
@@ -15,14 +16,11 @@ export function DebtStat({
 }) {
   const { t } = useTranslation();
   const value = useFormatter(currency).formatMoney(Math.abs(debtCents));
-  if (debtCents < 0)
-    return <Stat label={t('venues.detail.credit')} value={value} tone="accent" align={align} />;
-  return (
-    <Stat
-      label={t('venues.detail.debt')}
-      value={value}
-      tone={debtCents > 0 ? 'warning' : 'text'}
-      align={align}
-    />
-  );
+  const label = t(debtCents < 0 ? 'venues.detail.credit' : 'venues.detail.debt');
+  return <Stat label={label} value={value} tone={getDebtTone(debtCents)} align={align} />;
+}
+
+export function getDebtTone(debtCents: number): Tone {
+  if (debtCents === 0) return 'text';
+  return debtCents > 0 ? 'warning' : 'accent';
 }

@@ -1,6 +1,7 @@
 export const validation = {
   required: 'Fill in this field',
   tooLong: 'This text is too long',
+  adjustmentReasonRequired: 'Give a reason for changing the residual debt',
   amount: {
     required: 'Enter an amount',
     invalid: 'Use digits only, like 18.50',

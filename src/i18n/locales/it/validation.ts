@@ -3,6 +3,7 @@ import type { validation as english } from '../en/validation';
 export const validation: typeof english = {
   required: 'Compila questo campo',
   tooLong: 'Il testo è troppo lungo',
+  adjustmentReasonRequired: 'Indica il motivo della modifica al debito residuo',
   amount: {
     required: 'Inserisci un importo',
     invalid: 'Usa solo cifre, come 18,50',

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { SuggestedPaymentButton } from './SuggestedPaymentButton';
+import type { Statement } from '../../domain/statement';
+import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../theme';
+import { BalanceStats } from '../statement/BalanceStats';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { Stat } from '../ui/Stat';
+
+interface ConfirmBarProps {
+  statement: Statement;
+  onAddSuggestedPayment: () => void;
+  onConfirm: () => void;
+}
+
+/** Above Confirm it offers the suggested payment, then shows what Confirm will record. */
+export function ConfirmBar({
+  statement: { totals, balance },
+  onAddSuggestedPayment,
+  onConfirm,
+}: ConfirmBarProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  return (
+    <>
+      {!isKeyboardVisible &&
+        (balance.items.length === 0 ? (
+          <SuggestedPaymentButton totals={totals} onPress={onAddSuggestedPayment} />
+        ) : (
+          <BalanceStats paidCents={totals.paidCents} debtCents={balance.total.cents} />
+        ))}
+      <Row spread style={styles.row}>
+        <Stat
+          label={t(totals.amountDueCents < 0 ? 'totalCount.dueToVenue' : 'statement.line.amountDue')}
+          value={formatMoney(Math.abs(totals.amountDueCents))}
+          tone={totals.amountDueCents < 0 ? 'accent' : 'text'}
+          size="figure"
+        />
+        <Button
+          label={t('totalCount.confirm')}
+          icon="lock-closed"
+          onPress={onConfirm}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.xl },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,44 @@
+import { SharesCard } from './SharesCard';
+import type { Statement } from '../../domain/statement';
+import type { VisitSnapshot } from '../../domain/visit/types';
+import { useFormatContext } from '../../hooks/useFormatContext';
+import {
+  formatGroups,
+  formatItems,
+  formatLine,
+  formatSections,
+  formatTotal,
+} from '../../services/receipt/statementRows';
+import { StatementCard, StatementRows } from '../statement/StatementRows';
+import { Card, Divider } from '../ui/Card';
+import { SectionHeader } from '../ui/SectionHeader';
+
+/** The figures from the meters to the amount due. */
+export function SettlementCards({ statement, snapshot }: { statement: Statement; snapshot: VisitSnapshot }) {
+  const context = useFormatContext(snapshot);
+  const { grossLines, net, tax, share, due, memoLines, totals } = statement;
+  const groups = formatGroups(context, statement);
+  const machineRows = groups.length > 0 ? [] : formatItems(context, net);
+
+  return (
+    <>
+      {groups.map((group) => (
+        <StatementCard key={group.title} {...group} />
+      ))}
+      {groups.length > 0 && <SectionHeader title={context.t('statement.allMachines')} />}
+      <Card>
+        <StatementRows rows={grossLines.map((line) => formatLine(context, line))} />
+        {machineRows.length > 0 && <Divider />}
+        <StatementRows rows={machineRows} />
+        <Divider />
+        <StatementRows rows={[formatTotal(context, net), ...formatSections(context, [tax])]} />
+      </Card>
+      <SharesCard venueShareLabel={formatLine(context, share.items[0]).label} totals={totals} />
+      <Card>
+        <StatementRows rows={[formatLine(context, share.total), ...formatSections(context, [due])]} />
+        <Divider />
+        <StatementRows rows={memoLines.map((line) => formatLine(context, line))} />
+      </Card>
+    </>
+  );
+}

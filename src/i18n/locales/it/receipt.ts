@@ -1,0 +1,45 @@
+import type { receipt as english } from '../en/receipt';
+
+export const receipt: typeof english = {
+  heading: 'Visita chiusa',
+  number: 'Ricevuta {{number}}',
+  revision: 'Revisione {{revision}}',
+  taxId: 'P. IVA {{taxId}}',
+  venue: 'Locale',
+  collector: 'Esattore',
+  settlement: 'Conteggio',
+  readings: {
+    title: 'Letture',
+    machine: 'Apparecchio',
+    column: {
+      name: 'Cont.',
+      previous: 'Precedente',
+      current: 'Attuale',
+      delta: 'Scatti',
+      unitValue: 'Valore',
+      gross: 'Importo',
+      net: 'Netto',
+    },
+    change: '{{name}} da {{previous}} a {{current}}',
+    rollover: 'Il contatore ha fatto il giro',
+    reset: 'Contatori azzerati: in / out chiusi a {{finalValues}} e ripartiti da {{initialValues}}',
+  },
+  signature: { collector: 'Firma dell’esattore', manager: 'Firma dell’esercente' },
+  meterPhotos: 'Foto dei contatori',
+  expensePhoto: 'Spesa {{amount}}',
+  lostPhotos_one: 'Non è stato possibile inviare all’ufficio questa foto: {{captions}}',
+  lostPhotos_other: 'Non è stato possibile inviare all’ufficio queste foto: {{captions}}',
+  voided: {
+    heading: 'Visita annullata',
+    title: 'Annullata dall’ufficio',
+    nothingKept: 'Le letture e gli importi non sono più validi.',
+    cashKept: 'Le letture non sono più valide. Restano validi pagamenti, acconti, ricariche e prestiti.',
+  },
+  share: {
+    action: 'Condividi',
+    title: 'Condividi la ricevuta',
+    message: 'La copia per il locale non riporta le tue spese e le tue note.',
+    pdf: 'Invia come PDF',
+    text: 'Invia come testo',
+  },
+};

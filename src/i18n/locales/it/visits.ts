@@ -1,0 +1,33 @@
+import type { visits as english } from '../en/visits';
+
+export const visits: typeof english = {
+  resume: 'Riprendi {{venue}}',
+  startedAt: 'iniziata alle {{time}}',
+  startedOn: 'inizio {{date}}',
+  rejected: '{{venue}}: visita respinta',
+  totals: {
+    today: { closed: 'Chiuse oggi', collected: 'Incassato oggi' },
+    selectedDay: { closed: 'Chiuse', collected: 'Incassato' },
+  },
+  today: 'Oggi',
+  yesterday: 'Ieri',
+  state: { closed: 'Da inviare', synced: 'Inviata', voided: 'Annullata' },
+  filter: {
+    open: 'Filtra per data',
+    apply: 'Mostra questo giorno',
+    clear: 'Tocca per vedere tutti i giorni',
+    empty: {
+      title: 'Nessuna ricevuta in questo giorno',
+      message: 'Scegli un’altra data o torna a tutti i giorni.',
+    },
+  },
+  empty: {
+    title: 'Ancora nessuna visita',
+    guest: { message: 'Accedi per ricevere i locali dall’ufficio e iniziare il giro.', action: 'Accedi' },
+    noVenues: { message: 'Sincronizza con l’ufficio per ricevere i tuoi locali.', action: 'Sincronizza ora' },
+    noVisits: {
+      message: 'Scegli un locale per iniziare la prima visita. La ricevuta comparirà qui.',
+      action: 'Scegli un locale',
+    },
+  },
+};

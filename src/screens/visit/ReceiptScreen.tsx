@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { ReceiptActions } from '../../components/receipt/ReceiptActions';
+import { ReceiptHeader } from '../../components/receipt/ReceiptHeader';
+import { ReceiptPhotos } from '../../components/receipt/ReceiptPhotos';
+import { ReceiptReading } from '../../components/receipt/ReceiptReading';
+import { ReceiptSummary } from '../../components/receipt/ReceiptSummary';
+import { RejectedReceipt } from '../../components/receipt/RejectedReceipt';
+import { CardFlatList } from '../../components/ui/CardFlatList';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenFooter } from '../../components/ui/ScreenBody';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useQuery } from '../../hooks/useQuery';
+import type { RootScreenProps } from '../../navigation/types';
+import { findReceipt } from '../../services/receipt/loading';
+
+export function ReceiptScreen({ route }: RootScreenProps<'Receipt'>) {
+  const { t } = useTranslation();
+  const receipt = useQuery(findReceipt, route.params.visitId);
+  if (!receipt) return null;
+
+  const { visit, submission } = receipt;
+  if (visit.state === 'rejected') return <RejectedReceipt visit={visit} />;
+
+  return (
+    <Screen>
+      <CardFlatList
+        header={
+          <>
+            <ReceiptHeader receipt={receipt} />
+            <ReceiptSummary receipt={receipt} />
+            <ReceiptPhotos receipt={receipt} />
+            {submission.readings.length > 0 && <SectionHeader title={t('receipt.readings.title')} />}
+          </>
+        }
+        items={submission.readings}
+        getKey={({ id }) => id}
+        renderRow={(reading) => <ReceiptReading reading={reading} snapshot={visit.snapshot} />}
+      />
+      <ScreenFooter>
+        <ReceiptActions receipt={receipt} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { TFunction } from 'i18next';
+
+import { type Markup, markup } from './markup';
+import type { ReadingRow } from './readingRows';
+import type { VenueCopy } from './venueCopy';
+
+// A reading is two units high, and its remark one more. The first page also holds the letterhead.
+const FIRST_PAGE_CAPACITY = 32;
+const PAGE_CAPACITY = 42;
+
+const METER_COLUMNS = ['name', 'previous', 'current', 'delta'] as const;
+const COLUMNS = [...METER_COLUMNS, 'unitValue', 'gross', 'net'] as const;
+
+/** One table for each page, because WebKit does not repeat a table's header after a page break. */
+export function renderReadings(t: TFunction, { readings, title }: VenueCopy): Markup[] {
+  return paginateReadings(readings).map(
+    (rows, pageIndex) => markup`
+      <section class="${pageIndex > 0 && 'continuation'}">
+        <h2>${t('receipt.readings.title')} <small>${pageIndex > 0 && title}</small></h2>
+        <table class="readings">
+          <thead>
+            <tr>
+              <th>${t('receipt.readings.machine')}</th>
+              ${COLUMNS.map((column) => markup`<th class="number">${t(`receipt.readings.column.${column}`)}</th>`)}
+            </tr>
+          </thead>
+          ${rows.map(renderReading)}
+        </table>
+      </section>`,
+  );
+}
+
+function renderReading({ code, description, meters, unitValue, net, remark }: ReadingRow): Markup {
+  const renderCell = (lines: string[]) =>
+    markup`<td class="number">${lines.map((line) => markup`<div>${line}</div>`)}</td>`;
+
+  return markup`
+    <tbody>
+      <tr>
+        <td><strong>${code}</strong><br><small>${description}</small></td>
+        ${METER_COLUMNS.map((column) => renderCell(meters.map((meter) => meter[column])))}
+        ${renderCell([unitValue])}
+        ${renderCell(meters.map(({ gross }) => gross))}
+        <td class="number"><strong>${net}</strong></td>
+      </tr>
+      ${remark && markup`<tr><td colspan="8"><small>${remark}</small></td></tr>`}
+    </tbody>`;
+}
+
+function paginateReadings(rows: ReadingRow[]): ReadingRow[][] {
+  const pages: ReadingRow[][] = [];
+  let remainingCapacity = 0;
+  for (const row of rows) {
+    const height = row.remark ? 3 : 2;
+    if (height > remainingCapacity) {
+      remainingCapacity = pages.length === 0 ? FIRST_PAGE_CAPACITY : PAGE_CAPACITY;
+      pages.push([]);
+    }
+    pages.at(-1)?.push(row);
+    remainingCapacity -= height;
+  }
+  return pages;
+}
