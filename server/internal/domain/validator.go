@@ -35,6 +35,9 @@ const (
 	RuleUnknown   Rule = "unknown"
 	RuleDuplicate Rule = "duplicate"
 	RuleInvalid   Rule = "invalid"
+	RuleNumber    Rule = "number"
+	RuleInteger   Rule = "integer"
+	RuleAmbiguous Rule = "ambiguous"
 )
 
 // FieldError describes one invalid field. Field is its JSON path; Min and Max are the rule's bounds.
@@ -126,4 +129,22 @@ func CheckChoice[T ~string](v *Validator, field string, value T, choices []T) {
 	if !slices.Contains(choices, value) {
 		v.Addf(FieldError{Field: field, Rule: RuleChoice}, "=%q is not one of %v", value, choices)
 	}
+}
+
+// JoinFieldErrors merges validation errors into one, and keeps only the first error of each field.
+// An error that names no field is returned as it is.
+func JoinFieldErrors(errs ...error) error {
+	var v Validator
+	for _, err := range errs {
+		fieldErrors := GetFieldErrors(err)
+		if err != nil && len(fieldErrors) == 0 {
+			return err
+		}
+		for _, fieldError := range fieldErrors {
+			if !slices.ContainsFunc(v.fields, func(other FieldError) bool { return other.Field == fieldError.Field }) {
+				v.fields = append(v.fields, fieldError)
+			}
+		}
+	}
+	return v.Err()
 }

@@ -20,8 +20,9 @@ type handler struct {
 	logger   *slog.Logger
 }
 
-// Register adds the API's routes to engine, and answers unknown routes with problem responses.
-func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger) error {
+// Register adds the API's routes to engine.
+// An unknown route gets a problem response, unless handleNoRoute aborts the request first.
+func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger, handleNoRoute gin.HandlerFunc) error {
 	contract, err := LoadContract()
 	if err != nil {
 		return err
@@ -37,7 +38,7 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 	RegisterHandlersWithOptions(routes, strictHandler, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { h.abortWithRequestError(c, err) },
 	})
-	engine.NoRoute(h.abortWithRouteNotFound)
+	engine.NoRoute(handleNoRoute, h.abortWithRouteNotFound)
 	engine.NoMethod(h.abortWithMethodNotAllowed)
 	return nil
 }

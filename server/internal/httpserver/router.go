@@ -14,6 +14,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"tallyroute/server/internal/config"
+	"tallyroute/server/internal/console"
 	"tallyroute/server/internal/httpapi"
 	"tallyroute/server/internal/service"
 )
@@ -45,7 +46,8 @@ func NewRouter(settings config.Config, services *service.Service, logger *slog.L
 		}
 		engine.Use(cors.New(corsConfig))
 	}
-	return engine, httpapi.Register(engine, services, logger)
+	console.Register(engine, services, logger)
+	return engine, httpapi.Register(engine, services, logger, console.NewNotFoundHandler(services, logger))
 }
 
 // logRequests logs the route pattern only: URLs, headers and bodies can hold personal data.

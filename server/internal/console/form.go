@@ -1,0 +1,92 @@
+package console
+
+import (
+	"net/url"
+
+	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/locale"
+	"tallyroute/server/internal/textform"
+)
+
+// originalField is the hidden field that holds the values with which a form was opened.
+const originalField = "original"
+
+// form is the text of an HTML form, with its errors.
+type form struct {
+	Values textform.Values
+
+	locale      *locale.Locale
+	original    textform.Values
+	fieldErrors map[string]string // translated, by field
+	conflicts   textform.Values   // the stored text of each field that two users changed
+}
+
+// newForm returns a form that shows values.
+func (r *request) newForm(values textform.Values) *form {
+	return &form{Values: values, locale: r.locale, original: values}
+}
+
+// parseForm returns the submitted form, or the query parameters of a GET request.
+func (r *request) parseForm() *form {
+	// An unreadable original makes every changed field a conflict, which loses nothing.
+	original, _ := url.ParseQuery(r.Request.Form.Get(originalField))
+	return &form{Values: flattenValues(r.Request.Form), locale: r.locale, original: flattenValues(original)}
+}
+
+// HasErrors reports whether any field is invalid.
+func (f *form) HasErrors() bool {
+	return len(f.fieldErrors) > 0
+}
+
+// EncodeOriginal returns the value of originalField.
+func (f *form) EncodeOriginal() string {
+	encoded := url.Values{}
+	for name, text := range f.original {
+		encoded.Set(name, text)
+	}
+	return encoded.Encode()
+}
+
+// attachErrors puts err's field errors on the form, and reports whether it has any.
+func (f *form) attachErrors(err error) bool {
+	f.fieldErrors = map[string]string{}
+	for _, fieldError := range domain.GetFieldErrors(err) {
+		f.fieldErrors[fieldError.Field] = f.locale.TranslateFieldError(fieldError)
+	}
+	return f.HasErrors()
+}
+
+// readInput parses the form with one of textform's Read functions.
+func readInput[Input any](f *form, read func(*textform.Reader) Input) (Input, error) {
+	reader := textform.NewReader(f.Values)
+	input := read(reader)
+	return input, reader.Err()
+}
+
+// mergeInput is readInput after a three-way merge with stored, the record's current text.
+// A field that the user left alone takes its stored value. One that both sides changed is an error,
+// and submitting the form again then replaces the stored value.
+func mergeInput[Input any](f *form, stored textform.Values, read func(*textform.Reader) Input) (Input, error) {
+	var validator domain.Validator
+	f.conflicts = textform.Values{}
+	for name, storedText := range stored {
+		if f.Values[name] == f.original[name] {
+			f.Values[name] = storedText
+		} else if storedText != f.original[name] && storedText != f.Values[name] {
+			f.conflicts[name] = storedText
+			validator.Addf(domain.FieldError{Field: name, Rule: domain.RuleInvalid}, " changed after the form was opened")
+		}
+	}
+	f.original = stored
+
+	input, err := readInput(f, read)
+	return input, domain.JoinFieldErrors(validator.Err(), err)
+}
+
+func flattenValues(values url.Values) textform.Values {
+	flattened := make(textform.Values, len(values))
+	for name := range values {
+		flattened[name] = domain.SanitizeText(values.Get(name))
+	}
+	return flattened
+}

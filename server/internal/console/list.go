@@ -1,0 +1,49 @@
+package console
+
+import (
+	"strconv"
+
+	"tallyroute/server/internal/domain"
+)
+
+const (
+	pageSize      = 50
+	maxPageNumber = 1_000_000
+)
+
+// listView is one page of a filtered list. The URLs are empty at the list's ends.
+type listView[Row any] struct {
+	Filter      *form
+	IsFiltered  bool
+	Rows        []Row
+	PreviousURL string
+	NextURL     string
+}
+
+// getPageRequest reads the "page" parameter. An invalid one selects the first page.
+func (r *request) getPageRequest() domain.PageRequest {
+	number, _ := strconv.Atoi(r.Query("page"))
+	return domain.PageRequest{Number: min(max(number, 1), maxPageNumber), Size: pageSize}
+}
+
+func newListView[Row any](r *request, page domain.Page[Row]) listView[Row] {
+	view := listView[Row]{Filter: r.parseForm(), Rows: page.Rows}
+	for _, text := range view.Filter.Values {
+		view.IsFiltered = view.IsFiltered || text != ""
+	}
+	number := r.getPageRequest().Number
+	if number > 1 {
+		view.PreviousURL = r.replaceQueryParameter("page", strconv.Itoa(number-1))
+	}
+	if page.HasNext {
+		view.NextURL = r.replaceQueryParameter("page", strconv.Itoa(number+1))
+	}
+	return view
+}
+
+// replaceQueryParameter returns the request's URL with one parameter set.
+func (r *request) replaceQueryParameter(name, value string) string {
+	query := r.Request.URL.Query()
+	query.Set(name, value)
+	return r.Request.URL.EscapedPath() + "?" + query.Encode()
+}

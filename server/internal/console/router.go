@@ -1,0 +1,70 @@
+package console
+
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"tallyroute/server/internal/domain"
+)
+
+const maxFormBytes = 1 << 20
+
+var crossOriginProtection = http.NewCrossOriginProtection()
+
+// pageHandler writes a response, or returns the error to show as an error page.
+type pageHandler func(r *request) error
+
+// router registers pageHandlers. Unless isPublic is set, they require an office user's session.
+type router struct {
+	handler      *handler
+	group        *gin.RouterGroup
+	maxBodyBytes int64
+	isPublic     bool
+}
+
+func (routes router) get(path string, handle pageHandler) {
+	routes.group.GET(path, routes.adaptHandler(handle))
+}
+
+func (routes router) post(path string, handle pageHandler) {
+	routes.group.POST(path, routes.adaptHandler(handle))
+}
+
+func (routes router) adaptHandler(handle pageHandler) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		r := &request{Context: c, templates: &routes.handler.templates}
+		err := routes.prepareRequest(r)
+		if err == nil {
+			err = handle(r)
+		}
+		if err != nil {
+			routes.handler.showError(r, err)
+		}
+	}
+}
+
+func (routes router) prepareRequest(r *request) (err error) {
+	if r.company, err = routes.handler.service.GetCompany(r); err != nil {
+		return err
+	}
+	if err := r.selectLocale(r.company); err != nil {
+		return err
+	}
+	if err := crossOriginProtection.Check(r.Request); err != nil {
+		return domain.Errorf(domain.CodeForbidden, "%v", err)
+	}
+	if !routes.isPublic {
+		if r.actor, err = routes.handler.authenticateOfficeUser(r); err != nil {
+			return err
+		}
+	}
+	if !domain.IsStorableText(r.Request.URL.Path) {
+		return r.newNotFoundError()
+	}
+	r.Request.Body = http.MaxBytesReader(r.Writer, r.Request.Body, routes.maxBodyBytes)
+	if err := r.Request.ParseForm(); err != nil {
+		return domain.Errorf(domain.CodeMalformedRequest, "parse form: %v", err)
+	}
+	return nil
+}

@@ -1,0 +1,116 @@
+package console_test
+
+import (
+	"net/http"
+	"net/url"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"tallyroute/server/internal/apitest"
+)
+
+func TestEveryPageRequiresAnOfficeSession(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	visitor := newBrowser(t, server)
+	publicPaths := []string{"/console/login", "/console/logout", "/console/language", "/console/static/:name"}
+
+	for _, route := range server.Router.Routes() {
+		if !strings.HasPrefix(route.Path, "/console") || slices.Contains(publicPaths, route.Path) {
+			continue
+		}
+		for _, token := range []string{"", server.Collector.Login.Token} {
+			request := visitor.newRequest(route.Method, route.Path, nil)
+			request.AddCookie(&http.Cookie{Name: "tallyroute_session", Value: token})
+
+			require.Equal(t, "/console/login", visitor.sendRequest(request).url.Path, "%s %s", route.Method, route.Path)
+		}
+	}
+}
+
+func TestCollectorCannotSignIn(t *testing.T) {
+	t.Parallel()
+
+	result := newBrowser(t, apitest.NewServer(t)).signIn("collector", apitest.Password)
+
+	require.Equal(t, "This is a collector’s account. Sign in with the phone app.", result.getText("[role=alert]"))
+}
+
+func TestSignInReturnsToRequestedPage(t *testing.T) {
+	t.Parallel()
+	login := newBrowser(t, apitest.NewServer(t)).openPage("/console/company")
+
+	result := login.submitForm("Sign in", fieldValues{"username": "office", "password": apitest.Password})
+
+	require.Equal(t, "/console/company", result.url.Path)
+}
+
+func TestRedirectNeverLeavesTheConsole(t *testing.T) {
+	t.Parallel()
+	visitor := newBrowser(t, apitest.NewServer(t))
+	visitor.disableRedirects()
+
+	for _, next := range []string{"https://example.com/", "//example.com", "/console/../healthz", `/\example.com`, "//console"} {
+		result := visitor.sendRequest(visitor.newRequest(http.MethodPost, "/console/language", url.Values{"next": {next}}))
+
+		require.Equal(t, "/console", result.header.Get("Location"), next)
+	}
+}
+
+func TestSessionCookieIsHTTPOnlyAndSameSite(t *testing.T) {
+	t.Parallel()
+	visitor := newBrowser(t, apitest.NewServer(t))
+	visitor.disableRedirects()
+
+	result := visitor.signIn("office", apitest.Password)
+
+	require.Contains(t, result.header.Get("Set-Cookie"), "Path=/console; HttpOnly; SameSite=Lax")
+}
+
+func TestSignOutEndsTheSession(t *testing.T) {
+	t.Parallel()
+	_, office := openConsole(t)
+
+	office.openPage("/console/company").submitForm("Sign out", nil)
+
+	require.Equal(t, "/console/login", office.openPage("/console/company").url.Path)
+}
+
+func TestCrossOriginPostIsRefused(t *testing.T) {
+	t.Parallel()
+	_, office := openConsole(t)
+	request := office.newRequest(http.MethodPost, "/console/company", nil)
+	request.Header.Set("Sec-Fetch-Site", "cross-site")
+
+	require.Equal(t, http.StatusForbidden, office.sendRequest(request).status)
+}
+
+func TestPagesHaveContentSecurityPolicy(t *testing.T) {
+	t.Parallel()
+	_, office := openConsole(t)
+
+	require.Contains(t, office.openPage("/console/company").header.Get("Content-Security-Policy"), "default-src 'self'")
+}
+
+func TestLanguageSwitchTranslatesCurrentPage(t *testing.T) {
+	t.Parallel()
+	_, office := openConsole(t)
+
+	result := office.openPage("/console/company").submitForm("Italiano", nil)
+
+	require.Equal(t, "Azienda", result.getText("h1"))
+}
+
+func TestUnknownPathShowsNotFoundPage(t *testing.T) {
+	t.Parallel()
+	_, office := openConsole(t)
+
+	require.Equal(t, "Page not found", office.openPage("/console/unknown").getText("h1"))
+}
+
+func (b *browser) disableRedirects() {
+	b.client.CheckRedirect = func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }
+}

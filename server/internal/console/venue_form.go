@@ -1,0 +1,70 @@
+package console
+
+import (
+	"net/http"
+	"strconv"
+	"strings"
+
+	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/textform"
+)
+
+type venueFormView struct {
+	VenueID      string // Empty for a new venue.
+	Form         *form
+	TaxBases     []option
+	TaxRemitters []option
+}
+
+func showNewVenueForm(r *request) error {
+	return renderVenueForm(r, http.StatusOK, r.newForm(textform.Values{
+		"visitIntervalDays": strconv.Itoa(domain.DefaultVisitIntervalDays), "active": textform.TextTrue,
+	}))
+}
+
+func (h *handler) createVenue(r *request) error {
+	submitted := r.parseForm()
+	id := strings.TrimSpace(submitted.Values["id"])
+	input, parseErr := readInput(submitted, textform.ReadVenue)
+	venue, validationErr := domain.NewVenue(id, input)
+	err := domain.JoinFieldErrors(parseErr, validationErr)
+	if err == nil {
+		err = h.service.CreateVenue(r, r.actor, venue)
+	}
+	return finishVenueForm(r, submitted, err)
+}
+
+func (h *handler) showVenueForm(r *request) error {
+	venue, err := h.service.GetVenue(r, r.Param("id"))
+	if err != nil {
+		return err
+	}
+	return renderVenueForm(r, http.StatusOK, r.newForm(textform.FormatVenue(r.locale, venue.VenueInput)))
+}
+
+func (h *handler) updateVenue(r *request) error {
+	submitted := r.parseForm()
+	err := h.service.EditVenue(r, r.actor, r.Param("id"), func(stored domain.VenueInput) (domain.VenueInput, error) {
+		return mergeInput(submitted, textform.FormatVenue(r.locale, stored), textform.ReadVenue)
+	})
+	return finishVenueForm(r, submitted, err)
+}
+
+func finishVenueForm(r *request, submitted *form, err error) error {
+	if submitted.attachErrors(err) {
+		return renderVenueForm(r, http.StatusUnprocessableEntity, submitted)
+	}
+	if err != nil {
+		return err
+	}
+	return r.redirectWithNotice(buildPath("venues"), "common.saved")
+}
+
+func renderVenueForm(r *request, status int, f *form) error {
+	return r.renderPage(status, "venue_form", venueFormView{
+		VenueID:      r.Param("id"),
+		Form:         f,
+		TaxBases:     buildOptions(r.locale, "taxBasis", domain.TaxBases),
+		TaxRemitters: buildOptions(r.locale, "taxRemitter", domain.TaxRemitters),
+	})
+}

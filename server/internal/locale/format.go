@@ -1,0 +1,77 @@
+package locale
+
+import (
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/shopspring/decimal"
+	"golang.org/x/text/currency"
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
+	"golang.org/x/text/number"
+)
+
+const (
+	minusSign         = "−"
+	maxFractionDigits = 4
+)
+
+// conventions holds what golang.org/x/text does not format.
+var conventions = map[language.Tag]struct {
+	decimalSeparator string
+	moneyFormat      string // of the symbol and the amount
+	monthNames       []string
+}{
+	language.English: {".", "%[1]s%[2]s", strings.Fields("Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec")},
+	language.Italian: {",", "%[2]s\u00a0%[1]s", strings.Fields("gen feb mar apr mag giu lug ago set ott nov dic")},
+}
+
+// FormatMoney returns text such as "−€1,234.50".
+func (l *Locale) FormatMoney(cents int64) string {
+	if cents < 0 {
+		return minusSign + l.FormatMoney(-cents)
+	}
+	convention := conventions[l.Language]
+	amount := fmt.Sprintf("%s%s%02d", l.FormatNumber(cents/100), convention.decimalSeparator, cents%100)
+	return fmt.Sprintf(convention.moneyFormat, l.currencySymbol, amount)
+}
+
+// FormatNumber groups the digits of an integer or a float, and keeps at most 4 decimals.
+func (l *Locale) FormatNumber(value any) string {
+	return l.printer.Sprint(number.Decimal(value, number.MaxFractionDigits(maxFractionDigits)))
+}
+
+// FormatPercent returns text such as "24.8%".
+func (l *Locale) FormatPercent(percent float64) string {
+	return l.FormatNumber(percent) + "%"
+}
+
+// FormatDecimalInput returns value as a user would type it, without grouping.
+func (l *Locale) FormatDecimalInput(value float64) string {
+	return strings.Replace(decimal.NewFromFloat(value).String(), ".", conventions[l.Language].decimalSeparator, 1)
+}
+
+// FormatDay returns text such as "12 Jan", in the company's time zone.
+func (l *Locale) FormatDay(instant time.Time) string {
+	local := instant.In(l.Location)
+	return fmt.Sprintf("%d %s", local.Day(), conventions[l.Language].monthNames[local.Month()-1])
+}
+
+// FormatDate returns text such as "12 Jan 2027".
+func (l *Locale) FormatDate(instant time.Time) string {
+	return l.FormatDay(instant) + instant.In(l.Location).Format(" 2006")
+}
+
+// FormatDateTime returns text such as "12 Jan 2027, 10:42".
+func (l *Locale) FormatDateTime(instant time.Time) string {
+	return l.FormatDate(instant) + instant.In(l.Location).Format(", 15:04")
+}
+
+func getCurrencySymbol(printer *message.Printer, currencyCode string) (string, error) {
+	unit, err := currency.ParseISO(currencyCode)
+	if err != nil {
+		return "", fmt.Errorf("parse currency=%q: %w", currencyCode, err)
+	}
+	return printer.Sprint(currency.NarrowSymbol(unit)), nil
+}

@@ -1,0 +1,35 @@
+package service
+
+import (
+	"context"
+
+	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/storage"
+)
+
+// CreateVenue stores the result of domain.NewVenue. Its id must be unused.
+func (s *Service) CreateVenue(ctx context.Context, actor domain.Actor, venue domain.Venue) error {
+	return s.store.RunTransaction(ctx, func(tx *storage.Store) error {
+		inserted, err := s.insertVenueIfAbsent(ctx, tx, actor, venue)
+		if err == nil && !inserted {
+			return domain.FieldErrorf(domain.CodeAlreadyExists, "id", domain.RuleDuplicate, "venue %q already exists", venue.ID)
+		}
+		return err
+	})
+}
+
+// EditVenue stores the result of edit.
+func (s *Service) EditVenue(ctx context.Context, actor domain.Actor, id string, edit EditFunc[domain.VenueInput]) error {
+	return s.store.RunTransaction(ctx, func(tx *storage.Store) error {
+		stored, err := tx.LockVenue(ctx, id)
+		if err != nil {
+			return err
+		}
+		input, editErr := edit(stored.VenueInput)
+		venue, validationErr := domain.NewVenue(id, input)
+		if err := domain.JoinFieldErrors(editErr, validationErr); err != nil {
+			return err
+		}
+		return s.updateVenue(ctx, tx, actor, venue)
+	})
+}

@@ -1,0 +1,24 @@
+package storage
+
+import (
+	"strings"
+
+	"gorm.io/gorm"
+
+	"tallyroute/server/internal/domain"
+)
+
+// findPage runs an ordered query. It reads one extra row instead of counting the table.
+func findPage[T any](query *gorm.DB, request domain.PageRequest) (domain.Page[T], error) {
+	var rows []T
+	err := query.Offset((request.Number - 1) * request.Size).Limit(request.Size + 1).Find(&rows).Error
+	return domain.Page[T]{Rows: rows[:min(len(rows), request.Size)], HasNext: len(rows) > request.Size}, err
+}
+
+// applySearch requires a search_text column to contain every word of search. strpos has no wildcards.
+func applySearch(query *gorm.DB, column, search string) *gorm.DB {
+	for word := range strings.FieldsSeq(domain.NormalizeSearchText(search)) {
+		query = query.Where("strpos("+column+", ?) > 0", word)
+	}
+	return query
+}

@@ -1,0 +1,64 @@
+package textform
+
+import (
+	"regexp"
+	"strings"
+
+	"github.com/shopspring/decimal"
+
+	"tallyroute/server/internal/domain"
+)
+
+// ambiguityPolicy decides how to read "1.000", whose separator can group thousands or start decimals.
+type ambiguityPolicy int
+
+const (
+	refuseAmbiguity ambiguityPolicy = iota
+	preferDecimals
+	preferGrouping
+)
+
+var (
+	ambiguousPattern      = regexp.MustCompile(`^[1-9]\d{0,2}[.,]\d{3}$`)
+	nonDigitPattern       = regexp.MustCompile(`\D`)
+	currencySymbolPattern = regexp.MustCompile(`^([-−+]?)\p{Sc}|\p{Sc}$`)
+
+	// Each pattern captures the integer part and the decimals. 15 digits of cents fit in an int64.
+	numberPatterns = []*regexp.Regexp{
+		regexp.MustCompile(`^(\d{0,15})(?:[.,](\d{0,20}))?$`),                             // 1234.50 or 1234,50
+		regexp.MustCompile(`^([1-9]\d{0,2}(?:,\d{3}){1,4})(?:\.(\d{0,20}))?$`),            // 1,234.50
+		regexp.MustCompile(`^([1-9]\d{0,2}(?:\.\d{3}){1,4})(?:,(\d{0,20}))?$`),            // 1.234,50
+		regexp.MustCompile(`^([1-9]\d{0,2}(?:[\p{Zs}'’]\d{3}){1,4})(?:[.,](\d{0,20}))?$`), // 1 234,50
+	}
+)
+
+// parseNumber reads a signed number in English or Italian notation, or returns the rule that text breaks.
+func parseNumber(text string, policy ambiguityPolicy) (decimal.Decimal, domain.Rule) {
+	text = strings.Replace(strings.TrimSpace(text), "−", "-", 1)
+	if text == "" {
+		return decimal.Zero, domain.RuleRequired
+	}
+	sign := ""
+	if text[0] == '-' || text[0] == '+' {
+		sign, text = text[:1], strings.TrimSpace(text[1:])
+	}
+
+	if ambiguousPattern.MatchString(text) {
+		if policy == refuseAmbiguity {
+			return decimal.Zero, domain.RuleAmbiguous
+		}
+		if policy == preferGrouping {
+			text = nonDigitPattern.ReplaceAllString(text, "")
+		}
+	}
+	for _, pattern := range numberPatterns {
+		if match := pattern.FindStringSubmatch(text); match != nil && match[1]+match[2] != "" {
+			return decimal.RequireFromString(sign + "0" + nonDigitPattern.ReplaceAllString(match[1], "") + "." + match[2] + "0"), ""
+		}
+	}
+	return decimal.Zero, domain.RuleNumber
+}
+
+func removeCurrencySymbols(text string) string {
+	return currencySymbolPattern.ReplaceAllString(text, "$1")
+}
