@@ -31,7 +31,8 @@ func listProtectedRoutes(t *testing.T, server *apitest.Server) []string {
 	t.Helper()
 	var routes []string
 	for _, info := range server.Router.Routes() {
-		if route := info.Method + " " + info.Path; !slices.Contains(publicRoutes, route) {
+		// The console package tests its own routes.
+		if route := info.Method + " " + info.Path; !slices.Contains(publicRoutes, route) && !strings.HasPrefix(info.Path, "/console") {
 			routes = append(routes, route)
 		}
 	}

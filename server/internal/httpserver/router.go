@@ -10,7 +10,6 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"tallyroute/server/internal/config"
@@ -18,8 +17,6 @@ import (
 	"tallyroute/server/internal/httpapi"
 	"tallyroute/server/internal/service"
 )
-
-const minCompressedBytes = 2048
 
 func init() {
 	gin.SetMode(gin.ReleaseMode)
@@ -36,7 +33,6 @@ func NewRouter(settings config.Config, services *service.Service, logger *slog.L
 	}
 
 	engine.Use(logRequests(logger), recoverPanics(logger), setCommonHeaders)
-	engine.Use(gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/photos/"})))
 	if len(settings.CORSAllowedOrigins) > 0 {
 		corsConfig := cors.DefaultConfig()
 		corsConfig.AllowOrigins = settings.CORSAllowedOrigins

@@ -9,6 +9,8 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/klauspost/compress/gzhttp"
+
 	"tallyroute/server/internal/config"
 )
 
@@ -51,7 +53,7 @@ func loadTLSConfig(certFile, keyFile string) (*tls.Config, error) {
 // Serve handles requests on listener until ctx ends, then waits for the requests in progress.
 func Serve(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
-		Handler:           handler,
+		Handler:           gzhttp.GzipHandler(handler),
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
 		WriteTimeout:      writeTimeout,

@@ -7,11 +7,13 @@ import (
 	"crypto/tls"
 	"crypto/x509"
 	"encoding/pem"
+	"io"
 	"log/slog"
 	"net"
 	"net/http"
 	"os"
 	"path/filepath"
+	"strings"
 	"testing"
 	"time"
 
@@ -37,6 +39,15 @@ func openListener(t *testing.T, settings config.Config) net.Listener {
 	settings.ListenAddress = "127.0.0.1:0"
 	listener, err := httpserver.Listen(t.Context(), settings)
 	require.NoError(t, err)
+	return listener
+}
+
+func startServer(t *testing.T, settings config.Config, handler http.Handler) net.Listener {
+	t.Helper()
+	listener := openListener(t, settings)
+	serveErrors := make(chan error, 1)
+	go func() { serveErrors <- httpserver.Serve(t.Context(), listener, handler, slog.New(slog.DiscardHandler)) }()
+	t.Cleanup(func() { require.NoError(t, <-serveErrors) })
 	return listener
 }
 
@@ -87,12 +98,7 @@ func TestShutdownWaitsForRequestInProgress(t *testing.T) {
 func TestServeUsesConfiguredCertificate(t *testing.T) {
 	t.Parallel()
 	settings, client := writeCertificate(t)
-	listener := openListener(t, settings)
-	serveErrors := make(chan error, 1)
-	go func() {
-		serveErrors <- httpserver.Serve(t.Context(), listener, http.NotFoundHandler(), slog.New(slog.DiscardHandler))
-	}()
-	t.Cleanup(func() { require.NoError(t, <-serveErrors) })
+	listener := startServer(t, settings, http.NotFoundHandler())
 
 	response, err := client.Get("https://" + listener.Addr().String())
 
@@ -108,4 +114,21 @@ func TestListenRefusesCertificateWithoutKey(t *testing.T) {
 	_, err := httpserver.Listen(t.Context(), config.Config{ListenAddress: "127.0.0.1:0", TLSCertFile: settings.TLSCertFile})
 
 	require.ErrorContains(t, err, `TLS_KEY_FILE=""`)
+}
+
+func TestCompressedErrorResponseIsReadable(t *testing.T) {
+	t.Parallel()
+	message := strings.Repeat("invalid ", 1000)
+	listener := startServer(t, config.Config{}, http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
+		http.Error(writer, message, http.StatusUnprocessableEntity)
+	}))
+
+	response, err := http.Get("http://" + listener.Addr().String())
+
+	require.NoError(t, err)
+	body, err := io.ReadAll(response.Body)
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
+	require.True(t, response.Uncompressed)
+	require.Equal(t, message+"\n", string(body))
 }

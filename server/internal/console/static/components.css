@@ -1,66 +1,189 @@
 /* A tone class sets --tone, which colours a badge, a banner, a tile or a button. */
-.badge, .banner, .tile { --tone: var(--primary); background: color-mix(in srgb, var(--tone) 14%, var(--card)); color: var(--tone); }
+.badge,
+.banner,
+.tile {
+  --tone: var(--primary);
+  background: color-mix(in srgb, var(--tone) 14%, var(--card));
+  color: var(--tone);
+}
 
-.secondary { --tone: var(--secondary); }
+.secondary {
+  --tone: var(--secondary);
+}
 
-.success { --tone: var(--success); }
+.success {
+  --tone: var(--success);
+}
 
-.warning { --tone: var(--warning); }
+.warning {
+  --tone: var(--warning);
+}
 
-.danger { --tone: var(--danger); }
+.danger {
+  --tone: var(--danger);
+}
 
-.accent { --tone: var(--accent); }
+.accent {
+  --tone: var(--accent);
+}
 
-.text-secondary { color: var(--secondary); }
+.text-secondary {
+  color: var(--secondary);
+}
 
-.text-accent { color: var(--accent); }
+.text-accent {
+  color: var(--accent);
+}
 
-.nowrap, .number, .badge { white-space: nowrap; }
+.nowrap,
+.number,
+.badge {
+  white-space: nowrap;
+}
 
-.icon { flex: none; width: 20px; height: 20px; fill: none; stroke: currentcolor; stroke-width: 1.6; stroke-linecap: round; stroke-linejoin: round; }
+.icon {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  fill: none;
+  stroke: currentcolor;
+  stroke-width: 1.6;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
 
-.badge { display: inline-block; padding: 3px 8px; border-radius: 8px; font-size: 12px; font-weight: 700; }
+.badge {
+  display: inline-block;
+  padding: 3px 8px;
+  border-radius: 8px;
+  font-size: 12px;
+  font-weight: 700;
+}
 
-.banner { display: flex; gap: 10px; padding: 12px 14px; border: 1px solid color-mix(in srgb, var(--tone) 45%, transparent); border-radius: 12px; font-weight: 500; text-align: left; }
+.banner {
+  display: flex;
+  gap: 10px;
+  padding: 12px 14px;
+  border: 1px solid color-mix(in srgb, var(--tone) 45%, transparent);
+  border-radius: 12px;
+  font-weight: 500;
+  text-align: left;
+}
 
-.tile { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 12px; }
+.tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: 12px;
+}
 
-.card { padding: 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--card); }
+.card {
+  padding: 16px;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+  background: var(--card);
+}
 
-.empty-state { display: grid; justify-items: center; gap: 12px; padding: 56px 24px; text-align: center; }
+.empty-state {
+  display: grid;
+  justify-items: center;
+  gap: 12px;
+  padding: 56px 24px;
+  text-align: center;
+}
 
-.empty-state p { max-width: 460px; color: var(--secondary); }
+.empty-state p {
+  max-width: 460px;
+  color: var(--secondary);
+}
 
-.empty-state .tile { width: 64px; height: 64px; border-radius: 50%; }
+.empty-state .tile {
+  width: 64px;
+  height: 64px;
+  border-radius: 50%;
+}
 
-.empty-state .tile .icon { width: 32px; height: 32px; }
+.empty-state .tile .icon {
+  width: 32px;
+  height: 32px;
+}
 
 /* <dl class="stats">, with a <div class="card"> around each term and value. */
-.stats { display: grid; grid-template-columns: repeat(auto-fit, minmax(180px, 1fr)); gap: 16px; }
+.stats {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(180px, 1fr));
+  gap: 16px;
+}
 
-.stats dd { font-size: 24px; font-weight: 700; }
+.stats dd {
+  font-size: 24px;
+  font-weight: 700;
+}
 
-.stats dt, th { color: var(--secondary); font-size: 12px; font-weight: 700; letter-spacing: 0.03em; text-transform: uppercase; }
+.stats dt,
+th {
+  color: var(--secondary);
+  font-size: 12px;
+  font-weight: 700;
+  letter-spacing: 0.03em;
+  text-transform: uppercase;
+}
 
 /* <dl class="details">: labels on the left, values on the right. */
-.details { display: grid; grid-template-columns: auto minmax(0, 1fr); gap: 8px 16px; }
+.details {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 8px 16px;
+}
 
-.details dt { color: var(--secondary); }
+.details dt {
+  color: var(--secondary);
+}
 
-.details dd { text-align: right; }
+.details dd {
+  text-align: right;
+}
 
-.table-card { padding: 0; overflow-x: auto; }
+.table-card {
+  padding: 0;
+  overflow-x: auto;
+}
 
-.table-card > header { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 14px 14px 4px; }
+.table-card > header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 14px 14px 4px;
+}
 
-table { width: 100%; border-collapse: collapse; }
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
 
-th, td { padding: 11px 14px; text-align: left; }
+th,
+td {
+  padding: 11px 14px;
+  text-align: left;
+}
 
-td { border-top: 1px solid var(--border); }
+td {
+  border-top: 1px solid var(--border);
+}
 
-tbody tr:hover { background: color-mix(in srgb, var(--background) 60%, transparent); }
+tbody tr:hover {
+  background: color-mix(in srgb, var(--background) 60%, transparent);
+}
 
-.number { text-align: right; }
+.number {
+  text-align: right;
+}
 
-.pager { display: flex; justify-content: flex-end; gap: 8px; }
+.pager {
+  display: flex;
+  justify-content: flex-end;
+  gap: 8px;
+}

@@ -1,49 +1,157 @@
-button, input, select, textarea { color: inherit; font: inherit; }
+button,
+input,
+select,
+textarea {
+  color: inherit;
+  font: inherit;
+}
 
-.button { display: inline-flex; align-items: center; justify-content: center; gap: 6px; min-height: 40px; padding: 0 16px; border: 1px solid var(--border); border-radius: 12px; background: var(--card); color: var(--text); font-weight: 600; cursor: pointer; }
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  min-height: 40px;
+  padding: 0 16px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--card);
+  color: var(--text);
+  font-weight: 600;
+  cursor: pointer;
+}
 
-.button:hover { filter: brightness(0.95); text-decoration: none; }
+.button:hover {
+  filter: brightness(0.95);
+  text-decoration: none;
+}
 
-.button.primary { border-color: var(--primary); background: var(--primary); color: var(--on-primary); }
+.button.primary {
+  border-color: var(--primary);
+  background: var(--primary);
+  color: var(--on-primary);
+}
 
-.button.danger { border-color: color-mix(in srgb, var(--tone) 45%, transparent); color: var(--tone); }
+.button.danger {
+  border-color: color-mix(in srgb, var(--tone) 45%, transparent);
+  color: var(--tone);
+}
 
-.link { padding: 0; border: 0; background: none; color: var(--primary); font-weight: 600; cursor: pointer; }
+.link {
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--primary);
+  font-weight: 600;
+  cursor: pointer;
+}
 
-.link:hover { text-decoration: underline; }
+.link:hover {
+  text-decoration: underline;
+}
 
-.chip { padding: 8px 14px; border: 1px solid var(--border); border-radius: 999px; color: var(--secondary); font-weight: 500; }
+.chip {
+  padding: 8px 14px;
+  border: 1px solid var(--border);
+  border-radius: 999px;
+  color: var(--secondary);
+  font-weight: 500;
+}
 
-.chip[aria-current] { border-color: var(--primary); background: color-mix(in srgb, var(--primary) 14%, var(--card)); color: var(--primary); }
+.chip[aria-current] {
+  border-color: var(--primary);
+  background: color-mix(in srgb, var(--primary) 14%, var(--card));
+  color: var(--primary);
+}
 
-.form { display: grid; gap: 16px; max-width: 760px; }
+.form {
+  display: grid;
+  gap: 16px;
+  max-width: 760px;
+}
 
-.field-grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(260px, 1fr)); gap: 16px; padding: 20px; }
+.field-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
+  gap: 16px;
+  padding: 20px;
+}
 
-.field-grid > h2, .full-row { grid-column: 1 / -1; }
+.field-grid > h2,
+.full-row {
+  grid-column: 1 / -1;
+}
 
-.field { text-align: left; }
+.field {
+  text-align: left;
+}
 
-.field label { display: block; margin-bottom: 6px; color: var(--secondary); font-weight: 600; }
+.field label {
+  display: block;
+  margin-bottom: 6px;
+  color: var(--secondary);
+  font-weight: 600;
+}
 
-.field :is(input, select, textarea) { width: 100%; min-height: 40px; padding: 8px 12px; border: 1px solid color-mix(in srgb, var(--secondary) 45%, var(--card)); border-radius: 12px; background: var(--card); outline-offset: -1px; }
+.field :is(input, select, textarea) {
+  width: 100%;
+  min-height: 40px;
+  padding: 8px 12px;
+  border: 1px solid color-mix(in srgb, var(--secondary) 45%, var(--card));
+  border-radius: 12px;
+  background: var(--card);
+  outline-offset: -1px;
+}
 
-.field [aria-invalid] { border-color: var(--danger); outline-color: var(--danger); }
+.field [aria-invalid] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
 
-.field-help p { margin-top: 6px; color: var(--secondary); font-size: 13px; }
+.field-help p {
+  margin-top: 6px;
+  color: var(--secondary);
+  font-size: 13px;
+}
 
-.field-help .field-error { color: var(--danger); font-weight: 600; }
+.field-help .field-error {
+  color: var(--danger);
+  font-weight: 600;
+}
 
-.checkbox { display: grid; grid-template-columns: 18px 1fr; align-items: center; column-gap: 10px; }
+.checkbox {
+  display: grid;
+  grid-template-columns: 18px 1fr;
+  align-items: center;
+  column-gap: 10px;
+}
 
-.field.checkbox input { min-height: 18px; accent-color: var(--primary); outline-offset: 2px; }
+.field.checkbox input {
+  min-height: 18px;
+  accent-color: var(--primary);
+  outline-offset: 2px;
+}
 
-.field.checkbox label { margin: 0; color: var(--text); }
+.field.checkbox label {
+  margin: 0;
+  color: var(--text);
+}
 
-.checkbox .field-help { grid-column: 2; }
+.checkbox .field-help {
+  grid-column: 2;
+}
 
-.filters { display: flex; flex-wrap: wrap; align-items: end; gap: 12px; }
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  gap: 12px;
+}
 
-.filters .field { min-width: 150px; }
+.filters .field {
+  min-width: 150px;
+}
 
-.filters .field:has([name='search']) { flex: 0 1 300px; }
+.filters .field:has([name='search']) {
+  flex: 0 1 300px;
+}

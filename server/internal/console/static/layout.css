@@ -1,78 +1,230 @@
 :root {
-  --background: #f3f5f8; --card: #fff; --field: #e9edf2; --border: #d9dee5; --text: #12161c; --secondary: #58616e;
-  --primary: #0a62bb; --on-primary: #fff; --success: #15702f; --warning: #8f5200; --danger: #b9251c; --accent: #6a3fc0;
+  --background: #f3f5f8;
+  --card: #fff;
+  --field: #e9edf2;
+  --border: #d9dee5;
+  --text: #12161c;
+  --secondary: #58616e;
+  --primary: #0a62bb;
+  --on-primary: #fff;
+  --success: #15702f;
+  --warning: #8f5200;
+  --danger: #b9251c;
+  --accent: #6a3fc0;
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
-body { background: var(--background); color: var(--text); font: 14px/1.45 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: break-word; }
+body {
+  background: var(--background);
+  color: var(--text);
+  font:
+    14px/1.45 -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: break-word;
+}
 
-h1 { font-size: 28px; line-height: 1.2; }
+h1 {
+  font-size: 28px;
+  line-height: 1.2;
+}
 
-h2 { font-size: 18px; }
+h2 {
+  font-size: 18px;
+}
 
-a { color: var(--primary); font-weight: 600; text-decoration: none; }
+a {
+  color: var(--primary);
+  font-weight: 600;
+  text-decoration: none;
+}
 
-a:hover { text-decoration: underline; }
+a:hover {
+  text-decoration: underline;
+}
 
-:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
 
-main, .stack { display: flex; flex-direction: column; gap: 16px; min-width: 0; }
+main,
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-width: 0;
+}
 
-.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(400px, 100%), 1fr)); gap: 16px; }
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(400px, 100%), 1fr));
+  gap: 16px;
+}
 
-.actions, .page-header { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
+.actions,
+.page-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
 
-.page-header { justify-content: space-between; min-height: 40px; }
+.page-header {
+  justify-content: space-between;
+  min-height: 40px;
+}
 
-.page-header h1 { min-width: 0; }
+.page-header h1 {
+  min-width: 0;
+}
 
-.office { display: grid; grid-template-columns: 220px minmax(0, 1fr); min-height: 100vh; }
+.office {
+  display: grid;
+  grid-template-columns: 220px minmax(0, 1fr);
+  min-height: 100vh;
+}
 
-.office main { max-width: 1500px; padding: 24px; }
+.office main {
+  max-width: 1500px;
+  padding: 24px;
+}
 
-.public main { max-width: 400px; margin: 14vh auto 0; padding: 16px; text-align: center; }
+.public main {
+  max-width: 400px;
+  margin: 14vh auto 0;
+  padding: 16px;
+  text-align: center;
+}
 
-.public h1 { color: var(--secondary); font-size: 16px; font-weight: 400; }
+.public h1 {
+  color: var(--secondary);
+  font-size: 16px;
+  font-weight: 400;
+}
 
-.brand { display: flex; align-items: center; gap: 12px; padding: 12px; color: var(--text); font-size: 18px; font-weight: 700; }
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 12px;
+  color: var(--text);
+  font-size: 18px;
+  font-weight: 700;
+}
 
-.brand img { width: 28px; }
+.brand img {
+  width: 28px;
+}
 
-.public .brand { flex-direction: column; padding: 0; font-size: 28px; }
+.public .brand {
+  flex-direction: column;
+  padding: 0;
+  font-size: 28px;
+}
 
-.public .brand img { width: 64px; }
+.public .brand img {
+  width: 64px;
+}
 
-.sidebar { position: sticky; top: 0; display: flex; flex-direction: column; gap: 12px; height: 100vh; padding: 16px 12px; overflow-y: auto; border-right: 1px solid var(--border); background: var(--card); }
+.sidebar {
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+  height: 100vh;
+  padding: 16px 12px;
+  overflow-y: auto;
+  border-right: 1px solid var(--border);
+  background: var(--card);
+}
 
-.sidebar nav a { display: flex; align-items: center; gap: 12px; margin-bottom: 2px; padding: 10px 12px; border-radius: 10px; color: var(--secondary); font-weight: 500; text-decoration: none; }
+.sidebar nav a {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  margin-bottom: 2px;
+  padding: 10px 12px;
+  border-radius: 10px;
+  color: var(--secondary);
+  font-weight: 500;
+  text-decoration: none;
+}
 
-.sidebar nav a:hover { background: var(--background); }
+.sidebar nav a:hover {
+  background: var(--background);
+}
 
-.sidebar nav a[aria-current] { background: color-mix(in srgb, var(--primary) 14%, transparent); color: var(--primary); }
+.sidebar nav a[aria-current] {
+  background: color-mix(in srgb, var(--primary) 14%, transparent);
+  color: var(--primary);
+}
 
-.sidebar footer { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 4px 12px; margin-top: auto; padding: 12px 12px 0; border-top: 1px solid var(--border); }
+.sidebar footer {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 4px 12px;
+  margin-top: auto;
+  padding: 12px 12px 0;
+  border-top: 1px solid var(--border);
+}
 
-.sidebar footer strong { width: 100%; }
+.sidebar footer strong {
+  width: 100%;
+}
 
-.skip-link { position: absolute; top: 8px; left: 8px; z-index: 1; }
+.skip-link {
+  position: absolute;
+  top: 8px;
+  left: 8px;
+  z-index: 1;
+}
 
-.skip-link:not(:focus) { translate: 0 -200%; }
+.skip-link:not(:focus) {
+  translate: 0 -200%;
+}
 
 @media (max-width: 800px) {
-  .office { display: block; }
+  .office {
+    display: block;
+  }
 
-  .sidebar { position: static; height: auto; }
+  .sidebar {
+    position: static;
+    height: auto;
+  }
 
-  .sidebar nav { display: flex; flex-wrap: wrap; }
+  .sidebar nav {
+    display: flex;
+    flex-wrap: wrap;
+  }
 }
 
 @media print {
-  body { background: none; font-size: 11px; }
+  body {
+    background: none;
+    font-size: 11px;
+  }
 
-  .office { display: block; }
+  .office {
+    display: block;
+  }
 
-  .office main { padding: 0; }
+  .office main {
+    padding: 0;
+  }
 
-  .office :is(.sidebar, .skip-link, .actions, .filters, .pager) { display: none; }
+  .office :is(.sidebar, .skip-link, .actions, .filters, .pager) {
+    display: none;
+  }
 }
