@@ -13,6 +13,7 @@ const DARK_COLORS = {
   warning: '#ff9f0a',
   danger: '#ff6961',
   accent: '#bf9bff',
+  thumb: '#ffffff',
   backdrop: '#000000bf',
   shadow: '#00000066',
 };
@@ -32,6 +33,7 @@ const LIGHT_COLORS: Colors = {
   warning: '#8f5200',
   danger: '#b9251c',
   accent: '#6a3fc0',
+  thumb: '#ffffff',
   backdrop: '#12161c99',
   shadow: '#12161c40',
 };

@@ -11,6 +11,7 @@ export const FAKE_POSITION = { lat: 44.2227, lng: 12.0407 };
 
 /** What a test or the preview can change about a fake device while the app runs. */
 export interface DeviceConditions {
+  isInForeground: boolean;
   networkType: NetworkType;
   locationAllowed: boolean;
   clockOffsetMs: number;
@@ -22,6 +23,7 @@ export type FakeDevice = Awaited<ReturnType<typeof createFakeDevice>>;
 export async function createFakeDevice({ fetch: sendRequest = fetch, ...overrides }: Partial<Adapters> = {}) {
   const db = await MemoryDatabase.open();
   const conditions = createStore<DeviceConditions>(() => ({
+    isInForeground: true,
     networkType: 'wifi',
     locationAllowed: true,
     clockOffsetMs: 0,
@@ -42,6 +44,10 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     },
     location: { getPosition: async () => (conditions.getState().locationAllowed ? FAKE_POSITION : null) },
     photoFiles: createFakePhotoFiles(),
+    subscribeToForeground: (listener) =>
+      conditions.subscribe(({ isInForeground }, previous) => {
+        if (isInForeground && !previous.isInForeground) listener();
+      }),
     fetch: async (input, init) => {
       if (conditions.getState().networkType === 'none') throw new TypeError('fetch failed: networkType=none');
       return sendRequest(input, init);
@@ -50,6 +56,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     datePicker: { type: 'dialog', pickDate: async ({ value }) => value },
     getCurrentTime: () => new Date(Date.now() + conditions.getState().clockOffsetMs),
     createUuid: () => crypto.randomUUID(),
+    getRandomNumber: Math.random,
     getLanguageCodes: () => ['en'],
     playHaptic: () => undefined,
     logError: console.error,

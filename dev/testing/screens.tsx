@@ -41,3 +41,16 @@ export async function renderVisitScreen(device: FakeDevice, venueName = 'Bar Cen
 export async function flushUpdates(): Promise<void> {
   await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
 }
+
+/** Fills in and submits the Sign-in screen. */
+export async function submitSignIn({
+  username,
+  password,
+}: {
+  username: string;
+  password: string;
+}): Promise<void> {
+  await enterText('Username', username);
+  await enterText('Password', password);
+  await pressButton('Sign in');
+}

@@ -99,12 +99,16 @@ export interface Adapters {
   network: NetworkAdapter;
   location: LocationAdapter;
   photoFiles: PhotoFiles;
+  /** Calls `listener` when the app returns to the foreground. Returns the function that unsubscribes. */
+  subscribeToForeground(listener: () => void): () => void;
   fetch: typeof fetch;
   printing: PrintingAdapter;
   sharing: SharingAdapter;
   datePicker: DatePickerAdapter;
   getCurrentTime(): Date;
   createUuid(): string;
+  /** At least 0 and below 1. */
+  getRandomNumber(): number;
   /** The phone's language codes, most preferred first. */
   getLanguageCodes(): string[];
   playHaptic(type: 'success' | 'warning'): void;

@@ -7,8 +7,8 @@
 export const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE metadata (
-    key   TEXT PRIMARY KEY,
-    value TEXT NOT NULL
+    key  TEXT PRIMARY KEY,
+    data TEXT NOT NULL
   );
 
   CREATE TABLE receipt_counters (
@@ -42,12 +42,17 @@ export const MIGRATIONS: readonly string[] = [
     company_id            TEXT NOT NULL,
     user_id               TEXT NOT NULL,
     venue_id              TEXT NOT NULL,
+    venue_name            TEXT NOT NULL,
     state                 TEXT NOT NULL CHECK (state IN ('open', 'closed', 'synced', 'rejected', 'voided')),
     started_at            TEXT NOT NULL,
     closed_at             TEXT,
     receipt_sequence      INTEGER,
     revision              INTEGER,
     acknowledged_revision INTEGER,
+    photo_count           INTEGER NOT NULL,
+    missing_photo_count   INTEGER NOT NULL,
+    has_photo_loss_notice INTEGER NOT NULL,
+    is_archived           INTEGER NOT NULL,
     data                  TEXT NOT NULL
   );
   CREATE UNIQUE INDEX visits_one_open ON visits (company_id, user_id, venue_id) WHERE state = 'open';
@@ -55,6 +60,10 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX visits_closed_at ON visits (company_id, user_id, closed_at);
   CREATE INDEX visits_venue ON visits (company_id, venue_id, receipt_sequence);
   CREATE INDEX visits_unacknowledged ON visits (company_id, receipt_sequence) WHERE revision IS NOT acknowledged_revision;
+  CREATE INDEX visits_closed ON visits (receipt_sequence) WHERE state = 'closed';
+  CREATE INDEX visits_missing_photos ON visits (company_id, user_id, receipt_sequence) WHERE missing_photo_count > 0;
+  CREATE INDEX visits_photo_loss ON visits (company_id, user_id, receipt_sequence) WHERE has_photo_loss_notice = 1;
+  CREATE INDEX visits_unarchived ON visits (company_id, user_id, receipt_sequence) WHERE is_archived = 0;
 
   -- The machines that a visit's latest closed revision refers to.
   CREATE TABLE visit_machines (
@@ -65,6 +74,7 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (visit_id, machine_id)
   ) WITHOUT ROWID;
   CREATE INDEX visit_machines_machine_id ON visit_machines (machine_id);
+  CREATE INDEX visit_machines_movement ON visit_machines (visit_id) WHERE has_movement = 1;
 
   CREATE TABLE drafts (
     visit_id TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,

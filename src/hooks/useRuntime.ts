@@ -3,7 +3,9 @@ import { useStore } from 'zustand';
 
 import type { Session } from '../domain/types';
 import type { Runtime } from '../services/runtime';
+import type { AuthState } from '../store/authStore';
 import type { Settings } from '../store/settingsStore';
+import type { SyncState } from '../store/syncStore';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
@@ -13,8 +15,16 @@ export function useRuntime(): Runtime {
   return runtime;
 }
 
+export function useAuthState<Value>(selector: (state: AuthState) => Value): Value {
+  return useStore(useRuntime().authStore, selector);
+}
+
 export function useSession(): Session | null {
-  return useStore(useRuntime().authStore, (state) => state.session);
+  return useAuthState((state) => state.session);
+}
+
+export function useSyncState<Value>(selector: (state: SyncState) => Value): Value {
+  return useStore(useRuntime().syncStore, selector);
 }
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {

@@ -2,8 +2,12 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
 
+import { useAuthState } from '../hooks/useRuntime';
+import { useSyncScheduler } from '../hooks/useSyncScheduler';
 import { ColorSchemeContext } from '../hooks/useTheme';
+import { SignInScreen } from '../screens/auth/SignInScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { VenueDetailScreen } from '../screens/venues/VenueDetailScreen';
 import { MeterEntryScreen } from '../screens/visit/MeterEntryScreen';
 import { ReceiptScreen } from '../screens/visit/ReceiptScreen';
@@ -20,12 +24,18 @@ const NAVIGATION_THEMES: Record<ColorScheme, Theme> = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...COLORS_BY_SCHEME.light } },
 };
 
+/** Each change of user mounts a new container on its first screen, so that no screen outlives its session. */
 export function RootNavigator() {
+  const userKey = useAuthState(({ session, guestMode }) => (guestMode ? 'guest' : session?.user.id));
+  useSyncScheduler();
+
   return (
-    <NavigationContainer theme={NAVIGATION_THEMES[useContext(ColorSchemeContext)]}>
+    <NavigationContainer key={userKey} theme={NAVIGATION_THEMES[useContext(ColorSchemeContext)]}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {!userKey && <Stack.Screen name="SignIn" component={SignInScreen} />}
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
           <Stack.Screen name="Visit" component={VisitScreen} />
           <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />

@@ -4,9 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabParamList } from './types';
 import { Icon } from '../components/ui/Icon';
+import { useQuery } from '../hooks/useQuery';
 import { useColors } from '../hooks/useTheme';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { VenuesScreen } from '../screens/venues/VenuesScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
+import { countPendingRecords } from '../services/sync/overview';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -17,6 +21,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const pendingCount = useQuery(countPendingRecords);
 
   function getTabOptions(tab: keyof typeof TAB_ICONS): BottomTabNavigationOptions {
     const icon = TAB_ICONS[tab];
@@ -36,6 +41,12 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '600' },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.warning,
+          color: colors.onPrimary,
+          fontSize: 11,
+          fontWeight: '700',
+        },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.background,
@@ -46,6 +57,12 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Visits" component={VisitsScreen} options={getTabOptions('visits')} />
       <Tab.Screen name="Venues" component={VenuesScreen} options={getTabOptions('venues')} />
+      <Tab.Screen
+        name="Sync"
+        component={SyncScreen}
+        options={{ ...getTabOptions('sync'), tabBarBadge: pendingCount || undefined }}
+      />
+      <Tab.Screen name="Settings" component={SettingsScreen} options={getTabOptions('settings')} />
     </Tab.Navigator>
   );
 }

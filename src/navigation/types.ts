@@ -11,6 +11,7 @@ export type TabParamList = {
 export type RootParamList = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Privacy: undefined;
   VenueDetail: { venueId: string };
   Visit: { visitId: string };
   MeterEntry: { visitId: string; machineId: string };

@@ -3,6 +3,7 @@ import type { Session } from '../domain/types';
 import type { createAuthStore } from '../store/authStore';
 import type { createCommitStore } from '../store/commitStore';
 import type { createSettingsStore } from '../store/settingsStore';
+import type { createSyncStore } from '../store/syncStore';
 
 /** One running app. Services take it as their first parameter and keep no module state. */
 export interface Runtime {
@@ -12,16 +13,26 @@ export interface Runtime {
   authStore: ReturnType<typeof createAuthStore>;
   commitStore: ReturnType<typeof createCommitStore>;
   settingsStore: ReturnType<typeof createSettingsStore>;
+  syncStore: ReturnType<typeof createSyncStore>;
 }
 
 /** Runs `task` in one SQLite transaction, then refreshes the screens. Transactions do not nest. */
 export function runTransaction<Result>(runtime: Runtime, task: () => Result): Result {
   let result!: Result;
-  runtime.db.withTransactionSync(() => {
+  runConditionalTransaction(runtime, () => {
     result = task();
+    return true;
   });
-  runtime.commitStore.setState(({ commitCount }) => ({ commitCount: commitCount + 1 }));
   return result;
+}
+
+/** As runTransaction, but refreshes the screens only when `task` returns that it changed their data. */
+export function runConditionalTransaction(runtime: Runtime, task: () => boolean): void {
+  let hasChanges = false;
+  runtime.db.withTransactionSync(() => {
+    hasChanges = task();
+  });
+  if (hasChanges) runtime.commitStore.setState(({ commitCount }) => ({ commitCount: commitCount + 1 }));
 }
 
 export function findSession(runtime: Runtime): Session | null {

@@ -1,9 +1,21 @@
+import { z } from 'zod';
+
 import type { Runtime } from './runtime';
 import type { Adapters } from '../adapters/types';
-import { selectLanguage } from '../i18n/languages';
-import type { Settings } from '../store/settingsStore';
+import { parseStoredJson } from '../domain/json';
+import { LANGUAGES, selectLanguage } from '../i18n/languages';
+import { type Settings, THEME_MODES } from '../store/settingsStore';
 
 const SETTINGS_KEY = 'settings';
+
+const storedSettingsSchema = z
+  .object({
+    language: z.enum(LANGUAGES),
+    themeMode: z.enum(THEME_MODES),
+    syncOverMobileData: z.boolean(),
+    customApiUrl: z.string().nullable(),
+  } satisfies Record<keyof Settings, z.ZodType>)
+  .partial();
 
 export async function loadSettings(adapters: Adapters): Promise<Settings> {
   const storedJson = await adapters.keyValueStorage.getItem(SETTINGS_KEY);
@@ -11,7 +23,8 @@ export async function loadSettings(adapters: Adapters): Promise<Settings> {
     language: selectLanguage(adapters.getLanguageCodes()),
     themeMode: 'dark',
     syncOverMobileData: true,
-    ...(JSON.parse(storedJson ?? '{}') as Partial<Settings>),
+    customApiUrl: null,
+    ...parseStoredJson(storedJson, storedSettingsSchema),
   };
 }
 

@@ -4,6 +4,7 @@ import { getMetadata, setMetadata } from '../db/repositories/metadataRepository'
 import { createAuthStore } from '../store/authStore';
 import { createCommitStore } from '../store/commitStore';
 import { createSettingsStore } from '../store/settingsStore';
+import { createSyncStore } from '../store/syncStore';
 import { restoreSession } from './auth/session';
 import type { Runtime } from './runtime';
 import { loadSettings } from './settings';
@@ -19,6 +20,7 @@ export async function createRuntime(adapters: Adapters): Promise<Runtime> {
     authStore: createAuthStore(),
     commitStore: createCommitStore(),
     settingsStore: createSettingsStore(await loadSettings(adapters)),
+    syncStore: createSyncStore(),
   };
   await restoreSession(runtime);
   return runtime;

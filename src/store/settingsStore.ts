@@ -9,6 +9,8 @@ export interface Settings {
   language: Language;
   themeMode: ThemeMode;
   syncOverMobileData: boolean;
+  /** The office address of the last sign-in, unless it is the build's default. */
+  customApiUrl: string | null;
 }
 
 export function createSettingsStore(settings: Settings) {

@@ -6,6 +6,7 @@ import { openDatabaseSync } from 'expo-sqlite';
 
 import type { Adapters } from '../types';
 import { datePicker } from './datePicker';
+import { subscribeToForeground } from './foreground';
 import { location } from './location';
 import { network } from './network';
 import { photoFiles } from './photoFiles';
@@ -26,12 +27,14 @@ export function createExpoAdapters(): Adapters {
     network,
     location,
     photoFiles,
+    subscribeToForeground,
     fetch: (input, init) => fetch(input, init),
     printing,
     sharing,
     datePicker,
     getCurrentTime: () => new Date(),
     createUuid: randomUUID,
+    getRandomNumber: Math.random,
     getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
     playHaptic: (type) => void Haptics.notificationAsync(HAPTIC_TYPES[type]).catch(console.warn),
     logError: console.error,

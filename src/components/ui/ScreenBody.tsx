@@ -15,10 +15,17 @@ export const SCREEN_CONTENT_STYLE = { flexGrow: 1, padding: spacing.lg, paddingT
 interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** The height of a main action that follows the last field instead, and must also clear the keyboard. */
+  inlineActionHeight?: number;
 }
 
 /** Scrolling content that keeps the focused field visible. */
-export function ScreenBody({ footer, refreshControl, children }: PropsWithChildren<ScreenBodyProps>) {
+export function ScreenBody({
+  footer,
+  inlineActionHeight = 0,
+  refreshControl,
+  children,
+}: PropsWithChildren<ScreenBodyProps>) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -26,7 +33,7 @@ export function ScreenBody({ footer, refreshControl, children }: PropsWithChildr
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+        bottomOffset={footerHeight + inlineActionHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}

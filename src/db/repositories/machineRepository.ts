@@ -3,8 +3,8 @@ import { getMachineLocation } from '../../domain/machine';
 import type { Machine } from '../../domain/types';
 import { selectCount, selectDocuments } from '../database';
 
-/** Inserts machines in one statement. A stored machine is kept only if its `updatedAt` is later. */
-export function upsertMachines(db: Database, machines: Machine[]): void {
+/** Returns the number of machines that changed. A stored machine is kept only if its `updatedAt` is later. */
+export function upsertMachines(db: Database, machines: Machine[]): number {
   const rows = machines.map((machine) => [
     machine.id,
     machine.venueId,
@@ -13,19 +13,15 @@ export function upsertMachines(db: Database, machines: Machine[]): void {
     Date.parse(machine.updatedAt),
     machine,
   ]);
-  db.runSync(
+  return db.runSync(
     `INSERT INTO machines (id, venue_id, location_id, status, updated_at, data)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE
      SET venue_id = excluded.venue_id, location_id = excluded.location_id, status = excluded.status,
          updated_at = excluded.updated_at, data = excluded.data
-     WHERE excluded.updated_at >= updated_at`,
+     WHERE excluded.updated_at >= updated_at AND excluded.data <> data`,
     [JSON.stringify(rows)],
-  );
-}
-
-export function deleteAllMachines(db: Database): void {
-  db.runSync('DELETE FROM machines', []);
+  ).changes;
 }
 
 /** Slots first, then VLTs, then change machines, each by code. Unknown ids are skipped. */

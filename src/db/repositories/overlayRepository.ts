@@ -1,9 +1,10 @@
 // An overlay is a closed visit, of any user, that master data does not include yet.
 import type { Database } from '../../adapters/types';
-import type { VisitSubmission } from '../../domain/types';
+import type { Movement, VisitSubmission } from '../../domain/types';
 import { selectDocument } from '../database';
 
 export interface MachineOverlay {
+  /** Its movements have their current states. */
   submission: VisitSubmission;
   /** The requested machines that the submission applies to. */
   machineIds: string[];
@@ -47,8 +48,9 @@ export function findVenueOverlay(db: Database, companyId: string, venueId: strin
 
 /** Oldest first. An overlay stops applying to a machine once the server holds a later reading from this phone. */
 export function listMachineOverlays(db: Database, companyId: string, machineIds: string[]): MachineOverlay[] {
-  const rows = db.getAllSync<{ submission: string; machine_ids: string }>(
-    `SELECT visit.data -> 'submission' AS submission, json_group_array(link.machine_id) AS machine_ids
+  const rows = db.getAllSync<{ submission: string; movements: string; machine_ids: string }>(
+    `SELECT visit.data -> 'submission' AS submission, visit.data -> '$.records.movements' AS movements,
+            json_group_array(link.machine_id) AS machine_ids
      FROM visits AS visit INDEXED BY visits_unacknowledged
      CROSS JOIN visit_machines AS link ON link.visit_id = visit.id
      WHERE visit.company_id = ? AND ${IS_OVERLAY}
@@ -63,7 +65,10 @@ export function listMachineOverlays(db: Database, companyId: string, machineIds:
     [companyId, JSON.stringify(machineIds)],
   );
   return rows.map((row) => ({
-    submission: JSON.parse(row.submission) as VisitSubmission,
+    submission: mergeMovementStates(
+      JSON.parse(row.submission) as VisitSubmission,
+      JSON.parse(row.movements) as Movement[],
+    ),
     machineIds: JSON.parse(row.machine_ids) as string[],
   }));
 }
@@ -77,4 +82,12 @@ export function listMovedMachineIds(db: Database, companyId: string): string[] {
     [companyId],
   );
   return rows.map((row) => row.machine_id);
+}
+
+function mergeMovementStates(submission: VisitSubmission, recordedMovements: Movement[]): VisitSubmission {
+  const movements = submission.movements.map((movement) => ({
+    ...movement,
+    state: recordedMovements.find(({ id }) => id === movement.id)?.state ?? movement.state,
+  }));
+  return { ...submission, movements };
 }

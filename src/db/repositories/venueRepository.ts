@@ -10,8 +10,8 @@ export interface VenueSearch {
   limit: number;
 }
 
-/** Inserts venues in one statement. A stored venue is kept only if its `updatedAt` is later. */
-export function upsertVenues(db: Database, venues: Venue[]): void {
+/** Returns the number of venues that changed. A stored venue is kept only if its `updatedAt` is later. */
+export function upsertVenues(db: Database, venues: Venue[]): number {
   const rows = venues.map((venue) => [
     venue.id,
     normalizeSearchText(`${venue.name} ${venue.town}`),
@@ -19,19 +19,15 @@ export function upsertVenues(db: Database, venues: Venue[]): void {
     Date.parse(venue.updatedAt),
     venue,
   ]);
-  db.runSync(
+  return db.runSync(
     `INSERT INTO venues (id, search_text, active, updated_at, data)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE
      SET search_text = excluded.search_text, active = excluded.active,
          updated_at = excluded.updated_at, data = excluded.data
-     WHERE excluded.updated_at >= updated_at`,
+     WHERE excluded.updated_at >= updated_at AND excluded.data <> data`,
     [JSON.stringify(rows)],
-  );
-}
-
-export function deleteAllVenues(db: Database): void {
-  db.runSync('DELETE FROM venues', []);
+  ).changes;
 }
 
 export function findVenue(db: Database, venueId: string): Venue | null {

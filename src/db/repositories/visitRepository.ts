@@ -1,29 +1,32 @@
 import type { Database } from '../../adapters/types';
 import type { Session } from '../../domain/types';
+import { listPhotoIds } from '../../domain/visit/closing';
 import type { Visit, VisitState } from '../../domain/visit/types';
 import { selectDocument, selectDocuments } from '../database';
 
 export function saveVisit(db: Database, visit: Visit): void {
+  const row = {
+    company_id: visit.companyId,
+    user_id: visit.userId,
+    venue_id: visit.venueId,
+    venue_name: visit.snapshot.venue.name,
+    state: visit.state,
+    started_at: visit.startedAt,
+    closed_at: visit.submission?.closedAt ?? null,
+    receipt_sequence: visit.receiptSequence,
+    revision: visit.submission?.revision ?? null,
+    acknowledged_revision: visit.acknowledgedRevision,
+    photo_count: visit.submission ? listPhotoIds(visit.submission).length : 0,
+    missing_photo_count: visit.missingPhotoIds.length,
+    has_photo_loss_notice: Number(visit.hasPhotoLossNotice),
+    is_archived: Number(visit.isArchived),
+    data: JSON.stringify(visit),
+  };
+  const columns = Object.keys(row);
   db.runSync(
-    `INSERT INTO visits (id, company_id, user_id, venue_id, state, started_at, closed_at,
-                         receipt_sequence, revision, acknowledged_revision, data)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE
-     SET state = excluded.state, closed_at = excluded.closed_at, receipt_sequence = excluded.receipt_sequence,
-         revision = excluded.revision, acknowledged_revision = excluded.acknowledged_revision, data = excluded.data`,
-    [
-      visit.id,
-      visit.companyId,
-      visit.userId,
-      visit.venueId,
-      visit.state,
-      visit.startedAt,
-      visit.submission?.closedAt ?? null,
-      visit.receiptSequence,
-      visit.submission?.revision ?? null,
-      visit.acknowledgedRevision,
-      JSON.stringify(visit),
-    ],
+    `INSERT INTO visits (id, ${columns.join()}) VALUES (?${', ?'.repeat(columns.length)})
+     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
+    [visit.id, ...Object.values(row)],
   );
 }
 

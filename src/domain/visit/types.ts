@@ -30,6 +30,7 @@ export interface VisitRecords {
   meterEntries: MeterEntry[];
   cashOps: CashOp[];
   breakdowns: Breakdown[];
+  /** Sync sets each `state` here, never in `submission`. An absent state is pending. */
   movements: Movement[];
 }
 
@@ -79,4 +80,8 @@ export interface Visit {
   missingPhotoIds: string[];
   /** Photos whose file is gone, or that the server refused. */
   lostPhotoIds: string[];
+  /** True until the collector dismisses the Sync tab's notice of `lostPhotoIds`. */
+  hasPhotoLossNotice: boolean;
+  /** The server has held the visit for over 90 days, and its photos have left this phone. */
+  isArchived: boolean;
 }

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { CardFlatList } from '../../components/ui/CardFlatList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TabScreen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
+import { NoVenues } from '../../components/venues/NoVenues';
 import { VenueRow } from '../../components/venues/VenueRow';
 import { joinCaption } from '../../domain/text';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useVenueList } from '../../hooks/useVenueList';
 import { useRootNavigation } from '../../navigation/types';
 
@@ -13,6 +16,7 @@ export function VenuesScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { items, venueCount, machineCount, searchText, changeSearchText, loadNextPage } = useVenueList();
+  const refreshControl = useSyncRefreshControl();
   const hasVenues = venueCount > 0;
   const subtitle = joinCaption(
     t('venues.count', { count: venueCount }),
@@ -23,9 +27,12 @@ export function VenuesScreen() {
     <TabScreen title={t('common.tabs.venues')} subtitle={hasVenues ? subtitle : undefined}>
       <CardFlatList
         header={
-          hasVenues && (
-            <SearchField label={t('venues.search')} value={searchText} onChangeText={changeSearchText} />
-          )
+          <>
+            <OfflineBanner />
+            {hasVenues && (
+              <SearchField label={t('venues.search')} value={searchText} onChangeText={changeSearchText} />
+            )}
+          </>
         }
         items={items}
         getKey={({ venue }) => venue.id}
@@ -35,6 +42,7 @@ export function VenuesScreen() {
             onPress={() => navigation.navigate('VenueDetail', { venueId: item.venue.id })}
           />
         )}
+        refreshControl={refreshControl}
         onEndReached={loadNextPage}
         ListEmptyComponent={
           hasVenues ? (
@@ -44,11 +52,7 @@ export function VenuesScreen() {
               message={t('venues.noResults.message', { query: searchText.trim() })}
             />
           ) : (
-            <EmptyState
-              icon="storefront-outline"
-              title={t('venues.empty.title')}
-              message={t('venues.empty.message')}
-            />
+            <NoVenues />
           )
         }
       />

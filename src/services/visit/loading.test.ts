@@ -9,7 +9,7 @@ import {
   markVisitRejected,
   saveTestReading,
 } from '../../../dev/testing/visits';
-import { deleteAllMachines } from '../../db/repositories/machineRepository';
+import { deleteUnmatchedRows } from '../../db/repositories/masterRowRepository';
 
 describe('an open visit', () => {
   test('follows a changed share', async () => {
@@ -55,7 +55,7 @@ describe('an open visit', () => {
   test.each([
     ['removed', (runtime) => storeMasterRows(runtime, { machines: [buildMachine({ status: 'removed' })] })],
     ['moved', (runtime) => storeMasterRows(runtime, { machines: [buildMachine({ venueId: 'V002' })] })],
-    ['no longer lists', (runtime) => deleteAllMachines(runtime.db)],
+    ['no longer lists', (runtime) => deleteUnmatchedRows(runtime.db, 'machines', [])],
   ])('keeps the reading of a machine that the office %s', async (_, changeMasterData) => {
     const { runtime } = await createOfflinePhone();
     const visitId = createOpenVisit(runtime, { in: 1500, out: 600 });

@@ -38,6 +38,8 @@ export function startVisit(runtime: Runtime, venueId: string): string {
     rejection: null,
     missingPhotoIds: [],
     lostPhotoIds: [],
+    hasPhotoLossNotice: false,
+    isArchived: false,
   };
   runTransaction(runtime, () => saveVisit(db, visit));
   attachPosition(runtime, visit.id).catch(adapters.logError);

@@ -2,6 +2,10 @@ export const validation = {
   required: 'Fill in this field',
   tooLong: 'This text is too long',
   adjustmentReasonRequired: 'Give a reason for changing the residual debt',
+  officeAddress: {
+    invalid: 'Enter an address like office.example.com',
+    insecure: 'Use a secure address, starting with https://',
+  },
   amount: {
     required: 'Enter an amount',
     invalid: 'Use digits only, like 18.50',

@@ -8,6 +8,7 @@ export const venues = {
   openVisit: 'Open visit',
   rejected: 'Rejected',
   empty: { title: 'No venues yet – sync with the office', message: 'They appear here after the first sync.' },
+  loading: 'Loading venues from the office',
   noResults: { title: 'No venue found', message: 'No name or town contains “{{query}}”.' },
   detail: {
     manager: 'Manager',

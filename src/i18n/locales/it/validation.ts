@@ -4,6 +4,10 @@ export const validation: typeof english = {
   required: 'Compila questo campo',
   tooLong: 'Il testo è troppo lungo',
   adjustmentReasonRequired: 'Indica il motivo della modifica al debito residuo',
+  officeAddress: {
+    invalid: 'Inserisci un indirizzo come ufficio.example.com',
+    insecure: 'Usa un indirizzo sicuro, che inizi con https://',
+  },
   amount: {
     required: 'Inserisci un importo',
     invalid: 'Usa solo cifre, come 18,50',

@@ -13,6 +13,7 @@ export const venues: typeof english = {
     title: 'Ancora nessun locale – sincronizza con l’ufficio',
     message: 'Compariranno qui dopo la prima sincronizzazione.',
   },
+  loading: 'Caricamento dei locali dall’ufficio',
   noResults: { title: 'Nessun locale trovato', message: 'Nessun nome o comune contiene “{{query}}”.' },
   detail: {
     manager: 'Esercente',

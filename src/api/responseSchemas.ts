@@ -1,0 +1,48 @@
+// These tell the API's JSON from any other response. The generated types describe the remaining fields.
+import { z } from 'zod';
+
+const identified = z.object({ id: z.string() });
+const masterRow = identified.extend({ updatedAt: z.string() });
+
+const visitStatus = identified.extend({
+  revision: z.int(),
+  state: z.enum(['accepted', 'rejected', 'voided']),
+  previousReadings: z.array(z.object({ machineId: z.string() })),
+  missingPhotoIds: z.array(z.string()),
+});
+
+export const problemSchema = z.object({ status: z.int(), code: z.string(), detail: z.string() });
+
+export const emptyBodySchema = z.undefined();
+
+export const loginResultSchema = z.object({
+  token: z.string(),
+  receiptSeries: z.string(),
+  user: identified,
+  company: identified,
+});
+
+export const masterDataSchema = z.object({
+  company: identified,
+  venues: z.array(masterRow),
+  machines: z.array(masterRow),
+  nextSince: z.string(),
+});
+
+export const visitChangesSchema = z.object({
+  visits: z.array(visitStatus),
+  movements: z.array(identified),
+  nextSince: z.string(),
+});
+
+/** The server holds an older revision than the submitted one only when the visit is voided. */
+export function createAcknowledgementSchema(visitId: string, revision: number) {
+  return visitStatus
+    .extend({
+      id: z.literal(visitId),
+      venue: masterRow,
+      machines: z.array(masterRow),
+      refusedPhotoIds: z.array(z.string()),
+    })
+    .refine((status) => status.revision >= revision || status.state === 'voided');
+}

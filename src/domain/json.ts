@@ -1,0 +1,16 @@
+import type { ZodType } from 'zod';
+
+/** Null when `text` is absent, is not JSON or does not match `schema`. */
+export function parseStoredJson<Value>(text: string | null, schema: ZodType<Value>): Value | null {
+  if (text === null) return null;
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+/** The order of object keys counts. */
+export function hasSameJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

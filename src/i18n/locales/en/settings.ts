@@ -1,0 +1,26 @@
+export const settings = {
+  guest: 'No account',
+  deviceId: 'Device id',
+  mobileData: { title: 'Sync over mobile data', hint: 'When off, visits wait for WiFi' },
+  display: 'Display',
+  language: 'Language',
+  theme: 'Theme',
+  themeMode: { dark: 'Dark', light: 'Light', system: 'Same as phone' },
+  switchUser: {
+    action: 'Switch user',
+    hint: 'Your visits stay on this phone',
+    question: 'Switch user?',
+    consequence: 'Until someone else signs in, you can still continue offline.',
+    confirm: 'Yes, switch user',
+  },
+  signOut: {
+    action: 'Sign out',
+    question: 'Sign out?',
+    consequence: 'Signing in again needs a connection.',
+    confirm: 'Yes, sign out',
+  },
+  unsentVisits_one: '{{count}} visit is still unsent. It stays on this phone until you sign in again.',
+  unsentVisits_other: '{{count}} visits are still unsent. They stay on this phone until you sign in again.',
+  unfinishedVisits_one: '{{count}} visit still has to be closed. It is kept for you.',
+  unfinishedVisits_other: '{{count}} visits still have to be closed. They are kept for you.',
+};

@@ -1,0 +1,107 @@
+import { getSyncBlocker, subscribeToSyncConditions } from './blocker';
+import { fetchMasterData } from './fetchMasterData';
+import { fetchVisitChanges } from './fetchVisitChanges';
+import { reconcileOutbox } from './outbox';
+import { sendPhotos } from './sendPhotos';
+import { sendVisits } from './sendVisits';
+import { attemptStep, classifyError, commitChanges, startBackoff, type SyncRun } from './syncRun';
+import { archiveOldVisits } from './unlistedVisits';
+import { createApiClient } from '../../api/client';
+import { hasProblemStatus } from '../../api/errors';
+import { getMetadata, setMetadata } from '../../db/repositories/metadataRepository';
+import { type Backoff, getRemainingDelayMs } from '../../domain/sync/backoff';
+import type { SyncErrorCode } from '../../domain/sync/outboxItem';
+import type { SyncTrigger } from '../../store/syncStore';
+import { deleteSession, isRevocationCode, suspendSession } from '../auth/session';
+import type { Runtime } from '../runtime';
+
+const BACKOFF_SKIPPING_TRIGGERS: SyncTrigger[] = ['signIn', 'network', 'manual'];
+
+/** One run. It never rejects. Call it through requestSync, which keeps runs from overlapping. */
+export async function runSync(runtime: Runtime, triggers: SyncTrigger[]): Promise<void> {
+  try {
+    runtime.syncStore.setState({ networkType: await runtime.adapters.network.getNetworkType() });
+    await reconcileOutbox(runtime);
+    await syncSession(runtime, triggers);
+    await reconcileOutbox(runtime);
+  } catch (error) {
+    recordOutcome(runtime, classifyError(runtime, error), []);
+  }
+}
+
+async function syncSession(runtime: Runtime, triggers: SyncTrigger[]): Promise<void> {
+  const { session, token } = runtime.authStore.getState();
+  if (!session || !token || getSyncBlocker(runtime)) return;
+
+  const controller = new AbortController();
+  const { signal } = controller;
+  const unsubscribe = subscribeToSyncConditions(runtime, () => {
+    if (runtime.authStore.getState().token !== token || getSyncBlocker(runtime)) controller.abort();
+  });
+  const run: SyncRun = {
+    runtime,
+    session,
+    api: createApiClient(runtime.adapters, { apiUrl: session.apiUrl, token, signal }),
+    signal,
+    skipsBackoff: triggers.some((trigger) => BACKOFF_SKIPPING_TRIGGERS.includes(trigger)),
+    deferredItems: new Map(),
+    errorCodes: [],
+  };
+
+  try {
+    await runSteps(run, triggers.includes('manual'));
+    finishRun(run);
+  } catch (error) {
+    if (signal.aborted) return;
+    if (!hasProblemStatus(error, 401)) throw error;
+    if (isRevocationCode(error.code)) await deleteSession(runtime, error.code);
+    else await suspendSession(runtime, 'token_invalid');
+  } finally {
+    unsubscribe();
+  }
+}
+
+async function runSteps(run: SyncRun, isManual: boolean): Promise<void> {
+  await sendVisits(run);
+  const unlistedRows = await attemptStep(run, () => fetchVisitChanges(run, isManual));
+
+  // The changes can show that the server has lost visits. Master data must include them again.
+  await reconcileOutbox(run.runtime);
+  await sendVisits(run);
+
+  await attemptStep(run, () => fetchMasterData(run));
+  await sendPhotos(run);
+  await attemptStep(run, () => archiveOldVisits(run, unlistedRows ?? []));
+}
+
+function finishRun(run: SyncRun): void {
+  const { runtime, session, errorCodes, deferredItems } = run;
+  const errorCode = errorCodes[0] ?? null;
+  const lastSyncAt = runtime.adapters.getCurrentTime().toISOString();
+  commitChanges(run, () => {
+    if (!errorCode) setMetadata(runtime.db, `lastSyncAt/${session.user.id}`, lastSyncAt);
+    return false;
+  });
+  if (!errorCode) runtime.syncStore.setState({ lastSyncAt });
+
+  const backoffs = [...deferredItems.values()].map(({ backoff }) => backoff);
+  // A late step found that the server was restored, and the next run repairs it.
+  if (!errorCode && !getMetadata(runtime.db, 'changesCursor')) backoffs.push(startBackoff(runtime, 1));
+  recordOutcome(runtime, errorCode, backoffs);
+}
+
+function recordOutcome(
+  runtime: Runtime,
+  lastError: SyncErrorCode | null,
+  backoffs: (Backoff | null)[],
+): void {
+  const failedRunCount = lastError ? runtime.syncStore.getState().failedRunCount + 1 : 0;
+  const now = runtime.adapters.getCurrentTime();
+  const delaysMs = backoffs.map((backoff) => getRemainingDelayMs(backoff, now));
+  if (lastError) delaysMs.push(startBackoff(runtime, failedRunCount).delayMs);
+  runtime.syncStore.setState({
+    lastError,
+    failedRunCount,
+    retryDelayMs: delaysMs.length > 0 ? Math.min(...delaysMs) : null,
+  });
+}
