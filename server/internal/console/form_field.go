@@ -13,10 +13,11 @@ type formField struct {
 	form *form
 }
 
-// option is one choice of a select.
+// option is one choice of a select or a radio group. Only a radio group shows Hint.
 type option struct {
 	Value string
 	Label string
+	Hint  string
 }
 
 // Field returns the field called name. Its label is the message "field.<name>".
@@ -36,7 +37,7 @@ func (field formField) WithHint(messageID string) formField {
 	return field
 }
 
-// WithOptions sets the choices of a select.
+// WithOptions sets the choices of a select or a radio group.
 func (field formField) WithOptions(options []option) formField {
 	field.Options = options
 	return field

@@ -31,7 +31,8 @@ type templateCache struct {
 	templatesByKey sync.Map
 }
 
-// renderPage sends templates/pages/<pageName>.html, which defines "title", "content" and optionally "actions".
+// renderPage sends templates/pages/<pageName>.html, which defines "title" and "content",
+// and optionally "subtitle", "actions" and "head".
 func (r *request) renderPage(status int, pageName string, view any) error {
 	page, err := r.templates.getTemplate(pageName, r.locale, r.company.Currency)
 	if err != nil {

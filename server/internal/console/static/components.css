@@ -35,6 +35,14 @@
   color: var(--accent);
 }
 
+/* The second line of a cell, a figure or a choice. */
+:is(td, dd, .choice) small {
+  display: block;
+  color: var(--secondary);
+  font-size: 13px;
+  font-weight: 400;
+}
+
 .nowrap,
 .number,
 .badge {
@@ -84,6 +92,13 @@
   border: 1px solid var(--border);
   border-radius: 16px;
   background: var(--card);
+}
+
+/* A tile beside a paragraph. */
+.callout {
+  display: flex;
+  align-items: center;
+  gap: 16px;
 }
 
 .empty-state {

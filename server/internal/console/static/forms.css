@@ -6,6 +6,14 @@ textarea {
   font: inherit;
 }
 
+[type='checkbox'],
+[type='radio'] {
+  flex: none;
+  width: 18px;
+  height: 18px;
+  accent-color: var(--primary);
+}
+
 .button {
   display: inline-flex;
   align-items: center;
@@ -83,17 +91,21 @@ textarea {
 }
 
 .field {
+  min-width: 0;
+  padding: 0;
+  border: 0;
   text-align: left;
 }
 
-.field label {
+.field > :is(label, legend) {
   display: block;
+  padding: 0;
   margin-bottom: 6px;
   color: var(--secondary);
   font-weight: 600;
 }
 
-.field :is(input, select, textarea) {
+.field > :is(input, select, textarea) {
   width: 100%;
   min-height: 40px;
   padding: 8px 12px;
@@ -101,6 +113,11 @@ textarea {
   border-radius: 12px;
   background: var(--card);
   outline-offset: -1px;
+}
+
+.field textarea {
+  display: block;
+  resize: vertical;
 }
 
 .field [aria-invalid] {
@@ -128,7 +145,6 @@ textarea {
 
 .field.checkbox input {
   min-height: 18px;
-  accent-color: var(--primary);
   outline-offset: 2px;
 }
 
@@ -139,6 +155,28 @@ textarea {
 
 .checkbox .field-help {
   grid-column: 2;
+}
+
+.choices {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
+  gap: 8px;
+}
+
+.choice {
+  display: flex;
+  gap: 10px;
+  padding: 12px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.choice:has(:checked) {
+  border-color: var(--primary);
+  background: color-mix(in srgb, var(--primary) 8%, var(--card));
 }
 
 .filters {

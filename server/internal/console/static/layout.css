@@ -18,6 +18,10 @@
   margin: 0;
 }
 
+[hidden] {
+  display: none !important;
+}
+
 body {
   background: var(--background);
   color: var(--text);
@@ -83,8 +87,21 @@ main,
   min-height: 40px;
 }
 
-.page-header h1 {
+.page-header > div {
   min-width: 0;
+}
+
+.subtitle {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 8px;
+  margin-top: 4px;
+  color: var(--secondary);
+}
+
+.subtitle:empty {
+  display: none;
 }
 
 .office {
@@ -210,6 +227,12 @@ main,
   }
 }
 
+@media screen {
+  .office .print-only {
+    display: none;
+  }
+}
+
 @media print {
   body {
     background: none;
@@ -224,7 +247,7 @@ main,
     padding: 0;
   }
 
-  .office :is(.sidebar, .skip-link, .actions, .filters, .pager) {
+  .office :is(.sidebar, .skip-link, .actions, .filters, .pager, .screen-only) {
     display: none;
   }
 }

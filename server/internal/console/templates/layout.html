@@ -8,6 +8,7 @@
   <link rel="stylesheet" href="/console/static/layout.css">
   <link rel="stylesheet" href="/console/static/components.css">
   <link rel="stylesheet" href="/console/static/forms.css">
+  <script type="module" src="/console/static/console.js"></script>
   {{block "head" .Page}}{{end}}
 </head>
 {{if .Actor.Role}}
@@ -28,10 +29,13 @@
   </aside>
   <main id="content">
     <header class="page-header">
-      <h1>{{template "title" .Page}}</h1>
+      <div>
+        <h1>{{template "title" .Page}}</h1>
+        <p class="subtitle">{{block "subtitle" .Page}}{{end}}</p>
+      </div>
       <div class="actions">{{block "actions" .Page}}{{end}}</div>
     </header>
-    {{with .Notice}}<p class="banner success" role="status">{{template "icon" "check"}}{{.}}</p>{{end}}
+    {{template "notice" .Notice}}
     {{template "content" .Page}}
   </main>
 </body>
@@ -40,6 +44,7 @@
   <main>
     {{template "brand"}}
     <h1>{{template "title" .Page}}</h1>
+    {{template "notice" .Notice}}
     {{template "content" .Page}}
     {{template "languageSwitch" .}}
   </main>
@@ -48,6 +53,8 @@
 </html>
 
 {{define "brand"}}<a class="brand" href="/console"><img src="/console/static/logo.svg" alt="">Tallyroute</a>{{end}}
+
+{{define "notice"}}{{with .}}<p class="banner success screen-only" role="status">{{template "icon" "check"}}{{.}}</p>{{end}}{{end}}
 
 {{define "languageSwitch"}}
 <form method="post" action="/console/language">

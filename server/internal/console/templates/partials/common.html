@@ -21,3 +21,5 @@
   <a class="button" href="?">{{t "common.clearFilters"}}</a>
 </section>
 {{end}}
+
+{{define "printButton"}}<button class="button" type="button" data-print data-requires-script hidden>{{template "icon" "print"}}{{t "common.print"}}</button>{{end}}

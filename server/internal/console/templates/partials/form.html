@@ -37,3 +37,29 @@
 {{define "checkboxField"}}
 <div class="field checkbox"><input type="checkbox" {{template "controlAttributes" .}} value="true" {{if .Value}}checked{{end}}>{{template "fieldLabel" .}}{{template "fieldHelp" .}}</div>
 {{end}}
+
+{{define "textareaField"}}
+<div class="field">{{template "fieldLabel" .}}<textarea {{template "controlAttributes" .}} rows="3">{{.Value}}</textarea>{{template "fieldHelp" .}}</div>
+{{end}}
+
+{{/* A submitted password is never sent back. */}}
+{{define "passwordField"}}
+<div class="field">{{template "fieldLabel" .}}<input type="password" {{template "controlAttributes" .}} autocomplete="new-password">{{template "fieldHelp" .}}</div>
+{{end}}
+
+{{define "hiddenField"}}<input type="hidden" name="{{.Name}}" value="{{.Value}}">{{end}}
+
+{{define "radioField"}}
+<fieldset class="field" aria-describedby="field-{{.Name}}-help">
+  <legend>{{t .LabelID}}</legend>
+  <div class="choices">
+    {{range .Options}}
+    <label class="choice">
+      <input type="radio" name="{{$.Name}}" value="{{.Value}}" {{if eq .Value $.Value}}checked{{end}} {{if $.ErrorMessage}}autofocus{{end}}>
+      <span>{{.Label}}{{with .Hint}} <small>{{.}}</small>{{end}}</span>
+    </label>
+    {{end}}
+  </div>
+  {{template "fieldHelp" .}}
+</fieldset>
+{{end}}
