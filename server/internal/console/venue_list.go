@@ -7,7 +7,7 @@ import (
 )
 
 type venueListView struct {
-	listView[domain.Venue]
+	listView[domain.VenueSummary]
 	Statuses []option
 }
 

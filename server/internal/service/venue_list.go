@@ -11,7 +11,7 @@ func (s *Service) GetVenue(ctx context.Context, id string) (domain.Venue, error)
 	return s.store.GetVenue(ctx, id)
 }
 
-// ListVenues returns one page of venues, by name.
-func (s *Service) ListVenues(ctx context.Context, filter domain.VenueFilter, page domain.PageRequest) (domain.Page[domain.Venue], error) {
-	return s.store.ListVenues(ctx, filter, page)
+// ListVenues returns one page of venues, by name. Venues in debt come largest debt first.
+func (s *Service) ListVenues(ctx context.Context, filter domain.VenueFilter, page domain.PageRequest) (domain.Page[domain.VenueSummary], error) {
+	return s.store.ListVenues(ctx, filter, s.now(), page)
 }

@@ -2,15 +2,55 @@ package storage
 
 import (
 	"context"
+	"time"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tallyroute/server/internal/domain"
 )
 
-// ListVenues returns one page of venues, by name.
-func (s *Store) ListVenues(ctx context.Context, filter domain.VenueFilter, page domain.PageRequest) (domain.Page[domain.Venue], error) {
-	query := applySearch(s.db.WithContext(ctx), "search_text", filter.Search)
-	if filter.Status != "" {
-		query = query.Where("active = ?", filter.Status == domain.VenueActive)
+// GetVenueSummary returns CodeNotFound for an unknown id.
+func (s *Store) GetVenueSummary(ctx context.Context, id string, now time.Time) (domain.VenueSummary, error) {
+	return takeRow[domain.VenueSummary](s.selectVenueSummaries(ctx, now).Where("id = ?", id), "venue", id)
+}
+
+// ListVenues returns one page of venues, by name. Venues in debt come largest debt first.
+func (s *Store) ListVenues(
+	ctx context.Context, filter domain.VenueFilter, now time.Time, page domain.PageRequest,
+) (domain.Page[domain.VenueSummary], error) {
+	query := applyVenueFilter(s.selectVenueSummaries(ctx, now), filter, now)
+	if filter.Status == domain.VenueInDebt {
+		query = query.Order("residual_debt_cents DESC")
 	}
-	return findPage[domain.Venue](query.Order("search_text, id"), page)
+	return findPage[domain.VenueSummary](query.Order("search_text, id"), page)
+}
+
+func (s *Store) selectVenueSummaries(ctx context.Context, now time.Time) *gorm.DB {
+	return s.db.WithContext(ctx).Table("venues").Select("*, ? AS is_due", buildVenueDueCondition(now))
+}
+
+func applyVenueFilter(query *gorm.DB, filter domain.VenueFilter, now time.Time) *gorm.DB {
+	query = applySearch(query, "search_text", filter.Search)
+	switch filter.Status {
+	case "":
+		return query
+	case domain.VenueActive:
+		return query.Where("active")
+	case domain.VenueInactive:
+		return query.Where("NOT active")
+	case domain.VenueDue:
+		return query.Where(buildVenueDueCondition(now))
+	case domain.VenueInDebt:
+		return query.Where("residual_debt_cents > 0")
+	default:
+		return query.Where("false")
+	}
+}
+
+// buildVenueDueCondition counts days in the company's time zone.
+func buildVenueDueCondition(now time.Time) clause.Expr {
+	return gorm.Expr(`(active AND (last_visit_at IS NULL OR
+		(last_visit_at AT TIME ZONE (SELECT time_zone FROM companies))::date + visit_interval_days
+			<= (SELECT (?::timestamptz AT TIME ZONE time_zone)::date FROM companies)))`, now)
 }
