@@ -7,6 +7,7 @@ import { closeVisit } from '../../src/services/visit/closing';
 import { saveMeterEntry } from '../../src/services/visit/editing';
 import { buildVisitDetail, type VisitDetail } from '../../src/services/visit/loading';
 import { startVisit } from '../../src/services/visit/opening';
+import type { FakeDevice } from '../fakes/device';
 
 export function getVisitDetail(runtime: Runtime, visitId: string): VisitDetail {
   return buildVisitDetail(runtime, getStoredVisit(runtime, visitId));
@@ -84,4 +85,24 @@ export function getStoredVisit(runtime: Runtime, visitId: string): Visit {
   const visit = findVisit(runtime.db, visitId);
   if (!visit) throw new Error(`visitId=${visitId} does not exist`);
   return visit;
+}
+
+/** Sets the phone's clock to `closedAt`, then closes a visit with one cash payment. */
+export function createPaidVisit(
+  { device, runtime }: { device: FakeDevice; runtime: Runtime },
+  closedAt: string,
+  amountCents = 10000,
+): string {
+  device.conditions.setState({ clockOffsetMs: Date.parse(closedAt) - Date.now() });
+  const visitId = createOpenVisit(runtime);
+  closeTestVisit(runtime, visitId, {
+    payments: [{ id: runtime.adapters.createUuid(), method: 'cash', amountCents }],
+  });
+  return visitId;
+}
+
+/** Sets the state that voiding sets. */
+export function markVisitVoided(runtime: Runtime, visitId: string, rejection: Partial<Rejection> = {}): void {
+  markVisitRejected(runtime, visitId, rejection);
+  storeServerState(runtime, visitId, { state: 'voided' });
 }

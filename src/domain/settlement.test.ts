@@ -1,7 +1,6 @@
-import * as fc from 'fast-check';
-
 import { sumBy } from './money';
 import { calculateTermsGroups, calculateTotals } from './settlement';
+import { assertSettlementProperty } from '../../dev/testing/arbitraries';
 import cases from '../../testdata/settlement-cases.json';
 
 describe('shared cases', () => {
@@ -18,40 +17,8 @@ describe('shared cases', () => {
 });
 
 describe('properties', () => {
-  const percent = fc.integer({ min: 0, max: 1_000_000 }).map((value) => value / 10_000);
-  const reading = fc.record({
-    machineKind: fc.constantFrom('slot', 'vlt', 'changeMachine'),
-    prevIn: fc.constant(0),
-    prevOut: fc.constant(0),
-    in: fc.nat(9_999_999),
-    out: fc.nat(9_999_999),
-    meterDigits: fc.constant(8),
-    meterMultiplier: fc.integer({ min: 1, max: 10_000 }).map((unitCents) => unitCents / 100),
-    taxRatePct: fc.option(percent),
-    managerSharePct: fc.option(percent),
-  });
-  const settlementInput = fc
-    .record({
-      managerSharePct: percent,
-      taxRatePct: percent,
-      taxBasis: fc.constantFrom('net', 'grossIn'),
-      readings: fc.array(reading, { maxLength: 8 }),
-    })
-    .map((input) => ({
-      ...input,
-      cashOps: [],
-      payments: [],
-      discountCents: 0,
-      oldResidualDebtCents: 0,
-      newResidualDebtCents: 0,
-    }));
-
-  function assertProperty(predicate) {
-    fc.assert(fc.property(settlementInput, predicate), { seed: 1, numRuns: 500 });
-  }
-
   test('tax and both shares sum to the net', () => {
-    assertProperty((input) => {
+    assertSettlementProperty((input) => {
       const expectedNetCents = sumBy(
         input.readings,
         (item) => (item.in - item.out) * Math.round(item.meterMultiplier * 100),
@@ -64,13 +31,13 @@ describe('properties', () => {
   });
 
   test('every reading is in exactly one terms group', () => {
-    assertProperty((input) => {
+    assertSettlementProperty((input) => {
       expect(calculateTermsGroups(input).flatMap((group) => group.lines)).toHaveLength(input.readings.length);
     });
   });
 
   test('totals do not depend on the order of the readings', () => {
-    assertProperty((input) => {
+    assertSettlementProperty((input) => {
       expect(calculateTotals({ ...input, readings: [...input.readings].reverse() })).toEqual(
         calculateTotals(input),
       );

@@ -44,6 +44,7 @@ export function usePaymentLines(visit: Visit, form: ClosingForm) {
     const suggestedCents = calculateSuggestedPaymentCents(totals);
     if (suggestedCents === 0) return;
     append(createCashPayment(totals, formatAmountInput(Math.abs(suggestedCents))), { shouldFocus: false });
+    expandPayment(null);
     adapters.playHaptic('success');
   }
 

@@ -3,12 +3,7 @@ import { useState } from 'react';
 import { useQuery } from './useQuery';
 import { useToday } from './useToday';
 import { sumBy } from '../domain/money';
-import {
-  findDayTotals,
-  type HistoryQuery,
-  listEditableVisits,
-  listHistoryDays,
-} from '../services/visit/history';
+import { type HistoryQuery, listEditableVisits, listHistoryDays } from '../services/visit/history';
 
 const PAGE_SIZE = 50;
 
@@ -25,7 +20,6 @@ export function useVisitList() {
   return {
     today,
     editableVisits: useQuery(listEditableVisits),
-    dayTotals: useQuery(findDayTotals, query.day ?? today),
     historyDays,
     selectedDay: query.day,
     selectDay: (day: Date | null) => setQuery({ day, limit: PAGE_SIZE }),

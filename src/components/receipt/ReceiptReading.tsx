@@ -31,9 +31,9 @@ export function ReceiptReading({ reading, snapshot }: { reading: Reading; snapsh
             accessible
             aria-label={context.t('receipt.readings.change', { name, previous, current })}
           >
-            <Row spread>
+            <Row style={styles.meter}>
               <AppText tone="secondary">{name}</AppText>
-              <AppText tone="secondary">
+              <AppText tone="secondary" align="right" style={styles.values}>
                 {previous} → <AppText>{current}</AppText>
               </AppText>
             </Row>
@@ -51,4 +51,6 @@ export function ReceiptReading({ reading, snapshot }: { reading: Reading; snapsh
 
 const styles = StyleSheet.create({
   details: { gap: 2, paddingHorizontal: 14, paddingBottom: spacing.md },
+  meter: { alignItems: 'flex-start' },
+  values: { flex: 1 },
 });

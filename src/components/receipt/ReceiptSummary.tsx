@@ -1,7 +1,12 @@
 import { omitZeroItems } from '../../domain/statement';
 import { useFormatContext } from '../../hooks/useFormatContext';
 import type { Receipt } from '../../services/receipt/loading';
-import { formatGroups, formatItems, formatLine, formatSections } from '../../services/receipt/statementRows';
+import {
+  formatGroupSummary,
+  formatItems,
+  formatLine,
+  formatSections,
+} from '../../services/receipt/statementRows';
 import { formatVoidNotice } from '../../services/receipt/venueCopy';
 import { BalanceStats } from '../statement/BalanceStats';
 import { StatementCard, StatementRows } from '../statement/StatementRows';
@@ -34,8 +39,8 @@ export function ReceiptSummary({ receipt: { visit, statement } }: { receipt: Rec
         <Divider />
         <StatementRows rows={formatSections(context, [balance])} />
       </Card>
-      {formatGroups(context, statement).map((group) => (
-        <StatementCard key={group.title} {...group} />
+      {statement.groups.map((group, index) => (
+        <StatementCard key={index} {...formatGroupSummary(context, group)} />
       ))}
     </>
   );

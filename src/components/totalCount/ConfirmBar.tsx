@@ -26,15 +26,16 @@ export function ConfirmBar({
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasPayments = balance.items.some(({ type }) => type === 'payment');
 
   return (
     <>
-      {!isKeyboardVisible &&
-        (balance.items.length === 0 ? (
-          <SuggestedPaymentButton totals={totals} onPress={onAddSuggestedPayment} />
-        ) : (
-          <BalanceStats paidCents={totals.paidCents} debtCents={balance.total.cents} />
-        ))}
+      {!isKeyboardVisible && !hasPayments && (
+        <SuggestedPaymentButton totals={totals} onPress={onAddSuggestedPayment} />
+      )}
+      {!isKeyboardVisible && hasPayments && (
+        <BalanceStats paidCents={totals.paidCents} debtCents={balance.total.cents} />
+      )}
       <Row spread style={styles.row}>
         <Stat
           label={t(totals.amountDueCents < 0 ? 'totalCount.dueToVenue' : 'statement.line.amountDue')}

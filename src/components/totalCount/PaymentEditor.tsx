@@ -46,7 +46,7 @@ export function PaymentEditor({
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row spread style={styles.header}>
         <AppText variant="row">{t('totalCount.payment.title', { position: index + 1 })}</AppText>
         {removeButton}
@@ -97,7 +97,8 @@ export function PaymentEditor({
 }
 
 const styles = StyleSheet.create({
-  header: { marginVertical: -spacing.md, marginRight: -spacing.lg },
+  card: { paddingHorizontal: spacing.md },
+  header: { marginVertical: -spacing.md, marginRight: -spacing.md },
   fields: { gap: spacing.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },

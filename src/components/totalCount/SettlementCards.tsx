@@ -3,7 +3,7 @@ import type { Statement } from '../../domain/statement';
 import type { VisitSnapshot } from '../../domain/visit/types';
 import { useFormatContext } from '../../hooks/useFormatContext';
 import {
-  formatGroups,
+  formatGroup,
   formatItems,
   formatLine,
   formatSections,
@@ -17,7 +17,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 export function SettlementCards({ statement, snapshot }: { statement: Statement; snapshot: VisitSnapshot }) {
   const context = useFormatContext(snapshot);
   const { grossLines, net, tax, share, due, memoLines, totals } = statement;
-  const groups = formatGroups(context, statement);
+  const groups = statement.groups.map((group) => formatGroup(context, group));
   const machineRows = groups.length > 0 ? [] : formatItems(context, net);
 
   return (

@@ -18,7 +18,7 @@ export function SharesCard({ venueShareLabel, totals }: { venueShareLabel: strin
 
   return (
     <Card>
-      <Row style={styles.stats}>
+      <Row spread>
         <Stat label={venueShareLabel} value={formatMoney(venueShareCents)} tone="accent" />
         <Stat
           label={t('statement.line.operatorShare')}
@@ -44,7 +44,6 @@ export function SharesCard({ venueShareLabel, totals }: { venueShareLabel: strin
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    stats: { justifyContent: 'space-between', alignItems: 'flex-end' },
     bar: { flexDirection: 'row', height: 8, gap: 3 },
     venueSegment: { borderRadius: radius.round, backgroundColor: colors.accent },
     operatorSegment: { borderRadius: radius.round, backgroundColor: colors.primary },

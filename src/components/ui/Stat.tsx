@@ -13,7 +13,11 @@ interface StatProps {
 
 export function Stat({ label, value, tone, align, size = 'heading' }: StatProps) {
   return (
-    <View accessible aria-label={`${label} ${value}`} style={styles.stat}>
+    <View
+      accessible
+      aria-label={`${label} ${value}`}
+      style={[styles.stat, align === 'right' && styles.rightAligned]}
+    >
       <AppText variant="section" tone="secondary" align={align}>
         {label}
       </AppText>
@@ -26,4 +30,5 @@ export function Stat({ label, value, tone, align, size = 'heading' }: StatProps)
 
 const styles = StyleSheet.create({
   stat: { flexShrink: 1, paddingVertical: 2 },
+  rightAligned: { marginLeft: 'auto' },
 });

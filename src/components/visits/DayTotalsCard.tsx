@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import type { HistoryTotals } from '../../services/visit/history';
+import { useQuery } from '../../hooks/useQuery';
+import { findDayTotals } from '../../services/visit/history';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Stat } from '../ui/Stat';
 
-export function DayTotalsCard({
-  totals,
-  period,
-}: {
-  totals: HistoryTotals;
-  period: 'today' | 'selectedDay';
-}) {
+export function DayTotalsCard({ day, period }: { day: Date; period: 'today' | 'selectedDay' }) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatter();
+  const totals = useQuery(findDayTotals, day);
+  if (!totals) return null;
+
   return (
     <Card>
       <Row spread>

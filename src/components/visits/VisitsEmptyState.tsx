@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useRuntime';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useRootNavigation } from '../../navigation/types';
 import { getRouteSize } from '../../services/venues';
+import { SyncNowButton } from '../sync/SyncNowButton';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -13,35 +15,31 @@ export function VisitsEmptyState() {
   const navigation = useRootNavigation();
   const session = useSession();
   const { venueCount } = useQuery(getRouteSize);
+  const { lastError, startManualSync } = useSyncStatus();
+  const heading = { icon: 'clipboard-outline', title: t('visits.empty.title') } as const;
 
-  function getNextStep() {
-    if (!session)
-      return {
-        name: 'guest',
-        icon: 'log-in-outline',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Sync' }),
-      } as const;
-    if (venueCount === 0)
-      return {
-        name: 'noVenues',
-        icon: 'sync',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Sync' }),
-      } as const;
-    return {
-      name: 'noVisits',
-      icon: 'storefront',
-      onPress: () => navigation.navigate('Tabs', { screen: 'Venues' }),
-    } as const;
+  if (!session) {
+    return (
+      <EmptyState {...heading} message={t('visits.empty.guest')}>
+        <Button label={t('visits.empty.signIn')} icon="log-in" size="medium" onPress={startManualSync} />
+      </EmptyState>
+    );
   }
-
-  const { name, ...buttonProps } = getNextStep();
+  if (venueCount === 0) {
+    return (
+      <EmptyState {...heading} message={t(lastError ? `sync.error.${lastError}` : 'visits.empty.noVenues')}>
+        <SyncNowButton size="medium" />
+      </EmptyState>
+    );
+  }
   return (
-    <EmptyState
-      icon="clipboard-outline"
-      title={t('visits.empty.title')}
-      message={t(`visits.empty.${name}.message`)}
-    >
-      <Button label={t(`visits.empty.${name}.action`)} size="medium" {...buttonProps} />
+    <EmptyState {...heading} message={t('visits.empty.noVisits')}>
+      <Button
+        label={t('visits.empty.chooseVenue')}
+        icon="storefront"
+        size="medium"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Venues' })}
+      />
     </EmptyState>
   );
 }

@@ -1,58 +1,59 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/ui/Banner';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { TabScreen } from '../../components/ui/Screen';
 import { DateFilterButton } from '../../components/visits/DateFilterButton';
 import { DayTotalsCard } from '../../components/visits/DayTotalsCard';
 import { EditableVisitBanner } from '../../components/visits/EditableVisitBanner';
 import { HistoryList } from '../../components/visits/HistoryList';
+import { SelectedDaySummary } from '../../components/visits/SelectedDaySummary';
 import { VisitsEmptyState } from '../../components/visits/VisitsEmptyState';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useVisitList } from '../../hooks/useVisitList';
 
 export function VisitsScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { today, editableVisits, dayTotals, historyDays, selectedDay, selectDay, loadNextPage } =
-    useVisitList();
-  const hasHistory = historyDays.length > 0 || selectedDay !== null;
-  const hasVisits = hasHistory || editableVisits.length > 0;
+  const { today, editableVisits, historyDays, selectedDay, selectDay, loadNextPage } = useVisitList();
+  const refreshControl = useSyncRefreshControl();
+  const hasHistory = historyDays.length > 0;
+
+  function renderSummary() {
+    if (selectedDay)
+      return (
+        <SelectedDaySummary day={selectedDay} hasReceipts={hasHistory} onClear={() => selectDay(null)} />
+      );
+    if (!hasHistory && editableVisits.length === 0) return <VisitsEmptyState />;
+    return (
+      <>
+        {editableVisits.map((detail) => (
+          <EditableVisitBanner key={detail.visit.id} detail={detail} today={today} />
+        ))}
+        <DayTotalsCard day={today} period="today" />
+      </>
+    );
+  }
 
   return (
     <TabScreen
       title={t('common.tabs.visits')}
       subtitle={formatDate(today, 'weekday')}
       trailing={
-        hasHistory && <DateFilterButton today={today} selectedDay={selectedDay} onSelect={selectDay} />
+        (hasHistory || selectedDay) && (
+          <DateFilterButton today={today} selectedDay={selectedDay} onSelect={selectDay} />
+        )
       }
     >
-      <HistoryList days={historyDays} today={today} onEndReached={loadNextPage}>
-        {editableVisits.map((detail) => (
-          <EditableVisitBanner key={detail.visit.id} detail={detail} today={today} />
-        ))}
-        {selectedDay && (
-          <Banner
-            tone="primary"
-            icon="calendar"
-            title={formatDate(selectedDay, 'date')}
-            message={t('visits.filter.clear')}
-            trailingIcon="close"
-            onPress={() => selectDay(null)}
-          />
-        )}
-        {hasVisits && dayTotals ? (
-          <DayTotalsCard totals={dayTotals} period={selectedDay ? 'selectedDay' : 'today'} />
-        ) : (
-          <VisitsEmptyState />
-        )}
-        {selectedDay && historyDays.length === 0 && (
-          <EmptyState
-            icon="calendar-outline"
-            title={t('visits.filter.empty.title')}
-            message={t('visits.filter.empty.message')}
-          />
-        )}
+      <HistoryList
+        key={selectedDay?.getTime()} // A new filter starts at the top of the list.
+        days={historyDays}
+        today={today}
+        refreshControl={refreshControl}
+        onEndReached={loadNextPage}
+      >
+        <OfflineBanner />
+        {renderSummary()}
       </HistoryList>
     </TabScreen>
   );

@@ -7,13 +7,15 @@ import type { VenueCopy } from './venueCopy';
 // A reading is two units high, and its remark one more. The first page also holds the letterhead.
 const FIRST_PAGE_CAPACITY = 32;
 const PAGE_CAPACITY = 42;
+const VOID_NOTICE_HEIGHT = 6;
 
 const METER_COLUMNS = ['name', 'previous', 'current', 'delta'] as const;
 const COLUMNS = [...METER_COLUMNS, 'unitValue', 'gross', 'net'] as const;
 
 /** One table for each page, because WebKit does not repeat a table's header after a page break. */
-export function renderReadings(t: TFunction, { readings, title }: VenueCopy): Markup[] {
-  return paginateReadings(readings).map(
+export function renderReadings(t: TFunction, { readings, title, voidNotice }: VenueCopy): Markup[] {
+  const firstPageCapacity = FIRST_PAGE_CAPACITY - (voidNotice ? VOID_NOTICE_HEIGHT : 0);
+  return paginateReadings(readings, firstPageCapacity).map(
     (rows, pageIndex) => markup`
       <section class="${pageIndex > 0 && 'continuation'}">
         <h2>${t('receipt.readings.title')} <small>${pageIndex > 0 && title}</small></h2>
@@ -47,13 +49,13 @@ function renderReading({ code, description, meters, unitValue, net, remark }: Re
     </tbody>`;
 }
 
-function paginateReadings(rows: ReadingRow[]): ReadingRow[][] {
+function paginateReadings(rows: ReadingRow[], firstPageCapacity: number): ReadingRow[][] {
   const pages: ReadingRow[][] = [];
   let remainingCapacity = 0;
   for (const row of rows) {
     const height = row.remark ? 3 : 2;
     if (height > remainingCapacity) {
-      remainingCapacity = pages.length === 0 ? FIRST_PAGE_CAPACITY : PAGE_CAPACITY;
+      remainingCapacity = pages.length === 0 ? firstPageCapacity : PAGE_CAPACITY;
       pages.push([]);
     }
     pages.at(-1)?.push(row);

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Statement, StatementLine, StatementSection } from '../../domain/statement';
+import type { StatementGroup, StatementLine, StatementSection } from '../../domain/statement';
 import { joinCaption } from '../../domain/text';
 import type { Machine } from '../../domain/types';
 import type { Formatter } from '../../i18n/formatter';
@@ -56,15 +56,23 @@ export function formatPaid(
   };
 }
 
-export function formatGroups(context: FormatContext, { groups }: Statement): StatementTable[] {
-  const { formatPercent } = context.formatter;
-  return groups.map(({ taxRatePct, managerSharePct, net, tax, share }) => ({
-    title: context.t('statement.groupTitle', {
-      tax: formatPercent(taxRatePct),
-      share: formatPercent(managerSharePct),
-    }),
-    rows: formatSections(context, [net, tax, share]),
-  }));
+export function formatGroup(context: FormatContext, group: StatementGroup): StatementTable {
+  return {
+    title: formatGroupTitle(context, group),
+    rows: formatSections(context, [group.net, group.tax, group.share]),
+  };
+}
+
+/** Names the machines on one row, for a receipt, whose readings already show each net. */
+export function formatGroupSummary(context: FormatContext, group: StatementGroup): StatementTable {
+  const machineCodes = formatItems(context, group.net).map(({ label }) => label);
+  return {
+    title: formatGroupTitle(context, group),
+    rows: [
+      { ...formatLine(context, group.net.total), detail: machineCodes.join(', ') },
+      ...formatSections(context, [group.tax, group.share]),
+    ],
+  };
 }
 
 export function findMachine({ machines }: FormatContext, machineId: string): Machine | undefined {
@@ -73,6 +81,13 @@ export function findMachine({ machines }: FormatContext, machineId: string): Mac
 
 export function getMachineCode(context: FormatContext, machineId: string): string {
   return findMachine(context, machineId)?.code ?? machineId;
+}
+
+function formatGroupTitle({ t, formatter }: FormatContext, group: StatementGroup): string {
+  return t('statement.groupTitle', {
+    tax: formatter.formatPercent(group.taxRatePct),
+    share: formatter.formatPercent(group.managerSharePct),
+  });
 }
 
 function describeLine(context: FormatContext, line: StatementLine): Pick<StatementRow, 'label' | 'detail'> {

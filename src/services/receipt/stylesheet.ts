@@ -23,7 +23,7 @@ export const STYLESHEET = markup`
   h2 small { float: right; font-weight: 400; }
   small { font-size: 8pt; color: #555; }
   dt, th { font-size: 7pt; font-weight: 700; letter-spacing: 0.3pt; text-transform: uppercase; color: #555; }
-  header, dl, .columns { display: flex; justify-content: space-between; gap: 24pt; }
+  header, dl, .columns { display: flex; justify-content: space-between; column-gap: 24pt; }
   header { padding-bottom: 10pt; border-bottom: 1.5pt solid #111; }
   dl { margin-top: 12pt; }
   dd { font-size: 10.5pt; line-height: 14pt; }
@@ -40,7 +40,7 @@ export const STYLESHEET = markup`
   .readings tr:first-child td { padding-top: 3pt; }
   .readings tr:last-child td { padding-bottom: 3pt; }
   .continuation { break-before: page; }
-  .columns { flex-wrap: wrap; row-gap: 0; }
+  .summary, .columns { flex-wrap: wrap; }
   .columns > * { width: calc(50% - 13pt); break-inside: avoid; }
   .statement { border-top: 0.75pt solid #111; }
   .statement td { padding-top: 2pt; padding-bottom: 2pt; }
@@ -50,6 +50,6 @@ export const STYLESHEET = markup`
   .unbreakable { break-inside: avoid; }
   .photos { display: flex; gap: 2%; margin-top: 6pt; }
   figure { width: 32%; }
-  img { display: block; width: 100%; height: 120pt; object-fit: contain; border: 0.5pt solid #ccc; }
+  img { display: block; max-width: 100%; max-height: 215pt; }
   figcaption { margin-top: 2pt; font-weight: 700; }
 `;

@@ -3,7 +3,7 @@ import type { Receipt } from './loading';
 import { formatReading, type ReadingRow } from './readingRows';
 import {
   type FormatContext,
-  formatGroups,
+  formatGroupSummary,
   formatLine,
   formatSections,
   formatTotal,
@@ -56,7 +56,7 @@ export function buildVenueCopy(context: FormatContext, { visit, submission, stat
       { label: t('receipt.collector'), name: collectorName },
     ].filter(({ name }) => name !== ''),
     readings: submission.readings.map((reading) => formatReading(context, reading)),
-    groups: formatGroups(context, statement),
+    groups: statement.groups.map((group) => formatGroupSummary(context, group)),
     settlement: {
       title: t('receipt.settlement'),
       rows: [

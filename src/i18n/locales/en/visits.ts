@@ -18,11 +18,10 @@ export const visits = {
   },
   empty: {
     title: 'No visits yet',
-    guest: { message: 'Sign in to get your venues from the office and start collecting.', action: 'Sign in' },
-    noVenues: { message: 'Sync with the office to get your venues.', action: 'Sync now' },
-    noVisits: {
-      message: 'Choose a venue to start your first visit. Its receipt will appear here.',
-      action: 'Choose a venue',
-    },
+    guest: 'Sign in to get your venues from the office and start collecting.',
+    signIn: 'Sign in',
+    noVenues: 'Sync with the office to get your venues.',
+    noVisits: 'Choose a venue to start your first visit. Its receipt will appear here.',
+    chooseVenue: 'Choose a venue',
   },
 };

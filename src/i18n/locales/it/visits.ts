@@ -23,11 +23,10 @@ export const visits: typeof english = {
   },
   empty: {
     title: 'Ancora nessuna visita',
-    guest: { message: 'Accedi per ricevere i locali dall’ufficio e iniziare il giro.', action: 'Accedi' },
-    noVenues: { message: 'Sincronizza con l’ufficio per ricevere i tuoi locali.', action: 'Sincronizza ora' },
-    noVisits: {
-      message: 'Scegli un locale per iniziare la prima visita. La ricevuta comparirà qui.',
-      action: 'Scegli un locale',
-    },
+    guest: 'Accedi per ricevere i locali dall’ufficio e iniziare il giro.',
+    signIn: 'Accedi',
+    noVenues: 'Sincronizza con l’ufficio per ricevere i tuoi locali.',
+    noVisits: 'Scegli un locale per iniziare la prima visita. La ricevuta comparirà qui.',
+    chooseVenue: 'Scegli un locale',
   },
 };
