@@ -87,6 +87,8 @@ CREATE TABLE readings (
     gross_in_cents     bigint        NOT NULL,
     gross_out_cents    bigint        NOT NULL,
     net_cents          bigint        NOT NULL,
+    tax_cents          bigint        NOT NULL, -- this and the next are the reading's part of the visit's
+    venue_share_cents  bigint        NOT NULL,
     effective_at       timestamptz   NOT NULL,
     arrival_number     bigint        NOT NULL,
     PRIMARY KEY (visit_id, id)

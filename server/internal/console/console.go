@@ -21,6 +21,7 @@ var staticFiles embed.FS
 
 // sections is the main menu. A section's label is the message "nav.<Name>", and its icon has the id Name.
 var sections = []section{
+	{"visits", "/console/visits"},
 	{"venues", "/console/venues"},
 	{"company", "/console/company"},
 }
@@ -45,6 +46,7 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 
 	office := router{handler: h, group: group, maxBodyBytes: maxFormBytes}
 	office.get("", func(r *request) error { return r.redirect("/console/venues") })
+	h.addVisitRoutes(office)
 	h.addVenueRoutes(office)
 	h.addCompanyRoutes(office)
 }

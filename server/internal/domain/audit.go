@@ -25,6 +25,8 @@ const (
 	ActionCorrectMeters AuditAction = "correctMeters"
 	ActionReject        AuditAction = "reject"
 	ActionVoid          AuditAction = "void"
+	ActionReviewFlag    AuditAction = "reviewFlag"
+	ActionDismiss       AuditAction = "dismiss"
 	ActionApply         AuditAction = "apply"
 	ActionCancel        AuditAction = "cancel"
 	ActionResetPassword AuditAction = "resetPassword"
@@ -34,6 +36,7 @@ const (
 	EntityVenue    AuditEntity = "venue"
 	EntityMachine  AuditEntity = "machine"
 	EntityVisit    AuditEntity = "visit"
+	EntityFailure  AuditEntity = "failedSubmission"
 	EntityMovement AuditEntity = "movement"
 )
 

@@ -30,8 +30,17 @@ type Totals struct {
 type TermsGroup struct {
 	TaxRatePct      float64
 	ManagerSharePct float64
+	Readings        []SettledReading
 	ReadingAmounts
 	TaxBaseCents    int64
+	TaxCents        int64
+	VenueShareCents int64
+}
+
+// SettledReading is a reading with its part of its TermsGroup's tax and venue share.
+type SettledReading struct {
+	Reading
+	ReadingAmounts
 	TaxCents        int64
 	VenueShareCents int64
 }
@@ -85,19 +94,24 @@ func CalculateTermsGroups(terms Terms, readings []Reading) ([]TermsGroup, error)
 			groupIndex = len(groups)
 			groups = append(groups, TermsGroup{TaxRatePct: taxRatePct, ManagerSharePct: managerSharePct})
 		}
-		group := &groups[groupIndex]
-		group.GrossInCents += amounts.GrossInCents
-		group.GrossOutCents += amounts.GrossOutCents
-		group.NetCents += amounts.NetCents
-		group.TaxBaseCents += getTaxBaseCents(terms.TaxBasis, reading.MachineKind, amounts)
-	}
-
-	for index := range groups {
-		group := &groups[index]
-		group.TaxCents = applyPercent(group.TaxBaseCents, group.TaxRatePct)
-		group.VenueShareCents = applyPercent(group.NetCents-group.TaxCents, group.ManagerSharePct)
+		groups[groupIndex].addReading(reading, amounts, terms.TaxBasis)
 	}
 	return groups, nil
+}
+
+// addReading settles the group again from its sums. The reading's part is the change that it causes,
+// so the parts add up to the group's rounded tax and venue share.
+func (group *TermsGroup) addReading(reading Reading, amounts ReadingAmounts, basis TaxBasis) {
+	group.GrossInCents += amounts.GrossInCents
+	group.GrossOutCents += amounts.GrossOutCents
+	group.NetCents += amounts.NetCents
+	group.TaxBaseCents += getTaxBaseCents(basis, reading.MachineKind, amounts)
+
+	taxCents := applyPercent(group.TaxBaseCents, group.TaxRatePct)
+	venueShareCents := applyPercent(group.NetCents-taxCents, group.ManagerSharePct)
+	group.Readings = append(group.Readings,
+		SettledReading{reading, amounts, taxCents - group.TaxCents, venueShareCents - group.VenueShareCents})
+	group.TaxCents, group.VenueShareCents = taxCents, venueShareCents
 }
 
 // SignedAmountCents is negative for a payment to the venue.

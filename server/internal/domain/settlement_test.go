@@ -59,6 +59,26 @@ func TestTotalsDoNotDependOnReadingOrder(t *testing.T) {
 	})
 }
 
+func TestReadingsPartsSumToTaxAndVenueShare(t *testing.T) {
+	rapid.Check(t, func(t *rapid.T) {
+		visit, _ := drawVisit(t)
+		totals, err := domain.CalculateTotals(visit)
+		require.NoError(t, err)
+
+		groups, err := domain.CalculateTermsGroups(visit.Terms, visit.Readings)
+
+		require.NoError(t, err)
+		var taxCents, venueShareCents int64
+		for _, group := range groups {
+			for _, reading := range group.Readings {
+				taxCents += reading.TaxCents
+				venueShareCents += reading.VenueShareCents
+			}
+		}
+		require.Equal(t, []int64{totals.TaxCents, totals.VenueShareCents}, []int64{taxCents, venueShareCents})
+	})
+}
+
 // drawVisit returns a valid visit, and its net as calculated in integer arithmetic.
 func drawVisit(t *rapid.T) (visit domain.Visit, netCents int64) {
 	percent := rapid.Map(rapid.IntRange(0, 1_000_000), func(value int) float64 { return float64(value) / 10_000 })

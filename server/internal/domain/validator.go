@@ -32,6 +32,8 @@ const (
 	RuleDecimals  Rule = "decimals"
 	RuleChoice    Rule = "choice"
 	RuleMasterID  Rule = "masterId"
+	RuleDate      Rule = "date"
+	RuleDateOrder Rule = "dateOrder"
 	RuleUnknown   Rule = "unknown"
 	RuleDuplicate Rule = "duplicate"
 	RuleInvalid   Rule = "invalid"

@@ -29,12 +29,13 @@ var conventions = map[language.Tag]struct {
 
 // FormatMoney returns text such as "−€1,234.50".
 func (l *Locale) FormatMoney(cents int64) string {
+	sign, units, fraction := "", cents/100, cents%100
 	if cents < 0 {
-		return minusSign + l.FormatMoney(-cents)
+		sign, units, fraction = minusSign, -units, -fraction
 	}
 	convention := conventions[l.Language]
-	amount := fmt.Sprintf("%s%s%02d", l.FormatNumber(cents/100), convention.decimalSeparator, cents%100)
-	return fmt.Sprintf(convention.moneyFormat, l.currencySymbol, amount)
+	amount := fmt.Sprintf("%s%s%02d", l.FormatNumber(units), convention.decimalSeparator, fraction)
+	return sign + fmt.Sprintf(convention.moneyFormat, l.currencySymbol, amount)
 }
 
 // FormatNumber groups the digits of an integer or a float, and keeps at most 4 decimals.
@@ -56,6 +57,19 @@ func (l *Locale) FormatDecimalInput(value float64) string {
 func (l *Locale) FormatDay(instant time.Time) string {
 	local := instant.In(l.Location)
 	return fmt.Sprintf("%d %s", local.Day(), conventions[l.Language].monthNames[local.Month()-1])
+}
+
+// FormatRecentTime returns text such as "Today 10:42" or "8 Jan 11:02", with the year unless it is that of now.
+func (l *Locale) FormatRecentTime(instant, now time.Time) string {
+	instant, now = instant.In(l.Location), now.In(l.Location)
+	switch {
+	case instant.Year() != now.Year():
+		return l.FormatDateTime(instant)
+	case instant.YearDay() == now.YearDay():
+		return l.Translate("period.today") + instant.Format(" 15:04")
+	default:
+		return l.FormatDay(instant) + instant.Format(" 15:04")
+	}
 }
 
 // FormatDate returns text such as "12 Jan 2027".

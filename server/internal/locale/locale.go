@@ -68,6 +68,12 @@ func (l *Locale) Translate(messageID string, arguments ...any) string {
 	return l.localizer.MustLocalize(&i18n.LocalizeConfig{MessageID: messageID, TemplateData: data, PluralCount: data["Count"]})
 }
 
+// HasMessage reports whether Translate knows messageID.
+func (l *Locale) HasMessage(messageID string) bool {
+	_, err := l.localizer.Localize(&i18n.LocalizeConfig{MessageID: messageID})
+	return err == nil
+}
+
 // TranslateFieldError explains to a user what is wrong with a field.
 func (l *Locale) TranslateFieldError(fieldError domain.FieldError) string {
 	return l.Translate("rule."+string(fieldError.Rule), "Min", l.FormatNumber(fieldError.Min), "Max", l.FormatNumber(fieldError.Max))

@@ -3,6 +3,7 @@ package locale
 import (
 	"encoding/json"
 	"io/fs"
+	"math"
 	"regexp"
 	"slices"
 	"testing"
@@ -27,6 +28,7 @@ func TestFormatMoney(t *testing.T) {
 		{language.English, 149005, "€1,490.05"},
 		{language.English, -50, "−€0.50"},
 		{language.English, 999_999_999_999_999, "€9,999,999,999,999.99"},
+		{language.English, math.MinInt64, "−€92,233,720,368,547,758.08"},
 		{language.Italian, 149000, "1.490,00\u00a0€"},
 	}
 	for _, testCase := range cases {

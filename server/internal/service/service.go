@@ -61,3 +61,13 @@ func runTransaction[T any](ctx context.Context, store *storage.Store, callback f
 	})
 	return result, err
 }
+
+// readSnapshot returns the result of callback, whose queries all see the same commits.
+func readSnapshot[T any](ctx context.Context, store *storage.Store, callback func(tx *storage.Store) (T, error)) (T, error) {
+	var result T
+	err := store.ReadSnapshot(ctx, func(tx *storage.Store) (err error) {
+		result, err = callback(tx)
+		return err
+	})
+	return result, err
+}

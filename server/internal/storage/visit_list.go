@@ -56,10 +56,9 @@ func applyVisitFilter(query *gorm.DB, filter domain.VisitFilter) *gorm.DB {
 		query = query.Where("EXISTS (SELECT FROM flags WHERE visit_id = v.id AND reviewed_at IS NULL)")
 	}
 	if search := domain.SanitizeText(strings.TrimSpace(filter.Search)); search != "" {
-		// strpos has no wildcards. ANY(ARRAY(...)), unlike IN, lets each side of the OR use its index.
-		query = query.Where(
-			"v.receipt_number = ? OR v.venue_id = ANY(ARRAY(SELECT id FROM venues WHERE strpos(search_text, ?) > 0))",
-			search, domain.NormalizeSearchText(search))
+		venueIDs := applySearch(query.Session(&gorm.Session{NewDB: true}).Table("venues").Select("id"), "search_text", search)
+		// ANY(ARRAY(...)), unlike IN, lets each side of the OR use its index.
+		query = query.Where("v.receipt_number = ? OR v.venue_id = ANY(ARRAY(?))", search, venueIDs)
 	}
 	return query
 }

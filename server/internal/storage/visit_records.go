@@ -16,21 +16,22 @@ type recordRow[T any] struct {
 }
 
 type readingColumns struct {
-	domain.Reading
-	domain.ReadingAmounts
+	domain.SettledReading
 	domain.HistoryPosition
 }
 
 // InsertVisitRecords stores the visit's counted readings, cash operations, payments and breakdowns.
 func (s *Store) InsertVisitRecords(ctx context.Context, visit domain.StoredVisit) error {
 	counted := visit.GetCountedRecords()
-	readings := make([]readingColumns, len(counted.Readings))
-	for index, reading := range counted.Readings {
-		amounts, err := domain.CalculateReadingAmounts(reading, "")
-		if err != nil {
-			return err
+	groups, err := domain.CalculateTermsGroups(counted.Terms, counted.Readings)
+	if err != nil {
+		return err
+	}
+	var readings []readingColumns
+	for _, group := range groups {
+		for _, reading := range group.Readings {
+			readings = append(readings, readingColumns{reading, visit.HistoryPosition})
 		}
-		readings[index] = readingColumns{reading, amounts, visit.HistoryPosition}
 	}
 
 	db := s.db.WithContext(ctx)

@@ -1,0 +1,108 @@
+package console
+
+import (
+	"net/http"
+
+	"github.com/google/uuid"
+
+	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/textform"
+)
+
+type visitListView struct {
+	listView[visitRowView]
+	States          []option
+	Collectors      []option
+	VenueName       string // of the "venueId" filter
+	HasOpenFailures bool
+}
+
+// visitRowView is one row of the "visitTable" template. OpenFlags are the unreviewed flags.
+type visitRowView struct {
+	domain.VisitSummary
+	ClosedText string
+	OpenFlags  []flagView
+}
+
+func (h *handler) addVisitRoutes(routes router) {
+	routes.get("/visits", h.listVisits)
+	routes.get("/visits/-/failed", h.listFailedSubmissions)
+	routes.get("/visits/-/failed/:id", h.showFailedSubmission)
+	routes.post("/visits/-/failed/:id/dismiss", h.dismissFailedSubmission)
+	routes.get("/visits/:id", h.showVisit)
+	routes.post("/visits/:id/flags/:flagId/review", h.reviewFlag)
+	routes.get("/visits/:id/reject", h.showReviewForm(domain.ActionReject))
+	routes.post("/visits/:id/reject", h.rejectVisit)
+	routes.get("/visits/:id/void", h.showReviewForm(domain.ActionVoid))
+	routes.post("/visits/:id/void", h.voidVisit)
+	routes.get("/photos/:id", h.servePhoto)
+}
+
+func (h *handler) listVisits(r *request) error {
+	filter, filterErr := parseVisitFilter(r)
+	var page domain.Page[visitRowView]
+	var err error
+	if filterErr == nil {
+		if page, err = h.loadVisitRows(r, filter, r.getPageRequest()); err != nil {
+			return err
+		}
+	}
+	view := visitListView{listView: newListView(r, page), States: buildOptions(r.locale, "visitState", domain.VisitStates)}
+	if err := h.loadVisitFilterNames(r, &view); err != nil {
+		return err
+	}
+	failures, err := h.service.ListFailedSubmissions(r, domain.FailedSubmissionFilter{}, domain.PageRequest{Number: 1, Size: 1})
+	if err != nil {
+		return err
+	}
+	view.HasOpenFailures = len(failures.Rows) > 0
+	if view.Filter.attachErrors(filterErr) {
+		return r.renderPage(http.StatusUnprocessableEntity, "visit_list", view)
+	}
+	return r.renderPage(http.StatusOK, "visit_list", view)
+}
+
+func parseVisitFilter(r *request) (filter domain.VisitFilter, err error) {
+	values := r.parseForm().Values
+	filter = domain.VisitFilter{
+		VenueID: values["venueId"], State: domain.VisitState(values["state"]),
+		Flagged: values["flagged"] == textform.TextTrue, Search: values["search"],
+	}
+	if values["userId"] != "" {
+		userID, _ := uuid.Parse(values["userId"]) // A malformed id matches no visit, like an unknown one.
+		filter.UserID = &userID
+	}
+	filter.From, filter.To, err = domain.ParseDayRange(values["from"], values["to"], r.locale.Location)
+	return filter, err
+}
+
+func (h *handler) loadVisitFilterNames(r *request, view *visitListView) error {
+	collectors, err := h.service.ListCollectors(r)
+	if err != nil {
+		return err
+	}
+	for _, collector := range collectors {
+		view.Collectors = append(view.Collectors, option{Value: collector.ID.String(), Label: collector.DisplayName})
+	}
+	if venueID := view.Filter.Values["venueId"]; venueID != "" {
+		venue, err := h.service.GetVenue(r, venueID)
+		view.VenueName = venue.Name
+		return err
+	}
+	return nil
+}
+
+func (h *handler) loadVisitRows(r *request, filter domain.VisitFilter, pageRequest domain.PageRequest) (domain.Page[visitRowView], error) {
+	visits, err := h.service.ListVisitPage(r, filter, pageRequest)
+	page := domain.Page[visitRowView]{HasNext: visits.HasNext}
+	for _, visit := range visits.Rows {
+		row := visitRowView{VisitSummary: visit, ClosedText: r.locale.FormatRecentTime(visit.EffectiveAt, h.service.GetCurrentTime())}
+		for _, flag := range describeFlags(r.locale, domain.DisplayNames{}, visit.Flags) {
+			if flag.ReviewedAt == nil {
+				row.OpenFlags = append(row.OpenFlags, flag)
+			}
+		}
+		page.Rows = append(page.Rows, row)
+	}
+	return page, err
+}
