@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createFakeCamera } from './camera';
 import { MemoryDatabase } from './database';
 import { createFakePhotoFiles } from './photoFiles';
 import { createFakeSharing, type SharedItem } from './sharing';
@@ -14,6 +15,7 @@ export interface DeviceConditions {
   isInForeground: boolean;
   networkType: NetworkType;
   locationAllowed: boolean;
+  cameraAllowed: boolean;
   clockOffsetMs: number;
 }
 
@@ -26,6 +28,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     isInForeground: true,
     networkType: 'wifi',
     locationAllowed: true,
+    cameraAllowed: true,
     clockOffsetMs: 0,
   }));
 
@@ -43,6 +46,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
         }),
     },
     location: { getPosition: async () => (conditions.getState().locationAllowed ? FAKE_POSITION : null) },
+    camera: createFakeCamera(() => conditions.getState().cameraAllowed),
     photoFiles: createFakePhotoFiles(),
     subscribeToForeground: (listener) =>
       conditions.subscribe(({ isInForeground }, previous) => {
@@ -58,6 +62,11 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     createUuid: () => crypto.randomUUID(),
     getRandomNumber: Math.random,
     getLanguageCodes: () => ['en'],
+    systemUi: {
+      hideSplashScreen: () => undefined,
+      setColorScheme: () => undefined,
+      setBackgroundColor: async () => undefined,
+    },
     playHaptic: () => undefined,
     logError: console.error,
     defaultApiUrl: '',

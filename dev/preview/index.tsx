@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { BrowserCalendar } from './BrowserCalendar';
 import { openSharedItem } from './browserSharing';
 import { createBrowserPhotoStore, createBrowserStorage, openBrowserDatabase } from './browserStorage';
+import { createPreviewCamera } from './camera';
 import { App } from '../../src/App';
 import { createFakeDevice } from '../fakes/device';
 import { createFakePhotoFiles } from '../fakes/photoFiles';
@@ -20,6 +21,7 @@ async function startPreview(): Promise<void> {
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
     defaultApiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   });
+  adapters.camera = createPreviewCamera({ adapters, conditions });
   window.addEventListener('offline', () => conditions.setState({ networkType: 'none' }));
   window.addEventListener('online', () => conditions.setState({ networkType: 'wifi' }));
 

@@ -19,6 +19,11 @@ export async function selectOption(name: string | RegExp): Promise<void> {
   await flushUpdates();
 }
 
+export async function toggleSwitch(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('switch', { name }));
+  await flushUpdates();
+}
+
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, RefCallback } from 'react';
 
 import type { NetworkType, Position } from '../domain/types';
 
@@ -36,9 +36,33 @@ export interface LocationAdapter {
   getPosition(): Promise<Position | null>;
 }
 
+export interface ViewfinderHandle {
+  /** Call it only after `onReady`. The picture is temporary: pass it to `PhotoFiles.importPicture`. */
+  takePictureAsync(): Promise<{ uri: string }>;
+}
+
+export interface ViewfinderProps {
+  ref: RefCallback<ViewfinderHandle>;
+  isTorchOn: boolean;
+  onReady: () => void;
+  /** Called when the camera cannot start. */
+  onError: (error: Error) => void;
+}
+
+export interface CameraAdapter {
+  /** Shows no prompt. `blocked` means that only the phone's settings can grant the permission. */
+  getPermission(): Promise<'granted' | 'requestable' | 'blocked'>;
+  /** Shows the system's prompt if it still can, and resolves to true when the permission is granted. */
+  requestPermission(): Promise<boolean>;
+  /** Opens this app's page in the phone's settings. */
+  openSettings(): Promise<void>;
+  /** The back camera's live picture. It fills its parent. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
 /** One `<photoId>.jpg` for each photo, in a directory that the system never clears. */
 export interface PhotoFiles {
-  /** Stores a captured picture as a JPEG of at most MAX_PHOTO_SIDE_PX on its longer side. */
+  /** Moves a captured picture here, as a JPEG of at most MAX_PHOTO_SIDE_PX on its longer side. */
   importPicture(photoId: string, pictureUri: string): Promise<void>;
   hasPhoto(photoId: string): boolean;
   /** For display. Never store it, because the directory's path can change between launches. */
@@ -91,6 +115,16 @@ export type DatePickerAdapter =
   | { type: 'dialog'; pickDate(options: DatePickerOptions): Promise<Date | null> }
   | { type: 'inline'; Calendar: ComponentType<CalendarProps> };
 
+/** What the system draws around and behind the app. */
+export interface SystemUiAdapter {
+  /** The splash screen covers the app until this call. */
+  hideSplashScreen(): void;
+  /** Sets the scheme of native pickers, sheets and system bars. */
+  setColorScheme(scheme: 'dark' | 'light' | 'system'): void;
+  /** Sets the colour that shows behind screen transitions and the keyboard. */
+  setBackgroundColor(color: string): Promise<void>;
+}
+
 /** Everything that touches the device. The entry point passes the implementations to `<App>`. */
 export interface Adapters {
   openDatabase(): Database;
@@ -98,6 +132,7 @@ export interface Adapters {
   secureStorage: SecureStorage;
   network: NetworkAdapter;
   location: LocationAdapter;
+  camera: CameraAdapter;
   photoFiles: PhotoFiles;
   /** Calls `listener` when the app returns to the foreground. Returns the function that unsubscribes. */
   subscribeToForeground(listener: () => void): () => void;
@@ -111,6 +146,7 @@ export interface Adapters {
   getRandomNumber(): number;
   /** The phone's language codes, most preferred first. */
   getLanguageCodes(): string[];
+  systemUi: SystemUiAdapter;
   playHaptic(type: 'success' | 'warning'): void;
   /** Records a failure for developers. Users see a translated message instead. */
   logError(error: unknown): void;

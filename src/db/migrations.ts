@@ -76,6 +76,13 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX visit_machines_machine_id ON visit_machines (machine_id);
   CREATE INDEX visit_machines_movement ON visit_machines (visit_id) WHERE has_movement = 1;
 
+  -- The photos that a visit's records or its latest closed revision refer to.
+  CREATE TABLE visit_photos (
+    visit_id TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,
+    photo_id TEXT NOT NULL,
+    PRIMARY KEY (visit_id, photo_id)
+  ) WITHOUT ROWID;
+
   CREATE TABLE drafts (
     visit_id TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,
     form_key TEXT NOT NULL,

@@ -3,6 +3,7 @@ export type ReadingErrorCode = 'reading_below_previous' | 'reading_out_of_range'
 export type RuleErrorCode =
   | ReadingErrorCode
   | 'venue_unavailable'
+  | 'machine_already_moved'
   | 'visit_not_editable'
   | 'visit_has_unread_machines'
   | 'visit_figures_changed'

@@ -1,3 +1,4 @@
+import { normalizeSearchText, splitSearchTerms } from './text';
 import type { Breakdown, Machine, Movement, VisitSubmission } from './types';
 
 /** `takenAway`: the office still lists the machine at the venue, but a pending movement took it elsewhere. */
@@ -57,6 +58,30 @@ export function applyBreakdowns(machine: Machine, visitBreakdowns: Breakdown[], 
   if (machine.status === 'removed') return { ...machine, openBreakdowns };
   if (openBreakdowns.some(({ outOfService }) => outOfService))
     return { ...machine, openBreakdowns, status: 'outOfService' };
-  const wasRepaired = breakdowns.some(({ status }) => status === 'fixed');
+  // As on the server, a fault that is reported already fixed leaves a status that the office set.
+  const wasRepaired = machine.openBreakdowns.some(
+    ({ id, outOfService }) =>
+      outOfService || breakdowns.some(({ fixedBreakdownId }) => fixedBreakdownId === id),
+  );
   return { ...machine, openBreakdowns, status: wasRepaired ? 'active' : machine.status };
+}
+
+/** Null unless `machines` has exactly one. */
+export function findOnlyMachineId([machine, ...others]: Machine[]): string | null {
+  return machine && others.length === 0 ? machine.id : null;
+}
+
+/** Returns a function that lists the machines whose code or serial contains every word of a query. */
+export function createMachineSearch(machines: Machine[]): (query: string) => Machine[] {
+  const index = machines.map((machine) => ({
+    machine,
+    // The code also matches without its punctuation, so "sl014" finds SL-014.
+    text: normalizeSearchText(`${machine.code} ${machine.code.replace(/[-_./ ]/g, '')} ${machine.serial}`),
+  }));
+  return (query) => {
+    const terms = splitSearchTerms(query);
+    return index
+      .filter(({ text }) => terms.every((term) => text.includes(term)))
+      .map(({ machine }) => machine);
+  };
 }

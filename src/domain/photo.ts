@@ -1,4 +1,7 @@
-export const MAX_PHOTO_SIDE_PX = 1600;
+import { listPhotoIds } from './visit/closing';
+import type { Visit } from './visit/types';
+
+const MAX_PHOTO_SIDE_PX = 1600;
 
 interface ImageSize {
   width: number;
@@ -9,4 +12,12 @@ interface ImageSize {
 export function limitPhotoSize({ width, height }: ImageSize): ImageSize {
   const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(width, height));
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}
+
+/** While a rejected visit is edited, its submission can refer to photos that its records no longer have. */
+export function listVisitPhotoIds({ records, submission }: Visit): string[] {
+  const recordPhotoIds = [...records.meterEntries, ...records.cashOps].flatMap(
+    ({ photoId }) => photoId ?? [],
+  );
+  return submission ? [...recordPhotoIds, ...listPhotoIds(submission)] : recordPhotoIds;
 }

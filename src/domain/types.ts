@@ -6,6 +6,7 @@ export type Company = Schemas['Company'];
 export type User = Schemas['User'];
 export type Venue = Schemas['Venue'];
 export type Machine = Schemas['Machine'];
+export type OpenBreakdown = Schemas['OpenBreakdown'];
 export type MachineKind = Schemas['MachineKind'];
 
 /** One revision of a closed visit, as the server receives it. */

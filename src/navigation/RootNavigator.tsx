@@ -12,6 +12,7 @@ import { VenueDetailScreen } from '../screens/venues/VenueDetailScreen';
 import { MeterEntryScreen } from '../screens/visit/MeterEntryScreen';
 import { ReceiptScreen } from '../screens/visit/ReceiptScreen';
 import { TotalCountScreen } from '../screens/visit/TotalCountScreen';
+import { VisitEntryScreen } from '../screens/visit/VisitEntryScreen';
 import { VisitScreen } from '../screens/visit/VisitScreen';
 import { COLORS_BY_SCHEME, type ColorScheme } from '../theme';
 import { TabNavigator } from './TabNavigator';
@@ -41,6 +42,7 @@ export function RootNavigator() {
           <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
           <Stack.Screen name="TotalCount" component={TotalCountScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />
+          <Stack.Screen name="VisitEntry" component={VisitEntryScreen} />
           <Stack.Screen
             name="PhotoViewer"
             component={PhotoViewerScreen}

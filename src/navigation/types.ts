@@ -1,6 +1,8 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { EntryKind } from '../domain/visit/records';
+
 export type TabParamList = {
   Visits: undefined;
   Venues: undefined;
@@ -15,6 +17,7 @@ export type RootParamList = {
   VenueDetail: { venueId: string };
   Visit: { visitId: string };
   MeterEntry: { visitId: string; machineId: string };
+  VisitEntry: { visitId: string; entryKind: EntryKind; recordId?: string; fixedBreakdownId?: string };
   PhotoViewer: { photoId: string; caption: string };
   TotalCount: { visitId: string };
   Receipt: { visitId: string };

@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
 
 import type { Adapters } from '../types';
+import { camera } from './camera';
 import { datePicker } from './datePicker';
 import { subscribeToForeground } from './foreground';
 import { location } from './location';
@@ -13,6 +14,7 @@ import { photoFiles } from './photoFiles';
 import { printing } from './printing';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { createSystemUi } from './systemUi';
 
 const HAPTIC_TYPES = {
   success: Haptics.NotificationFeedbackType.Success,
@@ -26,6 +28,7 @@ export function createExpoAdapters(): Adapters {
     secureStorage,
     network,
     location,
+    camera,
     photoFiles,
     subscribeToForeground,
     fetch: (input, init) => fetch(input, init),
@@ -36,6 +39,7 @@ export function createExpoAdapters(): Adapters {
     createUuid: randomUUID,
     getRandomNumber: Math.random,
     getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+    systemUi: createSystemUi(),
     playHaptic: (type) => void Haptics.notificationAsync(HAPTIC_TYPES[type]).catch(console.warn),
     logError: console.error,
     defaultApiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',

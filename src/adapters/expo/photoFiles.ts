@@ -12,6 +12,7 @@ export const photoFiles: PhotoFiles = {
     const compressedFile = await compressPicture(pictureUri);
     getDirectory().create({ idempotent: true });
     await compressedFile.move(getFile(photoId));
+    new File(pictureUri).delete();
   },
   hasPhoto: (photoId) => getFile(photoId).exists,
   getUri: (photoId) => getFile(photoId).uri,

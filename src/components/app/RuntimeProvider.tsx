@@ -2,9 +2,11 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { AppearanceProvider } from './AppearanceProvider';
 import { LoadingScreen, RecoveryScreen } from './FallbackScreens';
+import { SystemAppearance } from './SystemAppearance';
 import type { Adapters } from '../../adapters/types';
 import { RuntimeContext, useSetting } from '../../hooks/useRuntime';
 import { selectLanguage } from '../../i18n/languages';
+import { deleteUnusedPhotos } from '../../services/photos';
 import type { Runtime } from '../../services/runtime';
 import { createRuntime } from '../../services/startup';
 
@@ -18,6 +20,12 @@ export function RuntimeProvider({ adapters, children }: PropsWithChildren<{ adap
       adapters.logError(error);
       setStartup('failed');
     });
+  }, [adapters, startup]);
+
+  useEffect(() => {
+    if (startup === 'loading') return;
+    adapters.systemUi.hideSplashScreen();
+    if (startup !== 'failed') deleteUnusedPhotos(startup).catch(adapters.logError);
   }, [adapters, startup]);
 
   if (typeof startup === 'string') {
@@ -37,6 +45,7 @@ export function RuntimeProvider({ adapters, children }: PropsWithChildren<{ adap
 function StoredAppearanceProvider({ children }: PropsWithChildren) {
   return (
     <AppearanceProvider language={useSetting('language')} themeMode={useSetting('themeMode')}>
+      <SystemAppearance />
       {children}
     </AppearanceProvider>
   );

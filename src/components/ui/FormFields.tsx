@@ -5,14 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
+import { CardList } from './Card';
 import { ChipGroup, type ChipGroupProps } from './ChipGroup';
 import { Field } from './Field';
+import { SwitchRow } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useFormatter } from '../../hooks/useFormatter';
 import { typography } from '../../theme';
 
-interface FieldBinding<Values extends FieldValues, Output> {
+export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
@@ -80,6 +82,19 @@ export function FormChipField<Values extends FieldValues, Output>({
     <Field label={label} error={error}>
       <ChipGroup label={label} options={options} value={value} onChange={onChange} />
     </Field>
+  );
+}
+
+export function FormSwitchField<Values extends FieldValues, Output>({
+  label,
+  description,
+  ...binding
+}: FieldBinding<Values, Output> & { label: string; description: string }) {
+  const { value, onChange } = useBoundField(binding);
+  return (
+    <CardList>
+      <SwitchRow title={label} subtitle={description} value={value} onChange={onChange} />
+    </CardList>
   );
 }
 

@@ -10,7 +10,7 @@ interface IconTileProps {
   icon: IconName;
   tone?: Tone;
   /** `large` is the circle at the top of a dialog or an empty state. */
-  size?: 'regular' | 'large';
+  size?: 'regular' | 'button' | 'large';
 }
 
 export function IconTile({ icon, tone = 'primary', size = 'regular' }: IconTileProps) {
@@ -36,5 +36,6 @@ export function InitialsTile({ name }: { name: string }) {
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
   regular: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radius.field },
+  button: { width: sizes.touchTarget + 2, height: sizes.touchTarget, borderRadius: radius.field },
   large: { width: 64, height: 64, borderRadius: radius.round, alignSelf: 'center' },
 });

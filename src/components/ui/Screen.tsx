@@ -43,13 +43,12 @@ export function TabScreen({ title, subtitle, trailing, children }: PropsWithChil
 }
 
 /** A pushed screen, with a back button. */
-export function StackScreen({ title, subtitle, trailing, children }: PropsWithChildren<ScreenProps>) {
+export function StackScreen(props: PropsWithChildren<ScreenProps>) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const goBack = useAction(useNavigation().goBack).run;
   return (
-    <Screen>
-      <View style={[styles.header, styles.stackHeader]}>
+    <HeaderScreen
+      leading={
         <IconButton
           icon="chevron-back"
           iconSize={26}
@@ -57,6 +56,37 @@ export function StackScreen({ title, subtitle, trailing, children }: PropsWithCh
           label={t('common.back')}
           onPress={goBack}
         />
+      }
+      {...props}
+    />
+  );
+}
+
+/** A screen that covers another, with a close button. */
+export function ModalScreen({ onClose, ...props }: PropsWithChildren<ScreenProps & { onClose: () => void }>) {
+  const { t } = useTranslation();
+  return (
+    <HeaderScreen
+      leading={
+        <IconButton icon="close" iconSize={26} tone="primary" label={t('common.close')} onPress={onClose} />
+      }
+      {...props}
+    />
+  );
+}
+
+function HeaderScreen({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  children,
+}: PropsWithChildren<ScreenProps & { leading: ReactNode }>) {
+  const styles = useStyles(createStyles);
+  return (
+    <Screen>
+      <View style={[styles.header, styles.stackHeader]}>
+        {leading}
         <View style={styles.titles}>
           <AppText role="heading" variant="heading" numberOfLines={2}>
             {title}

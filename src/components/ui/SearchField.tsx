@@ -6,7 +6,7 @@ import { TextField } from './TextField';
 
 const MAX_QUERY_LENGTH = 200;
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;

@@ -59,7 +59,7 @@ export function TextField({
   );
 }
 
-const createStyles = (colors: Colors) =>
+export const createFieldBoxStyles = (colors: Colors) =>
   StyleSheet.create({
     box: {
       flexDirection: 'row',
@@ -71,6 +71,11 @@ const createStyles = (colors: Colors) =>
     },
     focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
     invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  });
+
+const createStyles = (colors: Colors) =>
+  StyleSheet.create({
+    ...createFieldBoxStyles(colors),
     leading: { marginLeft: 14, marginRight: -spacing.xs },
     input: {
       flex: 1,

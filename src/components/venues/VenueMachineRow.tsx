@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { getMachinePlacement } from '../../domain/machine';
-import { joinCaption } from '../../domain/text';
 import type { Machine } from '../../domain/types';
 import { getMachineBadge } from '../machines/getMachineBadge';
-import { MachineTile } from '../machines/MachineTile';
+import { getMachineRowContent } from '../machines/getMachineRowContent';
 import { ListRow } from '../ui/ListRow';
 
 export function VenueMachineRow({ machine, venueId }: { machine: Machine; venueId: string }) {
@@ -12,9 +11,7 @@ export function VenueMachineRow({ machine, venueId }: { machine: Machine; venueI
   const badge = getMachineBadge(t, machine, getMachinePlacement(machine, venueId));
   return (
     <ListRow
-      title={machine.code}
-      subtitle={joinCaption(t(`machine.kind.${machine.kind}`), machine.serial)}
-      leading={<MachineTile kind={machine.kind} />}
+      {...getMachineRowContent(t, machine)}
       badge={badge ?? { label: t('machine.status.active'), tone: 'success' }}
     />
   );

@@ -3,6 +3,7 @@ import type { Session } from '../../domain/types';
 import { listPhotoIds } from '../../domain/visit/closing';
 import type { Visit, VisitState } from '../../domain/visit/types';
 import { selectDocument, selectDocuments } from '../database';
+import { indexVisitPhotos } from './photoRepository';
 
 export function saveVisit(db: Database, visit: Visit): void {
   const row = {
@@ -28,6 +29,7 @@ export function saveVisit(db: Database, visit: Visit): void {
      ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join()}`,
     [visit.id, ...Object.values(row)],
   );
+  indexVisitPhotos(db, visit);
 }
 
 export function findVisit(db: Database, visitId: string): Visit | null {

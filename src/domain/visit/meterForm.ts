@@ -19,6 +19,7 @@ const valuesSchema = z.object({
   in: z.string(),
   out: z.string(),
   rolloverMeters: z.array(z.enum(METER_NAMES)),
+  photoId: z.string().nullable(),
   note: noteSchema,
 });
 
@@ -39,6 +40,7 @@ export function getMeterFormValues(entry: MeterEntry | null): MeterFormValues {
     in: entry ? String(entry.in) : '',
     out: entry ? String(entry.out) : '',
     rolloverMeters: entry?.rolloverMeters ?? [],
+    photoId: entry?.photoId ?? null,
     note: entry?.note ?? '',
   };
 }

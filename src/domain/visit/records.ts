@@ -1,14 +1,24 @@
 import { RuleError } from '../errors';
 import { MAX_RECORDS_PER_TYPE } from '../limits';
+import type { CashOp } from '../types';
 import type { Visit, VisitRecords } from './types';
 
 export type RecordType = keyof VisitRecords;
 export type RecordOf<Type extends RecordType> = VisitRecords[Type][number];
+export type EntryRecordType = Exclude<RecordType, 'meterEntries'>;
+
+/** One for each entry form. */
+export const ENTRY_KINDS = ['refill', 'loan', 'expense', 'breakdown', 'movement'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 export const EMPTY_RECORDS: VisitRecords = { meterEntries: [], cashOps: [], breakdowns: [], movements: [] };
 
 export function isEditable(visit: Visit): boolean {
   return visit.state === 'open' || visit.state === 'rejected';
+}
+
+export function getCashOpEntryKind({ type }: CashOp): EntryKind {
+  return type === 'advance' ? 'refill' : type;
 }
 
 /** Replaces the record that has the same id, or appends `record`. */
@@ -40,8 +50,16 @@ export function removeMachineRecords(records: VisitRecords, machineIds: string[]
   };
 }
 
-export function listInstalledMachineIds(records: VisitRecords): string[] {
+export function listInstalledMachineIds(records: Pick<VisitRecords, 'movements'>): string[] {
   return records.movements.filter(({ action }) => action === 'install').map(({ machineId }) => machineId);
+}
+
+export function assertOneMovementPerMachine({ movements }: VisitRecords): void {
+  const machineIds = movements.map(({ machineId }) => machineId);
+  const repeatedId = machineIds.find((machineId, index) => machineIds.indexOf(machineId) !== index);
+  if (repeatedId !== undefined) {
+    throw new RuleError('machine_already_moved', `machineId=${repeatedId} has more than one movement`);
+  }
 }
 
 export function assertRecordCount(listName: string, recordCount: number): void {

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMachine } from '../../../dev/testing/builders';
-import { createOfflinePhone } from '../../../dev/testing/phone';
+import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
 import { enterText, flushUpdates, pressButton, renderVisitScreen } from '../../../dev/testing/screens';
+import { startVisit } from '../../services/visit/opening';
 
 async function renderMeterEntry(machineOverrides) {
   const phone = await createOfflinePhone({
@@ -133,4 +134,22 @@ test('a failed save is reported and keeps the input', async () => {
 
   expect(screen.getByText(/nothing was lost/)).toBeVisible();
   expect(screen.getByLabelText('In')).toHaveDisplayValue('1,500');
+});
+
+test.each([
+  [{ status: 'outOfService' }, 'Out of service. A reading is optional.'],
+  [{ status: 'removed' }, 'Removed by office. A reading is optional.'],
+  [
+    { pendingMovements: [{ id: 'removal', action: 'remove', destinationVenueId: null }] },
+    'Taken away on an earlier visit. A reading is optional.',
+  ],
+])('a machine with %j shows %j', async (machineChanges, expectedNotice) => {
+  const { device, runtime } = await createOfflinePhone();
+  startVisit(runtime, 'V001');
+  storeMasterRows(runtime, { machines: [buildMachine(machineChanges)] });
+  await renderVisitScreen(device);
+
+  await pressButton(/^SL-001/);
+
+  expect(screen.getByText(expectedNotice)).toBeVisible();
 });

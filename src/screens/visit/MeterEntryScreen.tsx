@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MachineNotice } from '../../components/meter/MachineNotice';
 import { MeterFields } from '../../components/meter/MeterFields';
 import { RolloverDialog } from '../../components/meter/RolloverDialog';
+import { FormPhotoField } from '../../components/photos/FormPhotoField';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { DeleteButton } from '../../components/ui/DeleteButton';
@@ -63,11 +65,18 @@ function MeterEntryForm({ detail, item }: { detail: VisitDetail; item: VisitMach
       }
     >
       <ScreenBody footer={<Button {...mainAction} />}>
+        <MachineNotice item={item} />
         <MeterFields
           form={form}
           machine={machine}
           onFocusChange={setFocusedMeter}
           onSubmit={mainAction.onPress}
+        />
+        <FormPhotoField
+          control={form.control}
+          name="photoId"
+          label={t('meter.photo')}
+          caption={machine.code}
         />
         <FormNoteField control={form.control} name="note" label={t('common.noteOptional')} />
         {entry && (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { EntrySection } from '../../components/entries/EntrySection';
 import { Banner } from '../../components/ui/Banner';
 import { CardFlatList } from '../../components/ui/CardFlatList';
 import { DeleteButton } from '../../components/ui/DeleteButton';
@@ -18,6 +19,9 @@ import { useVisit } from '../../hooks/useVisit';
 import type { RootScreenProps } from '../../navigation/types';
 import type { VisitDetail } from '../../services/visit/loading';
 
+/** Under a longer machine list, the entry buttons would be several screens away. */
+const MAX_MACHINES_ABOVE_ENTRIES = 12;
+
 export function VisitScreen({ route }: RootScreenProps<'Visit'>) {
   return (
     <EditableVisit visitId={route.params.visitId}>
@@ -31,6 +35,7 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
   const { formatDate } = useFormatter();
   const actions = useVisit(detail);
   const { visit, machines, progress } = detail;
+  const areEntriesFirst = machines.length > MAX_MACHINES_ABOVE_ENTRIES;
   const progressLabel = describeProgress(t, progress);
   const subtitle = joinCaption(
     t('visit.started', { time: formatDate(visit.startedAt, 'time') }),
@@ -62,6 +67,7 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
               actionLabel={t('visit.changes.adopt')}
               onAction={actions.adoptTerms}
             />
+            {areEntriesFirst && <EntrySection visit={visit} />}
             <SectionHeader title={progressLabel} />
             <ProgressBar label={progressLabel} value={progress.readCount} maximum={progress.machineCount} />
           </>
@@ -72,14 +78,17 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
           <VisitMachineRow item={item} onPress={() => actions.openMeterEntry(item.machine.id)} />
         )}
         footer={
-          visit.state === 'open' && (
-            <DeleteButton
-              label={t('visit.discard.action')}
-              question={t('visit.discard.title')}
-              consequence={t('visit.discard.message')}
-              onDelete={actions.confirmDiscard}
-            />
-          )
+          <>
+            {!areEntriesFirst && <EntrySection visit={visit} />}
+            {visit.state === 'open' && (
+              <DeleteButton
+                label={t('visit.discard.action')}
+                question={t('visit.discard.title')}
+                consequence={t('visit.discard.message')}
+                onDelete={actions.confirmDiscard}
+              />
+            )}
+          </>
         }
       />
       <NetBar netCents={progress.netCents} onClose={actions.openTotalCount} />

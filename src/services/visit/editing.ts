@@ -1,6 +1,8 @@
 import { findVisit, saveVisit } from '../../db/repositories/visitRepository';
 import { RuleError } from '../../domain/errors';
 import {
+  assertOneMovementPerMachine,
+  type EntryRecordType,
   isEditable,
   listInstalledMachineIds,
   type RecordOf,
@@ -27,7 +29,7 @@ export function saveMeterEntry(runtime: Runtime, visitId: string, entry: Omit<Me
 }
 
 /** Replaces the record that has the same id, so a repeated save stores it once. */
-export function saveRecord<Type extends Exclude<RecordType, 'meterEntries'>>(
+export function saveRecord<Type extends EntryRecordType>(
   runtime: Runtime,
   visitId: string,
   type: Type,
@@ -81,6 +83,7 @@ function updateRecords(
 ): void {
   updateEditableVisit(runtime, visitId, (visit) => {
     const records = update(visit.records);
+    assertOneMovementPerMachine(records);
     const installedIds = listInstalledMachineIds(records);
     const withdrawnIds = listInstalledMachineIds(visit.records).filter((id) => !installedIds.includes(id));
 

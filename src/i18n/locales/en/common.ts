@@ -8,6 +8,7 @@ export const common = {
   save: 'Save',
   retry: 'Try again',
   clearSearch: 'Clear search',
+  noResults: { title: 'Nothing found', message: 'Nothing matches “{{query}}”. Check the spelling.' },
   noteOptional: 'Note (optional)',
   loading: 'Loading',
   tabs: { visits: 'Visits', venues: 'Venues', sync: 'Sync', settings: 'Settings' },

@@ -5,6 +5,7 @@ export const errors = {
   reading_out_of_range: 'A reading has more digits than its meter.',
   amount_out_of_range: 'An amount is too large.',
   venue_unavailable: 'The office has deactivated this venue.',
+  machine_already_moved: 'This machine already has a movement on this visit.',
   visit_not_editable: 'This visit can no longer be changed.',
   visit_has_unread_machines: 'Some machines still need a reading.',
   visit_figures_changed: 'The office just changed this venue. Check the new figures, then confirm again.',

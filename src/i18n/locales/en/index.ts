@@ -1,4 +1,5 @@
 export { common } from './common';
+export { entries } from './entries';
 export { errors } from './errors';
 export { machine } from './machine';
 export { meter } from './meter';

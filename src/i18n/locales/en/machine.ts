@@ -9,5 +9,18 @@ export const machine = {
     takenAway: 'Taken away',
     breakdown: 'Breakdown',
   },
+  picker: {
+    label: 'Machine',
+    optionalLabel: 'Machine (optional)',
+    placeholder: 'Choose a machine',
+    clear: 'Clear machine',
+    search: 'Search by code or serial',
+    title: { venue: 'Machines at this venue', warehouse: 'Machines in the warehouse' },
+    empty: 'No machine to choose',
+    emptyHint: {
+      venue: 'This venue has none, or each one already has a movement.',
+      warehouse: 'The warehouse is empty. Ask the office to add the machine, then sync.',
+    },
+  },
   balanced: 'Balanced',
 };

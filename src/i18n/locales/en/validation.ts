@@ -6,6 +6,9 @@ export const validation = {
     invalid: 'Enter an address like office.example.com',
     insecure: 'Use a secure address, starting with https://',
   },
+  machineRequired: 'Choose a machine',
+  venueRequired: 'Choose a venue',
+  faultRequired: 'Describe the fault',
   amount: {
     required: 'Enter an amount',
     invalid: 'Use digits only, like 18.50',

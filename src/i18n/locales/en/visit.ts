@@ -9,6 +9,8 @@ export const visit = {
   checkReading: 'Check reading',
   lastRead: 'Last read {{date}}',
   firstReading: 'First reading',
+  openingReading: 'Opening reading',
+  closingReading: 'Closing reading',
   deltas: 'In +{{inDelta}} · Out +{{outDelta}}',
   netSoFar: 'Net so far',
   close: 'Close visit',

@@ -10,6 +10,10 @@ export const common: typeof english = {
   save: 'Salva',
   retry: 'Riprova',
   clearSearch: 'Cancella ricerca',
+  noResults: {
+    title: 'Nessun risultato',
+    message: 'Niente corrisponde a “{{query}}”. Controlla come è scritto.',
+  },
   noteOptional: 'Nota (facoltativa)',
   loading: 'Caricamento',
   tabs: { visits: 'Visite', venues: 'Locali', sync: 'Sincronizza', settings: 'Impostazioni' },

@@ -7,6 +7,7 @@ export const errors: typeof english = {
   reading_out_of_range: 'Una lettura ha più cifre del suo contatore.',
   amount_out_of_range: 'Un importo è troppo alto.',
   venue_unavailable: 'L’ufficio ha disattivato questo locale.',
+  machine_already_moved: 'Questo apparecchio ha già un movimento in questa visita.',
   visit_not_editable: 'Questa visita non si può più modificare.',
   visit_has_unread_machines: 'Alcuni apparecchi sono ancora da leggere.',
   visit_figures_changed:

@@ -11,5 +11,18 @@ export const machine: typeof english = {
     takenAway: 'Ritirato',
     breakdown: 'Guasto',
   },
+  picker: {
+    label: 'Apparecchio',
+    optionalLabel: 'Apparecchio (facoltativo)',
+    placeholder: 'Scegli un apparecchio',
+    clear: 'Togli l’apparecchio',
+    search: 'Cerca codice o matricola',
+    title: { venue: 'Apparecchi del locale', warehouse: 'Apparecchi in magazzino' },
+    empty: 'Nessun apparecchio da scegliere',
+    emptyHint: {
+      venue: 'Il locale non ne ha, oppure hanno già tutti un movimento.',
+      warehouse: 'Il magazzino è vuoto. Chiedi all’ufficio di aggiungere l’apparecchio, poi sincronizza.',
+    },
+  },
   balanced: 'In pareggio',
 };

@@ -8,6 +8,9 @@ export const validation: typeof english = {
     invalid: 'Inserisci un indirizzo come ufficio.example.com',
     insecure: 'Usa un indirizzo sicuro, che inizi con https://',
   },
+  machineRequired: 'Scegli un apparecchio',
+  venueRequired: 'Scegli un locale',
+  faultRequired: 'Descrivi il guasto',
   amount: {
     required: 'Inserisci un importo',
     invalid: 'Usa solo cifre, come 18,50',

@@ -11,6 +11,8 @@ export const visit: typeof english = {
   checkReading: 'Da ricontrollare',
   lastRead: 'Ultima lettura {{date}}',
   firstReading: 'Prima lettura',
+  openingReading: 'Lettura iniziale',
+  closingReading: 'Lettura finale',
   deltas: 'In +{{inDelta}} · Out +{{outDelta}}',
   netSoFar: 'Netto finora',
   close: 'Chiudi visita',

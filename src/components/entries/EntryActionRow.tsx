@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ICONS_BY_ENTRY_KIND } from './entryIcons';
+import { ENTRY_KINDS, type EntryKind } from '../../domain/visit/records';
+import { spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { IconTile } from '../ui/IconTile';
+import { Touchable } from '../ui/Touchable';
+
+/** One button for each entry form. The row wraps when large text makes it too wide. */
+export function EntryActionRow({ onSelect }: { onSelect: (entryKind: EntryKind) => void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      {ENTRY_KINDS.map((entryKind) => {
+        const label = t(`entries.kind.${entryKind}`);
+        return (
+          <Touchable key={entryKind} label={label} onPress={() => onSelect(entryKind)} style={styles.action}>
+            <IconTile icon={ICONS_BY_ENTRY_KIND[entryKind]} size="button" />
+            <AppText variant="badge" align="center">
+              {label.replace('/', ' /\n')}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.md },
+  action: { flexGrow: 1, minWidth: '19%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 1 },
+});

@@ -1,0 +1,104 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EntryFormFrame } from './EntryFormFrame';
+import { FormVenueField } from './FormVenueField';
+import type { Movement } from '../../domain/types';
+import { createMovementFormSchema, MOVEMENT_ACTIONS } from '../../domain/visit/movementForm';
+import { type EntryFormProps, useEntryForm } from '../../hooks/useEntryForm';
+import { useQuery } from '../../hooks/useQuery';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useRootNavigation } from '../../navigation/types';
+import { isMachineUnread, listMovableMachines } from '../../services/visit/movements';
+import { FormMachineField } from '../machines/FormMachineField';
+import { Banner } from '../ui/Banner';
+import { EmptyState } from '../ui/EmptyState';
+import { FormChipField } from '../ui/FormFields';
+import { Hint } from '../ui/Hint';
+
+export function MovementForm(props: EntryFormProps) {
+  const { t } = useTranslation();
+  const { control, actions, movableMachines, state } = useMovementForm(props);
+  const [action, machineId] = useWatch({ control, name: ['action', 'machineId'] });
+  const installedMachine = props.detail.machines.find(
+    ({ movement }) => movement?.action === 'install' && movement.id === props.recordId,
+  )?.machine;
+  const withdrawalWarning =
+    installedMachine && t('entries.movement.withdrawal', { code: installedMachine.code });
+  const isInstallReplaced = installedMachine && (action !== 'install' || machineId !== installedMachine.id);
+
+  // The office can decide a movement of a visit that it then rejects. The server ignores later edits to it.
+  if (state !== 'pending') {
+    return (
+      <EntryFormFrame
+        {...props}
+        actions={actions}
+        deleteConsequence={withdrawalWarning}
+        canSave={false}
+        canDelete={state === 'cancelled'}
+      >
+        <EmptyState
+          icon="lock-closed"
+          title={t(`entries.movement.${state}.title`)}
+          message={t(`entries.movement.${state}.message`)}
+        />
+      </EntryFormFrame>
+    );
+  }
+  return (
+    <EntryFormFrame {...props} actions={actions} deleteConsequence={withdrawalWarning}>
+      <FormChipField
+        control={control}
+        name="action"
+        label={t('entries.movement.actionLabel')}
+        options={MOVEMENT_ACTIONS.map((value) => ({ value, label: t(`entries.movement.action.${value}`) }))}
+      />
+      <FormMachineField
+        control={control}
+        name="machineId"
+        machines={movableMachines[action]}
+        location={action === 'install' ? 'warehouse' : 'venue'}
+      />
+      {action === 'transfer' && (
+        <FormVenueField
+          control={control}
+          name="targetVenueId"
+          label={t('entries.movement.target')}
+          excludedVenueId={props.detail.visit.venueId}
+        />
+      )}
+      {isInstallReplaced && <Banner tone="warning" icon="warning" message={withdrawalWarning} />}
+      <Hint text={t(`entries.movement.hint.${action}`)} />
+    </EntryFormFrame>
+  );
+}
+
+function useMovementForm(props: EntryFormProps) {
+  const runtime = useRuntime();
+  const navigation = useRootNavigation();
+  const { visit } = props.detail;
+  const record = visit.records.movements.find(({ id }) => id === props.recordId);
+  const movableMachines = useQuery(
+    listMovableMachines,
+    useMemo(() => ({ visit, editedRecordId: props.recordId }), [visit, props.recordId]),
+  );
+
+  function navigateAfterSave({ machineId }: Movement): void {
+    if (isMachineUnread(runtime, visit.id, machineId))
+      navigation.replace('MeterEntry', { visitId: visit.id, machineId });
+    else navigation.goBack();
+  }
+
+  const entryForm = useEntryForm(props, {
+    recordType: 'movements',
+    schema: createMovementFormSchema(movableMachines),
+    savedValues: {
+      action: record?.action ?? 'install',
+      machineId: record?.machineId ?? null,
+      targetVenueId: record?.targetVenueId ?? null,
+    },
+    navigateAfterSave,
+  });
+  return { ...entryForm, movableMachines, state: record?.state ?? 'pending' };
+}

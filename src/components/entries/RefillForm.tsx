@@ -1,0 +1,63 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EntryFormFrame } from './EntryFormFrame';
+import {
+  createRefillFormSchema,
+  findDefaultRefillMachineId,
+  FUNDING_SOURCES,
+  listRefillMachines,
+  REFILL_TYPES,
+} from '../../domain/visit/cashOpForms';
+import { type EntryFormProps, useEntryForm } from '../../hooks/useEntryForm';
+import { useFormatter } from '../../hooks/useFormatter';
+import { FormMachineField } from '../machines/FormMachineField';
+import { FormAmountField, FormChipField } from '../ui/FormFields';
+import { Hint } from '../ui/Hint';
+
+export function RefillForm(props: EntryFormProps) {
+  const { t } = useTranslation();
+  const { formatAmountInput } = useFormatter();
+  const record = props.detail.visit.records.cashOps.find(({ id }) => id === props.recordId);
+  const machines = listRefillMachines(props.detail.machines.map(({ machine }) => machine));
+  const { control, actions } = useEntryForm(props, {
+    recordType: 'cashOps',
+    schema: createRefillFormSchema(machines),
+    savedValues: {
+      type: record?.type === 'advance' ? 'advance' : 'refill',
+      machineId: record ? (record.machineId ?? null) : findDefaultRefillMachineId(machines),
+      amount: record ? formatAmountInput(record.amountCents) : '',
+      fundingSource: record?.fundingSource ?? 'venue',
+    },
+  });
+  const [type, fundingSource] = useWatch({ control, name: ['type', 'fundingSource'] });
+  const isAdvance = type === 'advance';
+
+  return (
+    <EntryFormFrame {...props} actions={actions}>
+      <FormChipField
+        control={control}
+        name="type"
+        label={t('entries.refill.type')}
+        options={REFILL_TYPES.map((value) => ({ value, label: t(`entries.cashOp.${value}`) }))}
+      />
+      <FormMachineField
+        control={control}
+        name="machineId"
+        machines={machines}
+        location="venue"
+        isOptional={isAdvance}
+      />
+      <FormAmountField control={control} name="amount" label={t('entries.amount')} size="large" />
+      {!isAdvance && (
+        <FormChipField
+          control={control}
+          name="fundingSource"
+          label={t('entries.refill.fundingQuestion')}
+          options={FUNDING_SOURCES.map((value) => ({ value, label: t(`entries.refill.funding.${value}`) }))}
+        />
+      )}
+      <Hint text={t(`entries.refill.hint.${isAdvance ? 'advance' : fundingSource}`)} />
+    </EntryFormFrame>
+  );
+}
