@@ -16,7 +16,8 @@ CREATE TABLE users (
     display_name  text    NOT NULL,
     password_hash text    NOT NULL,
     role          text    NOT NULL CHECK (role IN ('collector', 'office')),
-    active        boolean NOT NULL
+    active        boolean NOT NULL,
+    search_text   text    NOT NULL
 );
 
 CREATE TABLE devices (
@@ -27,6 +28,7 @@ CREATE TABLE devices (
     last_sync_at   timestamptz,
     revoked_at     timestamptz
 );
+CREATE INDEX devices_last_user_id ON devices (last_user_id);
 
 CREATE TABLE sessions (
     token_hash bytea PRIMARY KEY,
@@ -46,6 +48,10 @@ CREATE TABLE audit_entries (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX audit_entries_entity ON audit_entries (entity, entity_id, id);
+CREATE INDEX audit_entries_created_at ON audit_entries (created_at, id);
+CREATE INDEX audit_entries_entity_created_at ON audit_entries (entity, created_at, id);
+CREATE INDEX audit_entries_action_created_at ON audit_entries (action, created_at, id);
+CREATE INDEX audit_entries_user_created_at ON audit_entries (user_id, created_at, id);
 
 -- +goose Down
 DROP TABLE audit_entries, sessions, devices, users, companies;

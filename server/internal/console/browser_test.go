@@ -113,6 +113,14 @@ func (p page) listTexts(selector string) []string {
 	return p.Find(selector).Map(func(_ int, element *goquery.Selection) string { return collapseSpaces(element.Text()) })
 }
 
+// listUndatedRows returns the text of each table row under selector, without its first cell, the date.
+func (p page) listUndatedRows(selector string) []string {
+	return p.Find(selector + " tbody tr").Map(func(_ int, row *goquery.Selection) string {
+		cells := row.Children().Map(func(_ int, cell *goquery.Selection) string { return cell.Text() })
+		return collapseSpaces(strings.Join(cells[1:], " "))
+	})
+}
+
 func (p page) getFieldValue(name string) string {
 	return readFormValues(p.Find("main")).Get(name)
 }

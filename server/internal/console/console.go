@@ -23,6 +23,11 @@ var staticFiles embed.FS
 var sections = []section{
 	{"visits", "/console/visits"},
 	{"venues", "/console/venues"},
+	{"machines", "/console/machines"},
+	{"movements", "/console/movements"},
+	{"breakdowns", "/console/breakdowns"},
+	{"users", "/console/users"},
+	{"audit", "/console/audit"},
 	{"company", "/console/company"},
 }
 
@@ -48,6 +53,12 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 	office.get("", func(r *request) error { return r.redirect("/console/venues") })
 	h.addVisitRoutes(office)
 	h.addVenueRoutes(office)
+	h.addMachineRoutes(office)
+	h.addMovementRoutes(office)
+	h.addBreakdownRoutes(office)
+	h.addUserRoutes(office)
+	h.addDeviceRoutes(office)
+	h.addAuditRoutes(office)
 	h.addCompanyRoutes(office)
 }
 

@@ -1,19 +1,33 @@
 package console
 
 import (
+	"net/http"
 	"net/url"
+
+	"github.com/google/uuid"
 
 	"tallyroute/server/internal/domain"
 	"tallyroute/server/internal/locale"
 	"tallyroute/server/internal/textform"
 )
 
-// originalField is the hidden field that holds the values with which a form was opened.
-const originalField = "original"
+const (
+	// originalField is the hidden field that holds the values with which a form was opened.
+	originalField = "original"
+	// requestIDField is the hidden field whose UUID makes a repeated submit change nothing.
+	requestIDField = "requestId"
+
+	ruleNoSelection domain.Rule = "noSelection"
+)
+
+// formRenderer sends the page of a form.
+type formRenderer func(r *request, f *form) error
 
 // form is the text of an HTML form, with its errors.
 type form struct {
 	Values textform.Values
+	// IsStale is set when the form was refused because its record changed after it was opened.
+	IsStale bool
 
 	locale      *locale.Locale
 	original    textform.Values
@@ -56,6 +70,36 @@ func (f *form) attachErrors(err error) bool {
 	return f.HasErrors()
 }
 
+// getStatus returns the HTTP status of a page that shows the form.
+func (f *form) getStatus() int {
+	switch {
+	case f.IsStale:
+		return http.StatusConflict
+	case f.HasErrors():
+		return http.StatusUnprocessableEntity
+	default:
+		return http.StatusOK
+	}
+}
+
+func (f *form) parseRequestID() (uuid.UUID, error) {
+	id, err := uuid.Parse(f.Values[requestIDField])
+	if err != nil {
+		return id, domain.Errorf(domain.CodeMalformedRequest, "%s=%q is not a UUID", requestIDField, f.Values[requestIDField])
+	}
+	return id, nil
+}
+
+// showRefusedForm renders submitted again if err names invalid fields or is a state conflict.
+// It returns any other error.
+func (r *request) showRefusedForm(submitted *form, err error, renderForm formRenderer) error {
+	submitted.IsStale = domain.GetErrorCode(err) == domain.CodeStateConflict
+	if submitted.attachErrors(err) || submitted.IsStale {
+		return renderForm(r, submitted)
+	}
+	return err
+}
+
 // readInput parses the form with one of textform's Read functions.
 func readInput[Input any](f *form, read func(*textform.Reader) Input) (Input, error) {
 	reader := textform.NewReader(f.Values)
@@ -81,6 +125,11 @@ func mergeInput[Input any](f *form, stored textform.Values, read func(*textform.
 
 	input, err := readInput(f, read)
 	return input, domain.JoinFieldErrors(validator.Err(), err)
+}
+
+// addMissingSelection records that no option of a radio group was chosen.
+func addMissingSelection(validator *domain.Validator, field string) {
+	validator.Addf(domain.FieldError{Field: field, Rule: ruleNoSelection}, " has no selected option")
 }
 
 func flattenValues(values url.Values) textform.Values {

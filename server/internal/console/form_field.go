@@ -66,3 +66,12 @@ func buildOptions[Value ~string](l *locale.Locale, messagePrefix string, values 
 	}
 	return options
 }
+
+// buildHintedOptions is buildOptions with the hints "<messagePrefix>.<value>.hint".
+func buildHintedOptions[Value ~string](l *locale.Locale, messagePrefix string, values []Value) []option {
+	options := buildOptions(l, messagePrefix, values)
+	for index, choice := range options {
+		options[index].Hint = l.Translate(messagePrefix + "." + choice.Value + ".hint")
+	}
+	return options
+}

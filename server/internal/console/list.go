@@ -1,6 +1,7 @@
 package console
 
 import (
+	"slices"
 	"strconv"
 
 	"tallyroute/server/internal/domain"
@@ -24,6 +25,11 @@ type listView[Row any] struct {
 func (r *request) getPageRequest() domain.PageRequest {
 	number, _ := strconv.Atoi(r.Query("page"))
 	return domain.PageRequest{Number: min(max(number, 1), maxPageNumber), Size: pageSize}
+}
+
+// getQueryChoice returns a query parameter that is one of choices, and the first choice otherwise.
+func getQueryChoice[Value ~string](r *request, name string, choices []Value) Value {
+	return choices[max(slices.Index(choices, Value(r.Query(name))), 0)]
 }
 
 func newListView[Row any](r *request, page domain.Page[Row]) listView[Row] {

@@ -82,6 +82,8 @@ func buildTemplateFuncs(l *locale.Locale) template.FuncMap {
 		"formatDay":      l.FormatDay,
 		"formatDate":     l.FormatDate,
 		"formatDateTime": l.FormatDateTime,
+		"formatMeter":    func(value int64) string { return l.FormatNumber(value) }, // also takes a *int64
+		"countDays":      l.CountDays,
 		"buildPath":      buildPath,
 		"negate":         func(cents int64) int64 { return -cents },
 	}

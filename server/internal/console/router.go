@@ -15,6 +15,17 @@ var crossOriginProtection = http.NewCrossOriginProtection()
 // pageHandler writes a response, or returns the error to show as an error page.
 type pageHandler func(r *request) error
 
+// loadRecord returns a pageHandler that passes the result of getRecord to handle.
+func loadRecord[Record any](getRecord func(*request) (Record, error), handle func(*request, Record) error) pageHandler {
+	return func(r *request) error {
+		record, err := getRecord(r)
+		if err != nil {
+			return err
+		}
+		return handle(r, record)
+	}
+}
+
 // router registers pageHandlers. Unless isPublic is set, they require an office user's session.
 type router struct {
 	handler      *handler

@@ -1,7 +1,6 @@
 package console
 
 import (
-	"net/http"
 	"strconv"
 	"strings"
 
@@ -17,7 +16,7 @@ type venueFormView struct {
 }
 
 func showNewVenueForm(r *request) error {
-	return renderVenueForm(r, http.StatusOK, r.newForm(textform.Values{
+	return renderVenueForm(r, r.newForm(textform.Values{
 		"visitIntervalDays": strconv.Itoa(domain.DefaultVisitIntervalDays), "active": textform.TextTrue,
 	}))
 }
@@ -31,15 +30,15 @@ func (h *handler) createVenue(r *request) error {
 	if err == nil {
 		err = h.service.CreateVenue(r, r.actor, venue)
 	}
-	return finishVenueForm(r, submitted, err)
+	return finishVenueForm(r, submitted, id, err)
 }
 
 func (h *handler) showVenueForm(r *request) error {
-	venue, err := h.service.GetVenue(r, r.Param("id"))
+	venue, err := h.getVenue(r)
 	if err != nil {
 		return err
 	}
-	return renderVenueForm(r, http.StatusOK, r.newForm(textform.FormatVenue(r.locale, venue.VenueInput)))
+	return renderVenueForm(r, r.newForm(textform.FormatVenue(r.locale, venue.VenueInput)))
 }
 
 func (h *handler) updateVenue(r *request) error {
@@ -47,21 +46,18 @@ func (h *handler) updateVenue(r *request) error {
 	err := h.service.EditVenue(r, r.actor, r.Param("id"), func(stored domain.VenueInput) (domain.VenueInput, error) {
 		return mergeInput(submitted, textform.FormatVenue(r.locale, stored), textform.ReadVenue)
 	})
-	return finishVenueForm(r, submitted, err)
+	return finishVenueForm(r, submitted, r.Param("id"), err)
 }
 
-func finishVenueForm(r *request, submitted *form, err error) error {
-	if submitted.attachErrors(err) {
-		return renderVenueForm(r, http.StatusUnprocessableEntity, submitted)
-	}
+func finishVenueForm(r *request, submitted *form, venueID string, err error) error {
 	if err != nil {
-		return err
+		return r.showRefusedForm(submitted, err, renderVenueForm)
 	}
-	return r.redirectWithNotice(buildPath("venues"), "common.saved")
+	return r.redirectWithNotice(buildPath("venues", venueID), "common.saved")
 }
 
-func renderVenueForm(r *request, status int, f *form) error {
-	return r.renderPage(status, "venue_form", venueFormView{
+func renderVenueForm(r *request, f *form) error {
+	return r.renderPage(f.getStatus(), "venue_form", venueFormView{
 		VenueID:      r.Param("id"),
 		Form:         f,
 		TaxBases:     buildOptions(r.locale, "taxBasis", domain.TaxBases),

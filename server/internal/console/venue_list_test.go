@@ -21,12 +21,8 @@ func TestVenueSearchTreatsInputAsText(t *testing.T) {
 
 func TestVenueListContinuesOnSecondPage(t *testing.T) {
 	t.Parallel()
-	var names []string
-	for number := 1; number <= 51; number++ {
-		names = append(names, fmt.Sprintf("Bar %02d", number))
-	}
 
-	require.Equal(t, []string{"Bar 51"}, openVenueList(t, names...).followLink("Next").listTexts("tbody a"))
+	require.Equal(t, []string{"Bar 51"}, openVenueList(t, buildNumberedNames(51)...).followLink("Next").listTexts("tbody a"))
 }
 
 func TestDebtFilterListsLargestDebtFirst(t *testing.T) {
@@ -44,11 +40,9 @@ func TestDueFilterCountsDaysInCompanyTimeZone(t *testing.T) {
 	t.Parallel()
 	server, office := openConsole(t)
 	putNamedVenues(server, "Bar Luna", "Bar Sole")
-	rome, err := time.LoadLocation("Europe/Rome")
-	require.NoError(t, err)
-	year, month, day := server.Now().In(rome).Date()
-	server.Collector.NewVisit("V001").SetClosedAt(time.Date(year, month, day-7, 23, 59, 0, 0, rome)).Submit()
-	server.Collector.NewVisit("V002").SetClosedAt(time.Date(year, month, day-6, 0, 1, 0, 0, rome)).Submit()
+	midnight := getPastDayStart(t, server, 6)
+	server.Collector.NewVisit("V001").SetClosedAt(midnight.Add(-time.Minute)).Submit()
+	server.Collector.NewVisit("V002").SetClosedAt(midnight).Submit()
 
 	require.Equal(t, []string{"Bar Luna"}, office.openPage("/console/venues?status=due").listTexts("tbody a"))
 }
@@ -78,4 +72,12 @@ func putNamedVenues(server *apitest.Server, venueNames ...string) {
 		input.Name = name
 		server.PutVenue(fmt.Sprintf("V%03d", index+1), input)
 	}
+}
+
+func buildNumberedNames(nameCount int) []string {
+	names := make([]string, nameCount)
+	for index := range names {
+		names[index] = fmt.Sprintf("Bar %02d", index+1)
+	}
+	return names
 }

@@ -78,9 +78,9 @@ func (f visitFormatter) listValues(visit domain.Visit) labeledValues {
 	values.addValue(l.Translate("visits.venue"), f.names.GetVenueName(visit.VenueID))
 	values.addValue(l.Translate("field.managerSharePct"), l.FormatNumber(visit.ManagerSharePct))
 	values.addValue(l.Translate("field.taxRatePct"), l.FormatNumber(visit.TaxRatePct))
-	values.addValue(l.Translate("field.taxBasis"), f.translateValue("taxBasis", string(cmp.Or(visit.TaxBasis, domain.TaxBasisNet))))
+	values.addValue(l.Translate("field.taxBasis"), l.TranslateValue("taxBasis", string(cmp.Or(visit.TaxBasis, domain.TaxBasisNet))))
 	values.addValue(l.Translate("field.taxRemitter"),
-		f.translateValue("taxRemitter", string(cmp.Or(visit.TaxRemitter, domain.TaxRemitterVenue))))
+		l.TranslateValue("taxRemitter", string(cmp.Or(visit.TaxRemitter, domain.TaxRemitterVenue))))
 	for _, reading := range visit.Readings {
 		f.addReadingValues(&values, reading)
 	}

@@ -16,7 +16,7 @@ type visitFormatter struct {
 
 // DescribePayment returns the method, and the direction of a payment to the venue.
 func (f visitFormatter) DescribePayment(payment domain.Payment) string {
-	method := f.translateValue("paymentMethod", string(payment.Method))
+	method := f.locale.TranslateValue("paymentMethod", string(payment.Method))
 	if payment.Direction == domain.DirectionToVenue {
 		return joinTexts(method, f.locale.Translate("amount.paidToVenue"))
 	}
@@ -25,12 +25,12 @@ func (f visitFormatter) DescribePayment(payment domain.Payment) string {
 
 // DescribeCashOp returns the type, with the machine, the category and the operator's funding where they apply.
 func (f visitFormatter) DescribeCashOp(cashOp domain.CashOp) string {
-	texts := []string{f.translateValue("cashOpType", string(cashOp.Type))}
+	texts := []string{f.locale.TranslateValue("cashOpType", string(cashOp.Type))}
 	if cashOp.MachineID != nil {
 		texts = append(texts, f.names.GetMachineCode(*cashOp.MachineID))
 	}
 	if cashOp.Category != nil {
-		texts = append(texts, f.translateValue("expenseCategory", *cashOp.Category))
+		texts = append(texts, f.locale.TranslateValue("expenseCategory", *cashOp.Category))
 	}
 	if cashOp.Type == domain.CashOpRefill && cashOp.FundingSource == domain.FundingOperator {
 		texts = append(texts, f.locale.Translate("visits.operatorFunded"))
@@ -55,7 +55,7 @@ func (f visitFormatter) DescribeMovement(movement domain.Movement) string {
 	if movement.Action == domain.MovementTransfer && movement.TargetVenueID != nil {
 		return f.locale.Translate("visits.transferTo", "Venue", f.names.GetVenueName(*movement.TargetVenueID))
 	}
-	return f.translateValue("movementAction", string(movement.Action))
+	return f.locale.TranslateValue("movementAction", string(movement.Action))
 }
 
 // DescribeReading returns what explains a reading's amounts beyond its meter values, or "".
@@ -92,14 +92,6 @@ func (f visitFormatter) describeMeterReset(reset domain.MeterReset) string {
 
 func (f visitFormatter) formatMeterPair(in, out int64) string {
 	return f.locale.FormatNumber(in) + " / " + f.locale.FormatNumber(out)
-}
-
-// translateValue returns the message "<messagePrefix>.<value>", or value itself if there is none.
-func (f visitFormatter) translateValue(messagePrefix, value string) string {
-	if messageID := messagePrefix + "." + value; f.locale.HasMessage(messageID) {
-		return f.locale.Translate(messageID)
-	}
-	return value
 }
 
 // joinTexts omits empty texts.

@@ -21,6 +21,7 @@ type AuditEntity string
 const (
 	ActionCreate        AuditAction = "create"
 	ActionUpdate        AuditAction = "update"
+	ActionChangeTerms   AuditAction = "changeTerms"
 	ActionAdjustDebt    AuditAction = "adjustDebt"
 	ActionCorrectMeters AuditAction = "correctMeters"
 	ActionReject        AuditAction = "reject"
@@ -30,14 +31,28 @@ const (
 	ActionApply         AuditAction = "apply"
 	ActionCancel        AuditAction = "cancel"
 	ActionResetPassword AuditAction = "resetPassword"
+	ActionRevoke        AuditAction = "revoke"
+	ActionRestore       AuditAction = "restore"
 
 	EntityCompany  AuditEntity = "company"
 	EntityUser     AuditEntity = "user"
+	EntityDevice   AuditEntity = "device"
 	EntityVenue    AuditEntity = "venue"
 	EntityMachine  AuditEntity = "machine"
 	EntityVisit    AuditEntity = "visit"
 	EntityFailure  AuditEntity = "failedSubmission"
 	EntityMovement AuditEntity = "movement"
+)
+
+// Every AuditAction and AuditEntity.
+var (
+	AuditActions = []AuditAction{
+		ActionCreate, ActionUpdate, ActionChangeTerms, ActionAdjustDebt, ActionCorrectMeters, ActionReject, ActionVoid,
+		ActionReviewFlag, ActionDismiss, ActionApply, ActionCancel, ActionResetPassword, ActionRevoke, ActionRestore,
+	}
+	AuditEntities = []AuditEntity{
+		EntityVenue, EntityMachine, EntityVisit, EntityFailure, EntityMovement, EntityUser, EntityDevice, EntityCompany,
+	}
 )
 
 // AuditEntry records one change. UserID is nil for the command line.

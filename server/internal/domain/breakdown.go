@@ -30,6 +30,17 @@ func (machine *Machine) UpdateOpenBreakdowns(open []OpenBreakdown, visitBreakdow
 	}
 }
 
+// Reactivate gives a removed machine the status that its open breakdowns imply.
+func (machine *Machine) Reactivate() {
+	if machine.Status != MachineRemoved {
+		return
+	}
+	machine.Status = MachineActive
+	if hasOutage(machine.OpenBreakdowns) {
+		machine.Status = MachineOutOfService
+	}
+}
+
 func hasOutage(breakdowns []OpenBreakdown) bool {
 	return slices.ContainsFunc(breakdowns, func(breakdown OpenBreakdown) bool { return breakdown.OutOfService })
 }

@@ -1,6 +1,7 @@
 package domain
 
 import (
+	"fmt"
 	"math"
 	"strconv"
 	"time"
@@ -94,6 +95,18 @@ type MeterCorrection struct {
 	LastIn  int64     `json:"lastIn"`
 	LastOut int64     `json:"lastOut"`
 	Reason  string    `json:"reason"`
+	// ExpectedMeterVersion, unless nil, is the Machine.GetMeterVersion that the correction replaces.
+	ExpectedMeterVersion *string `json:"-" gorm:"-"`
+}
+
+// GetDefaultMachineFields returns the starting values for a new machine.
+// A change machine's difference goes to the operator, so it has no tax and no venue share.
+func GetDefaultMachineFields(kind MachineKind) MachineFields {
+	fields := MachineFields{Kind: kind, MeterMultiplier: 1, MeterDigits: DefaultMeterDigits, Status: MachineActive}
+	if kind == MachineKindChange {
+		fields.OwnTerms = OwnTerms{TaxRatePct: new(0.0), ManagerSharePct: new(0.0)}
+	}
+	return fields
 }
 
 // NewMachine validates id and input, and returns a machine whose history is its opening values.
@@ -143,6 +156,20 @@ func (correction MeterCorrection) Validate(meterDigits int) error {
 	v.checkMeterValue("lastOut", &correction.LastOut, meterDigits)
 	v.CheckRequiredText("reason", correction.Reason, MaxNoteLength)
 	return v.Err()
+}
+
+// GetMeterVersion returns text that changes whenever the machine's last reading does.
+func (machine Machine) GetMeterVersion() string {
+	return fmt.Sprint(getValueOrDefault(machine.LastIn, -1), getValueOrDefault(machine.LastOut, -1),
+		getValueOrDefault(machine.LastReadAt, time.Time{}).UnixMicro())
+}
+
+// CheckMeterVersion returns CodeStateConflict when machine has another last reading than the expected one.
+func (correction MeterCorrection) CheckMeterVersion(machine Machine) error {
+	if expected := correction.ExpectedMeterVersion; expected != nil && *expected != machine.GetMeterVersion() {
+		return Errorf(CodeStateConflict, "machine %q has meterVersion=%q, expected %q", machine.ID, machine.GetMeterVersion(), *expected)
+	}
+	return nil
 }
 
 // getMeterModulus returns the value at which a meter of meterDigits digits returns to 0.

@@ -47,12 +47,25 @@ func (machine *Machine) ApplyMovement(movementID uuid.UUID) {
 	}
 	movement := machine.PendingMovements[index]
 	machine.VenueID = movement.DestinationVenueID
-	if movement.Action == MovementInstall && machine.Status == MachineRemoved {
-		machine.Status = MachineActive
-		if hasOutage(machine.OpenBreakdowns) {
-			machine.Status = MachineOutOfService
-		}
+	if movement.Action == MovementInstall {
+		machine.Reactivate()
 	}
+}
+
+// MachineMove is a change of location that the office makes itself. A nil id is the warehouse.
+type MachineMove struct {
+	OriginVenueID      *string
+	DestinationVenueID *string
+}
+
+// ApplyTo returns fields at the destination, or CodeStateConflict for a machine at a third location.
+func (move MachineMove) ApplyTo(fields MachineFields) (MachineFields, error) {
+	if !isEqualPointee(fields.VenueID, move.OriginVenueID) && !isEqualPointee(fields.VenueID, move.DestinationVenueID) {
+		return fields, Errorf(CodeStateConflict, "machine has venueId=%q, expected %q",
+			getValueOrDefault(fields.VenueID, ""), getValueOrDefault(move.OriginVenueID, ""))
+	}
+	fields.VenueID = move.DestinationVenueID
+	return fields, nil
 }
 
 // ListOmittedMovementIDs returns the pending movements among stored that the visit does not report.

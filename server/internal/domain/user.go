@@ -34,6 +34,32 @@ type User struct {
 	Role         Role      `json:"role"`
 	Active       bool      `json:"active"`
 	PasswordHash string    `json:"-"`
+	SearchText   string    `json:"-"`
+}
+
+// UserNames holds the fields that a rename changes.
+type UserNames struct {
+	Username    string
+	DisplayName string
+}
+
+// GetNames is the inverse of SetNames.
+func (user User) GetNames() UserNames {
+	return UserNames{Username: user.Username, DisplayName: user.DisplayName}
+}
+
+// SetNames stores names, with the username normalized.
+func (user *User) SetNames(names UserNames) {
+	user.Username, user.DisplayName = NormalizeUsername(names.Username), names.DisplayName
+	user.SearchText = NormalizeSearchText(user.DisplayName, user.Username)
+}
+
+// Validate reports every invalid field.
+func (names UserNames) Validate() error {
+	var v Validator
+	v.CheckRequiredText("username", names.Username, MaxNameLength)
+	v.CheckRequiredText("displayName", names.DisplayName, MaxNameLength)
+	return v.Err()
 }
 
 // UserInput holds the fields of a new user.
@@ -47,11 +73,9 @@ type UserInput struct {
 // Validate reports every invalid field.
 func (input UserInput) Validate() error {
 	var v Validator
-	v.CheckRequiredText("username", input.Username, MaxNameLength)
-	v.CheckRequiredText("displayName", input.DisplayName, MaxNameLength)
 	v.CheckPassword("password", input.Password)
 	CheckChoice(&v, "role", input.Role, Roles)
-	return v.Err()
+	return JoinFieldErrors(UserNames{input.Username, input.DisplayName}.Validate(), v.Err())
 }
 
 // CheckPassword requires a password of 8 characters to 72 bytes. The message omits the value.
@@ -115,4 +139,12 @@ type Actor struct {
 	DisplayName string
 	Role        Role
 	DeviceID    *string
+}
+
+// GetAuditUserID returns nil for the command line.
+func (actor Actor) GetAuditUserID() *uuid.UUID {
+	if actor.UserID == uuid.Nil {
+		return nil
+	}
+	return &actor.UserID
 }

@@ -82,6 +82,15 @@ func (l *Locale) FormatDateTime(instant time.Time) string {
 	return l.FormatDate(instant) + instant.In(l.Location).Format(", 15:04")
 }
 
+// CountDays returns the number of midnights in the company's time zone from start to end, and at least 0.
+func (l *Locale) CountDays(start, end time.Time) int {
+	getUTCDate := func(instant time.Time) time.Time {
+		year, month, day := instant.In(l.Location).Date()
+		return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
+	}
+	return max(int(getUTCDate(end).Sub(getUTCDate(start)).Hours())/24, 0)
+}
+
 func getCurrencySymbol(printer *message.Printer, currencyCode string) (string, error) {
 	unit, err := currency.ParseISO(currencyCode)
 	if err != nil {

@@ -74,6 +74,14 @@ func (l *Locale) HasMessage(messageID string) bool {
 	return err == nil
 }
 
+// TranslateValue returns the message "<messagePrefix>.<value>", or value itself if there is none.
+func (l *Locale) TranslateValue(messagePrefix, value string) string {
+	if messageID := messagePrefix + "." + value; l.HasMessage(messageID) {
+		return l.Translate(messageID)
+	}
+	return value
+}
+
 // TranslateFieldError explains to a user what is wrong with a field.
 func (l *Locale) TranslateFieldError(fieldError domain.FieldError) string {
 	return l.Translate("rule."+string(fieldError.Rule), "Min", l.FormatNumber(fieldError.Min), "Max", l.FormatNumber(fieldError.Max))

@@ -44,6 +44,13 @@ func TestFormatDateTimeUsesCompanyTimeZone(t *testing.T) {
 	require.Equal(t, "1 lug 2027, 00:30", newTestLocale(t, language.Italian).FormatDateTime(instant))
 }
 
+func TestCountDaysCountsMidnightsInCompanyTimeZone(t *testing.T) {
+	start := time.Date(2027, time.March, 27, 22, 59, 0, 0, time.UTC) // 23:59 before a 23-hour day
+	end := time.Date(2027, time.March, 28, 22, 1, 0, 0, time.UTC)    // 00:01 after it
+
+	require.Equal(t, 2, newTestLocale(t, language.English).CountDays(start, end))
+}
+
 func newTestLocale(t *testing.T, tag language.Tag) *Locale {
 	t.Helper()
 	locale, err := New(tag, domain.Company{CompanyInput: domain.CompanyInput{Currency: "EUR", TimeZone: "Europe/Rome"}})

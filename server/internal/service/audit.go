@@ -3,8 +3,6 @@ package service
 import (
 	"context"
 
-	"github.com/google/uuid"
-
 	"tallyroute/server/internal/domain"
 	"tallyroute/server/internal/storage"
 )
@@ -23,11 +21,8 @@ func (s *Service) recordAudit(ctx context.Context, tx *storage.Store, actor doma
 	if err != nil {
 		return err
 	}
-	entry := domain.AuditEntry{
-		Action: event.action, Entity: event.entity, EntityID: event.entityID, Changes: changes, CreatedAt: s.now(),
-	}
-	if actor.UserID != uuid.Nil {
-		entry.UserID = &actor.UserID
-	}
-	return tx.InsertAuditEntry(ctx, entry)
+	return tx.InsertAuditEntry(ctx, domain.AuditEntry{
+		UserID: actor.GetAuditUserID(), Action: event.action, Entity: event.entity, EntityID: event.entityID,
+		Changes: changes, CreatedAt: s.now(),
+	})
 }

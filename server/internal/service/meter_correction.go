@@ -20,6 +20,9 @@ func (s *Service) CorrectMeters(ctx context.Context, actor domain.Actor, machine
 		if err := correction.Validate(machine.MeterDigits); err != nil {
 			return domain.Machine{}, err
 		}
+		if err := correction.CheckMeterVersion(machine); err != nil {
+			return domain.Machine{}, err
+		}
 		if err := s.appendMeterCorrection(ctx, tx, actor, machine, correction); err != nil {
 			return domain.Machine{}, err
 		}

@@ -18,14 +18,8 @@ func (s *Service) CreateUser(ctx context.Context, actor domain.Actor, input doma
 	if err != nil {
 		return domain.User{}, err
 	}
-	user := domain.User{
-		ID:           uuid.New(),
-		Username:     domain.NormalizeUsername(input.Username),
-		DisplayName:  input.DisplayName,
-		Role:         input.Role,
-		Active:       true,
-		PasswordHash: passwordHash,
-	}
+	user := domain.User{ID: uuid.New(), Role: input.Role, Active: true, PasswordHash: passwordHash}
+	user.SetNames(domain.UserNames{Username: input.Username, DisplayName: input.DisplayName})
 	return user, s.store.RunTransaction(ctx, func(tx *storage.Store) error {
 		if err := tx.InsertUser(ctx, user); err != nil {
 			return err

@@ -7,14 +7,16 @@ import (
 	"tallyroute/server/internal/storage"
 )
 
-// CreateVenue stores the result of domain.NewVenue. Its id must be unused.
+// CreateVenue stores the result of domain.NewVenue. Its id must be unused, unless the call is a repeat.
 func (s *Service) CreateVenue(ctx context.Context, actor domain.Actor, venue domain.Venue) error {
 	return s.store.RunTransaction(ctx, func(tx *storage.Store) error {
-		inserted, err := s.insertVenueIfAbsent(ctx, tx, actor, venue)
-		if err == nil && !inserted {
-			return domain.FieldErrorf(domain.CodeAlreadyExists, "id", domain.RuleDuplicate, "venue %q already exists", venue.ID)
+		if inserted, err := s.insertVenueIfAbsent(ctx, tx, actor, venue); err != nil || inserted {
+			return err
 		}
-		return err
+		if stored, err := tx.GetVenue(ctx, venue.ID); err != nil || stored.VenueInput == venue.VenueInput {
+			return err
+		}
+		return domain.FieldErrorf(domain.CodeAlreadyExists, "id", domain.RuleDuplicate, "venue %q already exists", venue.ID)
 	})
 }
 

@@ -31,6 +31,13 @@ func (s *Store) RecordDeviceSync(ctx context.Context, deviceID string, now time.
 	return s.db.WithContext(ctx).Model(&domain.Device{ID: deviceID}).Update("last_sync_at", now).Error
 }
 
+// UpdateDeviceRevocation revokes a device, or restores it if revokedAt is nil. It reports whether that changed its state.
+func (s *Store) UpdateDeviceRevocation(ctx context.Context, deviceID string, revokedAt *time.Time) (bool, error) {
+	result := s.db.WithContext(ctx).Table("devices").
+		Where("id = ? AND (revoked_at IS NULL) <> ?", deviceID, revokedAt == nil).Update("revoked_at", revokedAt)
+	return result.RowsAffected > 0, result.Error
+}
+
 // IsLastDeviceUser reports whether username, which must be normalized, made the last login on deviceID.
 func (s *Store) IsLastDeviceUser(ctx context.Context, deviceID, username string) (bool, error) {
 	return hasRow(s.db.WithContext(ctx).Table("devices").

@@ -44,6 +44,11 @@ func (s *Store) DeleteUserSessions(ctx context.Context, userID uuid.UUID) error 
 	return s.db.WithContext(ctx).Where("user_id = ?", userID).Delete(&domain.Session{}).Error
 }
 
+// DeleteDeviceSessions revokes all of a device's tokens.
+func (s *Store) DeleteDeviceSessions(ctx context.Context, deviceID string) error {
+	return s.db.WithContext(ctx).Where("device_id = ?", deviceID).Delete(&domain.Session{}).Error
+}
+
 // DeleteExpiredSessions removes the user's sessions that expired before now.
 func (s *Store) DeleteExpiredSessions(ctx context.Context, userID uuid.UUID, now time.Time) error {
 	return s.db.WithContext(ctx).Where("user_id = ? AND expires_at <= ?", userID, now).Delete(&domain.Session{}).Error

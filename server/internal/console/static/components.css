@@ -43,6 +43,10 @@
   font-weight: 400;
 }
 
+td .text-warning {
+  color: var(--warning);
+}
+
 .nowrap,
 .number,
 .badge {
@@ -76,6 +80,15 @@
   border-radius: 12px;
   font-weight: 500;
   text-align: left;
+}
+
+.banner > span {
+  min-width: 0;
+}
+
+.banner > a {
+  margin-left: auto;
+  white-space: nowrap;
 }
 
 .tile {
@@ -159,46 +172,4 @@ th {
 
 .details dd {
   text-align: right;
-}
-
-.table-card {
-  padding: 0;
-  overflow-x: auto;
-}
-
-.table-card > header {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 16px;
-  padding: 14px 14px 4px;
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-}
-
-th,
-td {
-  padding: 11px 14px;
-  text-align: left;
-}
-
-td {
-  border-top: 1px solid var(--border);
-}
-
-tbody tr:hover {
-  background: color-mix(in srgb, var(--background) 60%, transparent);
-}
-
-.number {
-  text-align: right;
-}
-
-.pager {
-  display: flex;
-  justify-content: flex-end;
-  gap: 8px;
 }

@@ -34,6 +34,12 @@ textarea {
   text-decoration: none;
 }
 
+.button.small {
+  min-height: 32px;
+  padding: 0 12px;
+  border-radius: 10px;
+}
+
 .button.primary {
   border-color: var(--primary);
   background: var(--primary);

@@ -51,6 +51,11 @@ a {
   text-decoration: none;
 }
 
+/* A link that is not its row's main one. */
+a.quiet {
+  font-weight: 400;
+}
+
 a:hover {
   text-decoration: underline;
 }
@@ -74,6 +79,20 @@ main,
   gap: 16px;
 }
 
+/* A narrow card, then a wide one. */
+.with-aside {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+  gap: 16px;
+}
+
+@media (min-width: 1200px) {
+  .with-aside {
+    grid-template-columns: 340px minmax(0, 1fr);
+  }
+}
+
 .actions,
 .page-header {
   display: flex;
@@ -95,8 +114,8 @@ main,
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 4px 8px;
-  margin-top: 4px;
+  gap: 4px 12px;
+  margin-top: 6px;
   color: var(--secondary);
 }
 

@@ -7,6 +7,7 @@
   <link rel="icon" href="/console/static/logo.svg">
   <link rel="stylesheet" href="/console/static/layout.css">
   <link rel="stylesheet" href="/console/static/components.css">
+  <link rel="stylesheet" href="/console/static/tables.css">
   <link rel="stylesheet" href="/console/static/forms.css">
   <script type="module" src="/console/static/console.js"></script>
   {{block "head" .Page}}{{end}}

@@ -22,7 +22,7 @@
   </section>
   <div class="actions">
     <button class="button primary">{{t "common.save"}}</button>
-    <a class="button" href="/console/venues">{{t "common.cancel"}}</a>
+    <a class="button" href="{{with $.VenueID}}{{buildPath "venues" .}}{{else}}{{buildPath "venues"}}{{end}}">{{t "common.cancel"}}</a>
   </div>
 </form>
 {{end}}

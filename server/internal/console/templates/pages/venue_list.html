@@ -1,6 +1,9 @@
 {{define "title"}}{{t "nav.venues"}}{{end}}
 
-{{define "actions"}}<a class="button primary" href="/console/venues/-/new">{{template "icon" "add"}}{{t "venues.new"}}</a>{{end}}
+{{define "actions"}}
+<a class="button" href="/console/import">{{template "icon" "import"}}{{t "venues.import"}}</a>
+<a class="button primary" href="/console/venues/-/new">{{template "icon" "add"}}{{t "venues.new"}}</a>
+{{end}}
 
 {{define "content"}}
 {{if or .Rows .IsFiltered}}
@@ -11,15 +14,15 @@
 </form>
 {{end}}
 {{if .Rows}}
-<section class="card table-card">
+<form class="card table-card" action="/console/venues/-/terms">
+  {{template "termsToolbar" .}}
   <table>
     <thead>
       <tr>
+        {{template "selectAllCell"}}
         <th>{{t "field.name"}}</th>
-        <th>{{t "field.id"}}</th>
-        <th>{{t "field.town"}}</th>
-        <th class="number">{{t "field.managerSharePct"}}</th>
-        <th class="number">{{t "field.taxRatePct"}}</th>
+        <th class="number">{{t "terms.managerSharePct"}}</th>
+        <th class="number">{{t "terms.taxRatePct"}}</th>
         <th class="number">{{t "field.residualDebtCents"}}</th>
         <th>{{t "venues.lastVisit"}}</th>
         <th>{{t "common.status"}}</th>
@@ -28,19 +31,18 @@
     <tbody>
       {{range .Rows}}
       <tr>
-        <td><a href="{{buildPath "venues" .ID "edit"}}">{{.Name}}</a></td>
-        <td class="text-secondary">{{.ID}}</td>
-        <td>{{.Town}}</td>
+        <td class="select-cell screen-only"><input type="checkbox" name="id" value="{{.ID}}" aria-label="{{.Name}}"></td>
+        <td><a href="{{buildPath "venues" .ID}}">{{.Name}}</a> <small>{{with .Town}}{{.}} · {{end}}{{.ID}}</small></td>
         <td class="number">{{formatPercent .ManagerSharePct}}</td>
         <td class="number">{{formatPercent .TaxRatePct}}</td>
         <td class="number">{{template "debt" .ResidualDebtCents}}</td>
-        <td class="nowrap">{{with .LastVisitAt}}{{formatDate .}}{{else}}{{t "venues.neverVisited"}}{{end}}</td>
-        <td>{{if .Active}}<span class="badge success">{{t "status.active"}}</span>{{else}}<span class="badge secondary">{{t "status.inactive"}}</span>{{end}}</td>
+        <td class="nowrap">{{with .LastVisitAt}}{{formatDate .}}{{else}}{{t "common.never"}}{{end}}</td>
+        <td>{{template "venueStatus" .}}</td>
       </tr>
       {{end}}
     </tbody>
   </table>
-</section>
+</form>
 {{template "pager" .}}
 {{else if .IsFiltered}}
 {{template "noResults"}}

@@ -1,0 +1,61 @@
+package console_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"tallyroute/server/internal/apitest"
+	"tallyroute/server/internal/domain"
+)
+
+const (
+	breakdownsPath   = "/console/breakdowns"
+	faultAndAgeCells = "tbody td:nth-child(3), tbody td:last-child"
+)
+
+func TestOpenBreakdownsAreListedOldestFirstWithTheirAge(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	server.Collector.NewVisit("V001").AddBreakdown(newOutage("No power")).Submit()
+	server.Collector.NewVisit("V001").SetClosedAt(getPastDayStart(t, server, 7)).AddBreakdown(newOutage("Hopper jammed")).Submit()
+
+	require.Equal(t, []string{"Hopper jammed Out of service", "7 days", "No power Out of service", "Under a day"},
+		office.openPage(breakdownsPath).listTexts(faultAndAgeCells))
+}
+
+func TestRepairedBreakdownIsListedAsFixedOnly(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	reported := server.Collector.NewVisit("V001").SetClosedAt(getPastDayStart(t, server, 7)).AddBreakdown(newOutage("Hopper jammed")).Submit()
+	repair := domain.Breakdown{MachineID: "M001", Description: "Cleared", Status: "fixed", FixedBreakdownID: &reported.Breakdowns[0].ID}
+	server.Collector.NewVisit("V001").SetClosedAt(getPastDayStart(t, server, 4)).AddBreakdown(repair).Submit()
+
+	open := office.openPage(breakdownsPath)
+
+	require.Equal(t, "No open breakdowns", open.getText("h2"))
+	require.Equal(t, []string{"Hopper jammed", "3 days"}, open.followLink("Fixed").listTexts(faultAndAgeCells))
+}
+
+func TestBreakdownOfDeactivatedMachineIsNotListed(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	server.Collector.NewVisit("V001").AddBreakdown(newOutage("No power")).Submit()
+
+	deactivateMachine(office)
+
+	require.Equal(t, "No open breakdowns", office.openPage(breakdownsPath).getText("h2"))
+}
+
+func newOutage(description string) domain.Breakdown {
+	return domain.Breakdown{MachineID: "M001", Description: description, Status: domain.BreakdownOpen, OutOfService: true}
+}
+
+// getPastDayStart returns midnight in the company's time zone, dayCount days ago.
+func getPastDayStart(t *testing.T, server *apitest.Server, dayCount int) time.Time {
+	t.Helper()
+	location, err := time.LoadLocation(server.Office.Login.Company.TimeZone)
+	require.NoError(t, err)
+	return domain.GetDayStart(server.Now().In(location), -dayCount)
+}

@@ -1,0 +1,79 @@
+package console_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"tallyroute/server/internal/apitest"
+	"tallyroute/server/internal/domain"
+)
+
+const movementsPath = "/console/movements"
+
+func TestPendingTransferNamesBothVenues(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	submitTransferToBarLuna(server)
+
+	require.Equal(t, []string{"SL-001 Transfer", "Bar Centrale", "Bar Luna"}, office.openPage(movementsPath).listTexts("tbody td")[:3])
+}
+
+func TestAppliedMovementMovesTheMachine(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	submitTransferToBarLuna(server)
+
+	office.openPage(movementsPath).submitForm("Apply", nil)
+
+	require.Equal(t, new("V002"), server.GetMachine("M001").VenueID)
+}
+
+func TestCancelledMovementIsListedAsCancelledOnly(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	submitTransferToBarLuna(server)
+
+	pending := office.openPage(movementsPath).followLink("Cancel").submitForm("Cancel movement", nil)
+
+	require.Equal(t, "No movements are waiting", pending.getText("h2"))
+	require.Equal(t, "SL-001 Transfer", pending.followLink("Cancelled").getText("tbody td:first-child"))
+}
+
+func TestApplyingACancelledMovementIsRefused(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	transfer := submitTransferToBarLuna(server)
+	staleList := office.openPage(movementsPath)
+	server.CancelMovement(transfer.ID)
+
+	require.Equal(t, "This has changed in the meantime", staleList.submitForm("Apply", nil).getText("h1"))
+}
+
+func TestPendingMovementWarnsOfMachineAtAnotherLocation(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	submitTransferToBarLuna(server)
+	openMoveForm(office).submitForm("Move machine", fieldValues{"venueId": "-"})
+
+	require.Contains(t, office.openPage(movementsPath).getText("tbody"), "The office’s records say: Warehouse")
+}
+
+func TestMovementBeforeAnAppliedOneSaysItMovesNothing(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	submitTransferToBarLuna(server)
+	server.ApplyMovement(server.Collector.NewVisit("V002").AddMovement(newRemoval()).Submit().Movements[0].ID)
+
+	require.Contains(t, office.openPage(movementsPath).getText("tbody"), "this one will not move the machine")
+}
+
+func submitTransferToBarLuna(server *apitest.Server) domain.Movement {
+	putNamedVenues(server, "Bar Centrale", "Bar Luna")
+	transfer := domain.Movement{MachineID: "M001", Action: domain.MovementTransfer, TargetVenueID: new("V002")}
+	return server.Collector.NewVisit("V001").AddMovement(transfer).Submit().Movements[0]
+}
+
+func newRemoval() domain.Movement {
+	return domain.Movement{MachineID: "M001", Action: domain.MovementRemove}
+}

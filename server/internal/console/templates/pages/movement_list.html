@@ -1,0 +1,56 @@
+{{define "title"}}{{t "nav.movements"}}{{end}}
+
+{{define "actions"}}
+{{range .States}}<a class="chip" href="?state={{.}}" {{if eq . $.State}}aria-current="page"{{end}}>{{t (print "movements.tab." .)}}</a>{{end}}
+{{end}}
+
+{{define "content"}}
+{{$isPending := eq .State "pending"}}
+{{if .Rows}}
+<section class="card table-card">
+  <table>
+    <thead>
+      <tr>
+        <th>{{t "machines.details"}}</th>
+        <th>{{t "movements.origin"}}</th>
+        <th>{{t "movements.target"}}</th>
+        <th>{{t "movements.reported"}}</th>
+        {{if $isPending}}<td></td>{{end}}
+      </tr>
+    </thead>
+    <tbody>
+      {{range .Rows}}
+      <tr>
+        <td><a href="{{buildPath "machines" .MachineID}}">{{.MachineCode}}</a> <small>{{t (print "movementAction." .Action)}}</small></td>
+        <td>
+          {{template "location" .Origin}}
+          {{if .IsSuperseded}}<small class="text-warning">{{t "movements.superseded"}}</small>
+          {{else if and $isPending (not .IsMachineAtOrigin)}}<small class="text-warning">{{t "movements.elsewhere" "Name" (or .CurrentLocation.VenueName (t "machines.warehouse"))}}</small>{{end}}
+        </td>
+        <td>{{template "location" .Target}}</td>
+        <td><span class="nowrap">{{formatDateTime .EffectiveAt}}</span> {{template "visitReference" .}}</td>
+        {{if $isPending}}
+        <td class="row-actions screen-only">
+          <form method="post" action="{{buildPath "movements" .ID.String "apply"}}">
+            <button class="button small primary" aria-label="{{t "movements.apply"}} {{.MachineCode}}">{{t "movements.apply"}}</button>
+            <a class="button small" href="{{buildPath "movements" .ID.String "cancel"}}" aria-label="{{t "common.cancel"}} {{.MachineCode}}">{{t "common.cancel"}}</a>
+          </form>
+        </td>
+        {{end}}
+      </tr>
+      {{end}}
+    </tbody>
+  </table>
+</section>
+{{template "pager" .}}
+{{else if .PreviousURL}}
+{{template "noResults"}}
+{{else}}
+<section class="card empty-state">
+  <span class="tile">{{template "icon" "movements"}}</span>
+  <h2>{{t (print "movements.empty." .State)}}</h2>
+  <p>{{t "movements.empty.message"}}</p>
+  <a class="button" href="/console/machines">{{t "machines.showAll"}}</a>
+</section>
+{{end}}
+{{end}}

@@ -1,0 +1,20 @@
+{{define "title"}}{{t "debt.title" "Name" .Venue.Name}}{{end}}
+
+{{define "content"}}
+{{with .Form}}
+<form class="form" method="post">
+  {{template "formHeader" .}}
+  {{template "hiddenField" .Field "requestId"}}
+  <dl class="stats"><div class="card"><dt>{{t "field.residualDebtCents"}}</dt><dd>{{template "debt" $.Venue.ResidualDebtCents}}</dd></div></dl>
+  <section class="card field-grid">
+    <div class="full-row">{{template "radioField" ((.Field "direction").WithLabel "debt.direction").WithOptions $.Directions}}</div>
+    {{template "numberField" (.Field "amountCents").WithHint "debt.hint.amount"}}
+    <div class="full-row">{{template "textField" (.Field "reason").WithHint "debt.hint.reason"}}</div>
+  </section>
+  <div class="actions">
+    <button class="button primary">{{t "debt.action"}}</button>
+    <a class="button" href="{{buildPath "venues" $.Venue.ID}}">{{t "common.cancel"}}</a>
+  </div>
+</form>
+{{end}}
+{{end}}
