@@ -23,7 +23,7 @@ export function putCompany(state: ServerState, input: Schemas['CompanyInput']): 
 }
 
 export function putVenue(state: ServerState, id: string, input: Schemas['VenueInput']): Venue {
-  const history = listHistory(state).filter(({ venueId }) => venueId === id);
+  const history = listHistory(state, ({ venueId }) => venueId === id);
   const visits = [...state.visits.values()].filter(({ submission }) => submission.venueId === id);
   const venue: Venue = {
     taxBasis: 'net',
@@ -90,18 +90,22 @@ export function attachMovementStates(state: ServerState, submission: VisitSubmis
 
 /** Oldest first. Equal times keep their order of arrival. */
 export function listStoredVisits(state: ServerState): StoredVisit[] {
-  return [...state.visits.values()].sort((a, b) => Date.parse(a.effectiveAt) - Date.parse(b.effectiveAt));
+  return [...state.visits.values()].sort((a, b) => a.effectiveAt.localeCompare(b.effectiveAt));
 }
 
-/** The unvoided visits, oldest first, each with its `effectiveAt` as `closedAt`. */
-function listHistory(state: ServerState): VisitSubmission[] {
+/** The matching unvoided visits, oldest first, each with its `effectiveAt` as `closedAt`. */
+function listHistory(
+  state: ServerState,
+  predicate: (submission: VisitSubmission) => boolean,
+): VisitSubmission[] {
   return listStoredVisits(state)
-    .filter((visit) => visit.state !== 'voided')
+    .filter((visit) => visit.state !== 'voided' && predicate(visit.submission))
     .map((visit) => ({ ...attachMovementStates(state, visit.submission), closedAt: visit.effectiveAt }));
 }
 
 function replayMachineHistory(state: ServerState, id: string, input: Schemas['MachineInput']): Machine {
-  return listHistory(state).reduce<Machine>(applySubmission, {
+  const history = listHistory(state, (submission) => listMachineIds(submission).includes(id));
+  return history.reduce<Machine>(applySubmission, {
     meterDigits: 8,
     taxRatePct: null,
     managerSharePct: null,
