@@ -4,6 +4,7 @@ import { BrowserCalendar } from './BrowserCalendar';
 import { openSharedItem } from './browserSharing';
 import { createBrowserPhotoStore, createBrowserStorage, openBrowserDatabase } from './browserStorage';
 import { createPreviewCamera } from './camera';
+import { connectControls } from './controls';
 import { App } from '../../src/App';
 import { createFakeDevice } from '../fakes/device';
 import { createFakePhotoFiles } from '../fakes/photoFiles';
@@ -19,13 +20,18 @@ async function startPreview(): Promise<void> {
     ...createFakeSharing(openSharedItem),
     datePicker: { type: 'inline', Calendar: BrowserCalendar },
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
-    defaultApiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
+    defaultApiUrl: getDefaultApiUrl(),
   });
   adapters.camera = createPreviewCamera({ adapters, conditions });
-  window.addEventListener('offline', () => conditions.setState({ networkType: 'none' }));
-  window.addEventListener('online', () => conditions.setState({ networkType: 'wifi' }));
+  connectControls(conditions);
 
   registerRootComponent(() => <App adapters={adapters} />);
+}
+
+/** Each browser test names its own server. The dev runner gives the preview a loopback address. */
+function getDefaultApiUrl(): string {
+  const queryApiUrl = new URLSearchParams(location.search).get('apiUrl');
+  return queryApiUrl ?? process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? '';
 }
 
 void startPreview();
