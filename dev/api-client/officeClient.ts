@@ -1,5 +1,6 @@
 import { createApiSession, getResponseData } from './session';
 import type { ServerConnection } from './types';
+import type { operations } from '../../src/domain/contract.gen';
 import type { Schemas } from '../../src/domain/types';
 import { OFFICE_USER } from '../seed/users';
 
@@ -20,6 +21,9 @@ export async function createOfficeClient(server: ServerConnection) {
       api.PUT('/office/venues/{id}', { params: { path: { id } }, body }).then(getResponseData),
     putMachine: ({ id, ...body }: MachineRow) =>
       api.PUT('/office/machines/{id}', { params: { path: { id } }, body }).then(getResponseData),
+    /** The fake server lacks this route. */
+    listVisits: (query: operations['listVisits']['parameters']['query'] = {}) =>
+      api.GET('/office/visits', { params: { query } }).then(getResponseData),
     getVisit: (id: string) =>
       api.GET('/office/visits/{id}', { params: { path: { id } } }).then(getResponseData),
     rejectVisit: (id: string, body: Schemas['RejectRequest']) =>

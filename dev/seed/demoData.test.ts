@@ -1,7 +1,6 @@
 import { loadDemoData } from './demoData';
 import type { Schemas } from '../../src/domain/types';
 import type { OfficeClient } from '../api-client/officeClient';
-import { getResponseData } from '../api-client/session';
 import type { RunningServer } from '../api-client/types';
 import { FakeServer } from '../fake-server/fakeServer';
 import { SERVER_START_TIMEOUT_MS, startTestServer } from '../go-server/goServer';
@@ -35,9 +34,7 @@ test('has 25 venues and 100 machines', () => {
 });
 
 test('has eight visits to each of 23 venues, none of them flagged', async () => {
-  const { visits } = getResponseData(
-    await office.api.GET('/office/visits', { params: { query: { limit: 200 } } }),
-  );
+  const { visits } = await office.listVisits({ limit: 200 });
 
   expect(visits).toHaveLength(8 * 23);
   expect(visits.flatMap(({ flags }) => flags)).toEqual([]);

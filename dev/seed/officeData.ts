@@ -16,10 +16,15 @@ export const COMPANY: Schemas['CompanyInput'] = {
   timeZone: 'Europe/Rome',
 };
 
+export interface OfficeRows {
+  venues: VenueRow[];
+  machines: MachineRow[];
+}
+
 /** Loads the company, both collectors and the given rows into a server that has only its office user. */
 export async function loadOfficeData(
   server: ServerConnection,
-  { venues, machines }: { venues: VenueRow[]; machines: MachineRow[] },
+  { venues, machines }: OfficeRows,
 ): Promise<OfficeClient> {
   const office = await createOfficeClient(server);
   await office.putCompany(COMPANY);
