@@ -75,6 +75,7 @@
       </fieldset>
       <fieldset>
         <legend>Permissions</legend>
+        <label><input type="checkbox" name="cameraAllowed" /> Camera</label>
         <label><input type="checkbox" name="locationAllowed" /> Location</label>
       </fieldset>
       <button id="restart">Restart app</button>
