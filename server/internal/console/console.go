@@ -21,11 +21,13 @@ var staticFiles embed.FS
 
 // sections is the main menu. A section's label is the message "nav.<Name>", and its icon has the id Name.
 var sections = []section{
+	{"overview", "/console/overview"},
 	{"visits", "/console/visits"},
 	{"venues", "/console/venues"},
 	{"machines", "/console/machines"},
 	{"movements", "/console/movements"},
 	{"breakdowns", "/console/breakdowns"},
+	{"reports", "/console/reports"},
 	{"users", "/console/users"},
 	{"audit", "/console/audit"},
 	{"company", "/console/company"},
@@ -50,12 +52,14 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 	h.addSessionRoutes(router{handler: h, group: group, maxBodyBytes: maxFormBytes, isPublic: true})
 
 	office := router{handler: h, group: group, maxBodyBytes: maxFormBytes}
-	office.get("", func(r *request) error { return r.redirect("/console/venues") })
+	office.get("", func(r *request) error { return r.redirect("/console/overview") })
+	h.addOverviewRoutes(office)
 	h.addVisitRoutes(office)
 	h.addVenueRoutes(office)
 	h.addMachineRoutes(office)
 	h.addMovementRoutes(office)
 	h.addBreakdownRoutes(office)
+	h.addReportRoutes(office)
 	h.addUserRoutes(office)
 	h.addDeviceRoutes(office)
 	h.addAuditRoutes(office)

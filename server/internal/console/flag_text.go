@@ -39,15 +39,15 @@ func (view flagView) GetTone() string {
 	}
 }
 
-func describeFlags(l *locale.Locale, names domain.DisplayNames, flags []domain.Flag) []flagView {
-	views := make([]flagView, len(flags))
-	for index, flag := range flags {
-		views[index] = describeFlag(l, names, flag)
-	}
-	slices.SortStableFunc(views, func(a, b flagView) int {
+func sortFlagsByPriority(flags []domain.Flag) []domain.Flag {
+	return slices.SortedStableFunc(slices.Values(flags), func(a, b domain.Flag) int {
 		return cmp.Compare(slices.Index(flagPriorities, a.Code), slices.Index(flagPriorities, b.Code))
 	})
-	return views
+}
+
+// listOpenFlags returns the unreviewed flags by priority.
+func listOpenFlags(flags []domain.Flag) []domain.Flag {
+	return slices.DeleteFunc(sortFlagsByPriority(flags), func(flag domain.Flag) bool { return flag.ReviewedAt != nil })
 }
 
 // describeFlag uses the messages "flag.<variant>" and "flag.<variant>.text", and "flag.<variant>.title"

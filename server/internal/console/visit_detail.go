@@ -47,9 +47,11 @@ func (h *handler) showVisit(r *request) error {
 	view := visitDetailView{
 		VisitInspection: inspection,
 		Text:            formatter,
-		FlagViews:       describeFlags(r.locale, inspection.Names, inspection.Flags),
 		Settlement:      formatter.buildSettlement(inspection.Visit, groups),
 		History:         buildRevisionHistory(formatter, inspection.Revisions),
+	}
+	for _, flag := range sortFlagsByPriority(inspection.Flags) {
+		view.FlagViews = append(view.FlagViews, describeFlag(r.locale, inspection.Names, flag))
 	}
 	for _, group := range groups {
 		view.SettledReadings = append(view.SettledReadings, group.Readings...)

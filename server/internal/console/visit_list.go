@@ -17,11 +17,12 @@ type visitListView struct {
 	HasOpenFailures bool
 }
 
-// visitRowView is one row of the "visitTable" template. OpenFlags are the unreviewed flags.
+// visitRowView is one row of the "visitTable" template. Its flag fields cover the unreviewed flags only.
 type visitRowView struct {
 	domain.VisitSummary
-	ClosedText string
-	OpenFlags  []flagView
+	ClosedText     string
+	MainFlag       *flagView
+	OtherFlagCount int
 }
 
 func (h *handler) addVisitRoutes(routes router) {
@@ -97,10 +98,8 @@ func (h *handler) loadVisitRows(r *request, filter domain.VisitFilter, pageReque
 	page := domain.Page[visitRowView]{HasNext: visits.HasNext}
 	for _, visit := range visits.Rows {
 		row := visitRowView{VisitSummary: visit, ClosedText: r.locale.FormatRecentTime(visit.EffectiveAt, h.service.GetCurrentTime())}
-		for _, flag := range describeFlags(r.locale, domain.DisplayNames{}, visit.Flags) {
-			if flag.ReviewedAt == nil {
-				row.OpenFlags = append(row.OpenFlags, flag)
-			}
+		if flags := listOpenFlags(visit.Flags); len(flags) > 0 {
+			row.MainFlag, row.OtherFlagCount = new(describeFlag(r.locale, domain.DisplayNames{}, flags[0])), len(flags)-1
 		}
 		page.Rows = append(page.Rows, row)
 	}

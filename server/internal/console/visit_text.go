@@ -25,7 +25,7 @@ func (f visitFormatter) DescribePayment(payment domain.Payment) string {
 
 // DescribeCashOp returns the type, with the machine, the category and the operator's funding where they apply.
 func (f visitFormatter) DescribeCashOp(cashOp domain.CashOp) string {
-	texts := []string{f.locale.TranslateValue("cashOpType", string(cashOp.Type))}
+	texts := []string{f.locale.TranslateValue("entryType", string(cashOp.Type))}
 	if cashOp.MachineID != nil {
 		texts = append(texts, f.names.GetMachineCode(*cashOp.MachineID))
 	}

@@ -54,6 +54,18 @@ func ParseDayRange(from, to string, location *time.Location) (start, end *time.T
 	return start, end, v.Err()
 }
 
+// ParsePeriod is ParseDayRange for two required days.
+func ParsePeriod(from, to string, location *time.Location) (Period, error) {
+	var v Validator
+	v.CheckRequiredText("from", from, MaxNameLength)
+	v.CheckRequiredText("to", to, MaxNameLength)
+	start, end, parseErr := ParseDayRange(from, to, location)
+	if err := JoinFieldErrors(parseErr, v.Err()); err != nil {
+		return Period{}, err
+	}
+	return Period{Start: *start, End: *end}, nil
+}
+
 // parseNoon returns 12:00 of a day, a time that exists in every zone, or nil for empty or invalid text.
 func (v *Validator) parseNoon(field, text string, location *time.Location) *time.Time {
 	if text == "" {

@@ -53,6 +53,11 @@ func (l *Locale) FormatDecimalInput(value float64) string {
 	return strings.Replace(decimal.NewFromFloat(value).String(), ".", conventions[l.Language].decimalSeparator, 1)
 }
 
+// GetDecimalSeparator returns "." or ",".
+func (l *Locale) GetDecimalSeparator() string {
+	return conventions[l.Language].decimalSeparator
+}
+
 // FormatDay returns text such as "12 Jan", in the company's time zone.
 func (l *Locale) FormatDay(instant time.Time) string {
 	local := instant.In(l.Location)

@@ -16,11 +16,7 @@ func (s *Service) ListVisitPage(
 	ctx context.Context, filter domain.VisitFilter, page domain.PageRequest,
 ) (domain.Page[domain.VisitSummary], error) {
 	return readSnapshot(ctx, s.store, func(tx *storage.Store) (domain.Page[domain.VisitSummary], error) {
-		visits, err := tx.ListVisitSummaryPage(ctx, filter, page)
-		if err != nil {
-			return visits, err
-		}
-		return visits, attachFlags(ctx, tx, visits.Rows)
+		return loadVisitPage(ctx, tx, filter, page)
 	})
 }
 
@@ -69,6 +65,16 @@ func (s *Service) ReviewFlag(ctx context.Context, actor domain.Actor, visitID uu
 			after: map[string]any{"flag": flag.Code, "machineId": flag.MachineID, "amountCents": flag.AmountCents},
 		})
 	})
+}
+
+func loadVisitPage(
+	ctx context.Context, tx *storage.Store, filter domain.VisitFilter, page domain.PageRequest,
+) (domain.Page[domain.VisitSummary], error) {
+	visits, err := tx.ListVisitSummaryPage(ctx, filter, page)
+	if err != nil {
+		return visits, err
+	}
+	return visits, attachFlags(ctx, tx, visits.Rows)
 }
 
 // attachVisitHistory sets the Revisions, the OpenFailures and the Names.

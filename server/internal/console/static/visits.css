@@ -93,3 +93,7 @@
     white-space: normal;
   }
 }
+
+.period-form {
+  justify-content: flex-end;
+}

@@ -27,9 +27,8 @@
       <td class="number">{{formatMoney .Totals.PaidCents}}</td>
       <td class="number">{{template "debt" .NewResidualDebtCents}}</td>
       <td>
-        {{- if and .OpenFlags (eq .State "accepted")}}
-        {{- $otherCount := len (slice .OpenFlags 1)}}
-        {{- with index .OpenFlags 0}}<span class="badge {{.GetTone}}">{{.Label}} {{.AmountText}}{{if $otherCount}} (+{{$otherCount}}){{end}}</span>{{end}}
+        {{- if and .MainFlag (eq .State "accepted") -}}
+        <span class="badge {{.MainFlag.GetTone}}">{{.MainFlag.Label}} {{.MainFlag.AmountText}}{{with .OtherFlagCount}} (+{{.}}){{end}}</span>
         {{- else}}{{template "visitState" .State}}{{end -}}
       </td>
     </tr>

@@ -1,0 +1,124 @@
+package console
+
+import (
+	"cmp"
+	"slices"
+	"strconv"
+	"time"
+
+	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/locale"
+)
+
+// attentionItem is the first item of one of domain.Attention's lists. MoreText counts the others, if any.
+type attentionItem struct {
+	Icon, Tone     string
+	Title, Detail  string
+	ActionID, Path string
+	MoreText       string
+	ListPath       string
+}
+
+type attentionFormatter struct {
+	locale *locale.Locale
+	now    time.Time
+}
+
+func (f attentionFormatter) listItems(attention domain.Attention) []attentionItem {
+	describeFlags := func(domain.VisitSummary) attentionItem { return f.describeMainFlag(attention) }
+	return slices.Concat(
+		summarizeList(f.locale, attention.FailedSubmissions, failedSubmissionsPath, f.describeFailure),
+		summarizeList(f.locale, attention.FlaggedVisits, buildPath("visits")+"?flagged=true", describeFlags),
+		summarizeList(f.locale, attention.PendingMovements, buildPath("movements"), f.describeMovement),
+		summarizeList(f.locale, attention.OpenBreakdowns, buildPath("breakdowns"), f.describeBreakdown),
+		summarizeList(f.locale, attention.DueVenues, buildPath("venues")+"?status=due", f.describeDueVenue),
+		summarizeList(f.locale, attention.UnsyncedDevices, buildPath("users", "-", "devices"), f.describeDevice),
+	)
+}
+
+// summarizeList returns no item for an empty list. An item without its own Path leads to listPath.
+func summarizeList[Row any](l *locale.Locale, list domain.Page[Row], listPath string, describeRow func(Row) attentionItem) []attentionItem {
+	if len(list.Rows) == 0 {
+		return nil
+	}
+	item := describeRow(list.Rows[0])
+	item.Path, item.ListPath = cmp.Or(item.Path, listPath), listPath
+	if list.HasNext {
+		item.MoreText = l.Translate("attention.manyMore", "Number", len(list.Rows))
+	} else if len(list.Rows) > 1 {
+		item.MoreText = l.Translate("attention.more", "Number", len(list.Rows))
+	}
+	return []attentionItem{item}
+}
+
+func (f attentionFormatter) describeFailure(failure domain.FailedSubmissionRow) attentionItem {
+	return attentionItem{
+		Icon: "alert", Tone: "danger", ActionID: "attention.review", Path: failedSubmissionsPath + "/" + strconv.FormatInt(failure.ID, 10),
+		Title:  f.locale.Translate("attention.failure", "Name", failure.CollectorName),
+		Detail: joinTexts(f.locale.Translate("failure."+failure.ClassifyCause()), failure.VenueName),
+	}
+}
+
+// describeMainFlag takes the flag with the highest priority among those of every listed visit.
+func (f attentionFormatter) describeMainFlag(attention domain.Attention) attentionItem {
+	visits := attention.FlaggedVisits.Rows
+	var flags []domain.Flag
+	for _, visit := range visits {
+		flags = append(flags, visit.Flags...)
+	}
+	flag := describeFlag(f.locale, attention.Names, listOpenFlags(flags)[0])
+	visit := visits[slices.IndexFunc(visits, func(visit domain.VisitSummary) bool { return visit.ID == flag.VisitID })]
+	receipts := f.locale.Translate("visits.title", "Number", visit.ReceiptNumber)
+	if flag.RelatedVisitID != nil {
+		receipts = f.locale.Translate("attention.twoReceipts", "First", flag.RelatedReceiptNumber, "Second", visit.ReceiptNumber)
+	}
+	return attentionItem{
+		Icon: "flag", Tone: flag.GetTone(), ActionID: "attention.review", Path: buildPath("visits", visit.ID.String()),
+		Title: visit.VenueName + ": " + flag.Title, Detail: joinTexts(receipts, flag.AmountText),
+	}
+}
+
+func (f attentionFormatter) describeMovement(movement domain.MovementSummary) attentionItem {
+	warehouse := f.locale.Translate("machines.warehouse")
+	return attentionItem{
+		Icon: "movements", ActionID: "attention.decide",
+		Title:  f.locale.Translate("attention.movement."+string(movement.Action), "Machine", movement.MachineCode),
+		Detail: cmp.Or(movement.Origin.VenueName, warehouse) + " → " + cmp.Or(movement.Target.VenueName, warehouse),
+	}
+}
+
+func (f attentionFormatter) describeBreakdown(breakdown domain.BreakdownSummary) attentionItem {
+	titleID := "attention.fault"
+	if breakdown.OutOfService {
+		titleID = "attention.outOfService"
+	}
+	return attentionItem{
+		Icon: "breakdowns", Tone: "warning", ActionID: "attention.open",
+		Title:  f.locale.Translate(titleID, "Machine", breakdown.MachineCode, "Duration", f.formatAge(breakdown.ReportedAt)),
+		Detail: joinTexts(breakdown.VenueName, breakdown.Description),
+	}
+}
+
+func (f attentionFormatter) describeDueVenue(venue domain.VenueSummary) attentionItem {
+	lastVisit := f.locale.Translate("attention.neverVisited")
+	if venue.LastVisitAt != nil {
+		lastVisit = f.locale.Translate("attention.lastVisit", "Date", f.locale.FormatDate(*venue.LastVisitAt))
+	}
+	return attentionItem{
+		Icon: "venues", Tone: "accent", ActionID: "attention.open", Path: buildPath("venues", venue.ID),
+		Title: f.locale.Translate("attention.due", "Name", venue.Name), Detail: joinTexts(venue.Town, lastVisit),
+	}
+}
+
+func (f attentionFormatter) describeDevice(device domain.DeviceSummary) attentionItem {
+	age := f.formatAge(*cmp.Or(device.LastSyncAt, &device.LastLoginAt))
+	return attentionItem{
+		Icon: "phone", Tone: "secondary", ActionID: "attention.open",
+		Title:  f.locale.Translate("attention.unsynced", "Name", device.UserDisplayName, "Duration", age),
+		Detail: f.locale.Translate("attention.unsynced.detail", "Series", device.FormatReceiptSeries()),
+	}
+}
+
+func (f attentionFormatter) formatAge(instant time.Time) string {
+	return formatDuration(f.locale, max(f.now.Sub(instant), time.Minute))
+}

@@ -1,0 +1,39 @@
+package domain
+
+// MaxAttentionItems is the number of rows after which each list of Attention stops.
+const MaxAttentionItems = 100
+
+// Overview is the state of the route in one period.
+type Overview struct {
+	Setup      SetupProgress
+	Totals     ReportAmounts
+	WeeklyNets []PeriodNet // oldest first, up to the week in which the period ends
+	Attention  Attention
+}
+
+// SetupProgress says which first steps a new office has taken.
+type SetupProgress struct {
+	HasCompanyName bool
+	HasVenue       bool
+	HasMachine     bool
+	HasCollector   bool
+	HasPhone       bool
+	HasVisit       bool
+}
+
+// PeriodNet is the total net of a period's unvoided visits.
+type PeriodNet struct {
+	Period
+	NetCents int64
+}
+
+// Attention holds what waits for the office now, whatever the period. Names covers the visits' flags.
+type Attention struct {
+	FlaggedVisits     Page[VisitSummary]
+	FailedSubmissions Page[FailedSubmissionRow]
+	PendingMovements  Page[MovementSummary]
+	OpenBreakdowns    Page[BreakdownSummary]
+	DueVenues         Page[VenueSummary]
+	UnsyncedDevices   Page[DeviceSummary]
+	Names             DisplayNames
+}

@@ -1,0 +1,39 @@
+package storage
+
+import (
+	"context"
+	"time"
+
+	"tallyroute/server/internal/domain"
+)
+
+// GetSetupProgress reads at most one row of each large table.
+func (s *Store) GetSetupProgress(ctx context.Context) (domain.SetupProgress, error) {
+	var progress domain.SetupProgress
+	err := s.db.WithContext(ctx).Raw(`
+		SELECT name <> '' AS has_company_name,
+			EXISTS (SELECT FROM venues) AS has_venue,
+			EXISTS (SELECT FROM machines) AS has_machine,
+			EXISTS (SELECT FROM users WHERE role = 'collector' AND active) AS has_collector,
+			EXISTS (SELECT FROM devices JOIN users ON users.id = last_user_id WHERE role = 'collector') AS has_phone,
+			EXISTS (SELECT FROM visits) AS has_visit
+		FROM companies`).Scan(&progress).Error
+	return progress, err
+}
+
+// SumNetCents returns the total net of a period's unvoided visits.
+func (s *Store) SumNetCents(ctx context.Context, period domain.Period) (int64, error) {
+	var netCents int64
+	err := s.db.WithContext(ctx).Raw(`
+		SELECT coalesce(sum(total_net_cents), 0)::bigint FROM visits
+		WHERE effective_at >= @Start AND effective_at < @End AND state <> 'voided'`, period).Scan(&netCents).Error
+	return netCents, err
+}
+
+// ListUnsyncedDevices returns one page of the active collectors' unrevoked devices that have not synced
+// since a time, the longest without a sync first. A device that never synced counts from its login.
+func (s *Store) ListUnsyncedDevices(ctx context.Context, since time.Time, page domain.PageRequest) (domain.Page[domain.DeviceSummary], error) {
+	return findPage[domain.DeviceSummary](s.selectDeviceSummaries(ctx).
+		Where("users.role = 'collector' AND users.active AND revoked_at IS NULL AND coalesce(last_sync_at, last_login_at) < ?", since).
+		Order("coalesce(last_sync_at, last_login_at)"), page)
+}
