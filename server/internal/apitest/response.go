@@ -16,12 +16,15 @@ import (
 	"tallyroute/server/internal/httpapi"
 )
 
+func init() {
+	openapi3filter.RegisterBodyDecoder("image/jpeg", openapi3filter.FileBodyDecoder)
+}
+
 var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	contract, err := httpapi.LoadContract()
 	if err != nil {
 		return nil, err
 	}
-	openapi3filter.RegisterBodyDecoder("image/jpeg", openapi3filter.FileBodyDecoder)
 	return gorillamux.NewRouter(contract.Document)
 })
 

@@ -28,7 +28,7 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 		return err
 	}
 	h := &handler{service: services, contract: contract, logger: logger}
-	strictHandler := NewStrictHandlerWithOptions(h, nil, StrictGinServerOptions{
+	strictHandler := NewStrictHandlerWithOptions(h, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  h.abortWithRequestError,
 		HandlerErrorFunc:         h.abortWithError,
 		ResponseErrorHandlerFunc: h.abortWithError,
@@ -41,6 +41,12 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 	engine.NoRoute(handleNoRoute, h.abortWithRouteNotFound)
 	engine.NoMethod(h.abortWithMethodNotAllowed)
 	return nil
+}
+
+// copyContext gives a handler a context that stays valid after the request. Gin reuses its own for
+// the next request, while goroutines of database/sql can still be reading it.
+func copyContext(next StrictHandlerFunc, _ string) StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) { return next(c.Copy(), request) }
 }
 
 func (h *handler) GetHealth(ctx context.Context, _ GetHealthRequestObject) (GetHealthResponseObject, error) {
