@@ -21,7 +21,9 @@ const (
 var (
 	ambiguousPattern      = regexp.MustCompile(`^[1-9]\d{0,2}[.,]\d{3}$`)
 	nonDigitPattern       = regexp.MustCompile(`\D`)
-	currencySymbolPattern = regexp.MustCompile(`^([-−+]?)\p{Sc}|\p{Sc}$`)
+	currencySymbolPattern = regexp.MustCompile(`(?i)^([-−+(]?) ?(?:\p{Sc}|euro?)|(?:\p{Sc}|euro?)(\)?)$`)
+	// accountingNegativePattern matches "(12.50)" and "12.50-".
+	accountingNegativePattern = regexp.MustCompile(`^(?:\((.*\d)\p{Zs}?\)|(.*\d)-)$`)
 
 	// Each pattern captures the integer part and the decimals. 15 digits of cents fit in an int64.
 	numberPatterns = []*regexp.Regexp{
@@ -38,6 +40,7 @@ func parseNumber(text string, policy ambiguityPolicy) (decimal.Decimal, domain.R
 	if text == "" {
 		return decimal.Zero, domain.RuleRequired
 	}
+	text = accountingNegativePattern.ReplaceAllString(text, "-$1$2")
 	sign := ""
 	if text[0] == '-' || text[0] == '+' {
 		sign, text = text[:1], strings.TrimSpace(text[1:])
@@ -59,6 +62,21 @@ func parseNumber(text string, policy ambiguityPolicy) (decimal.Decimal, domain.R
 	return decimal.Zero, domain.RuleNumber
 }
 
+// DisambiguateDecimal takes a number whose point is known to start its decimals, such as a spreadsheet's
+// numeric 1.234, and returns text that a Reader never reads as thousands.
+func DisambiguateDecimal(text string) string {
+	if ambiguousPattern.MatchString(strings.TrimPrefix(text, "-")) {
+		return text + "0"
+	}
+	return text
+}
+
+// IsBareFraction reports whether text is a number between 0 and 1 with no percent sign: "0.5" can mean 50% or 0.5%.
+func IsBareFraction(text string) bool {
+	value, _ := parseNumber(text, preferDecimals) // Text that is no number reads as 0.
+	return value.IsPositive() && value.IntPart() == 0
+}
+
 func removeCurrencySymbols(text string) string {
-	return currencySymbolPattern.ReplaceAllString(text, "$1")
+	return currencySymbolPattern.ReplaceAllString(text, "$1$2")
 }

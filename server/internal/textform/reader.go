@@ -19,7 +19,8 @@ const TextTrue = "true"
 // Reader parses Values and collects the errors. An invalid field reads as its zero value.
 type Reader struct {
 	domain.Validator
-	values Values
+	values   Values
+	fallback Values
 }
 
 // NewReader returns a Reader over values.
@@ -27,9 +28,17 @@ func NewReader(values Values) *Reader {
 	return &Reader{values: values}
 }
 
+// NewReaderWithFallback returns a Reader that takes a field that values lacks from fallback, verbatim.
+func NewReaderWithFallback(values, fallback Values) *Reader {
+	return &Reader{values: values, fallback: fallback}
+}
+
 // ReadText returns the field without surrounding white space.
 func (r *Reader) ReadText(field string) string {
-	return strings.TrimSpace(r.values[field])
+	if text, isPresent := r.values[field]; isPresent {
+		return strings.TrimSpace(text)
+	}
+	return r.fallback[field]
 }
 
 // ReadBool reports whether the field is TextTrue.

@@ -13,6 +13,7 @@ func TestReadCents(t *testing.T) {
 	requireValues(t, (*textform.Reader).ReadCents, map[string]int64{
 		"0": 0, "12,5": 1250, ".50": 50, "€ 1.234,50": 123450, "1,234.50": 123450, "1\u00a0234,50\u00a0€": 123450,
 		"-€12.50": -1250, "€ -12,50": -1250, "−300": -30000, "1.234.567": 123456700,
+		"EUR 1.234,50": 123450, "12,50 euro": 1250, "(80.25)": -8025, "(€ 80,25)": -8025, "(80,25 €)": -8025, "€ 80,25-": -8025,
 	})
 }
 
@@ -27,6 +28,7 @@ func TestReadInteger(t *testing.T) {
 func TestReadCentsNamesBrokenRule(t *testing.T) {
 	for text, expectedRule := range map[string]domain.Rule{
 		"": domain.RuleRequired, "1.000": domain.RuleAmbiguous, "0.505": domain.RuleDecimals, "1e3": domain.RuleNumber,
+		"(-5)": domain.RuleNumber, "-5-": domain.RuleNumber,
 		"-": domain.RuleNumber, "1.2.3": domain.RuleNumber, "1€2": domain.RuleNumber, "99999999999999999999": domain.RuleNumber,
 	} {
 		t.Run(text, func(t *testing.T) {
