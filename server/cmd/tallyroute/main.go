@@ -36,7 +36,7 @@ func newRootCommand() *cobra.Command {
 	root := &cobra.Command{Use: "tallyroute", Short: "The Tallyroute office server", SilenceUsage: true}
 	root.CompletionOptions.DisableDefaultCmd = true
 	root.SetOut(os.Stdout)
-	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateUserCommand(), newResetPasswordCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateUserCommand(), newResetPasswordCommand(), newImportCommand())
 	return root
 }
 

@@ -28,6 +28,7 @@ var sections = []section{
 	{"movements", "/console/movements"},
 	{"breakdowns", "/console/breakdowns"},
 	{"reports", "/console/reports"},
+	{"import", "/console/import"},
 	{"users", "/console/users"},
 	{"audit", "/console/audit"},
 	{"company", "/console/company"},
@@ -60,6 +61,7 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 	h.addMovementRoutes(office)
 	h.addBreakdownRoutes(office)
 	h.addReportRoutes(office)
+	h.addImportRoutes(office)
 	h.addUserRoutes(office)
 	h.addDeviceRoutes(office)
 	h.addAuditRoutes(office)

@@ -84,6 +84,7 @@ func buildTemplateFuncs(l *locale.Locale) template.FuncMap {
 		"formatDateTime": l.FormatDateTime,
 		"formatMeter":    func(value int64) string { return l.FormatNumber(value) }, // also takes a *int64
 		"countDays":      l.CountDays,
+		"getLocale":      func() *locale.Locale { return l },
 		"buildPath":      buildPath,
 		"negate":         func(cents int64) int64 { return -cents },
 	}

@@ -1,7 +1,7 @@
 {{define "title"}}{{t "nav.machines"}}{{end}}
 
 {{define "actions"}}
-<a class="button" href="/console/import">{{template "icon" "import"}}{{t "machines.import"}}</a>
+<a class="button" href="/console/import/machines">{{template "icon" "import"}}{{t "machines.import"}}</a>
 <a class="button" href="/console/machines/-/new?kind=changeMachine">{{template "icon" "add"}}{{t "machines.newChangeMachine"}}</a>
 <a class="button primary" href="/console/machines/-/new">{{template "icon" "add"}}{{t "machines.new"}}</a>
 {{end}}

@@ -18,7 +18,7 @@
       {{if .IsDone}}
       {{template "doneBadge"}}
       {{else}}
-      {{if .IsImportable}}<a class="button" href="/console/import">{{t "setup.import"}}</a>{{end}}
+      {{if .IsImportable}}<a class="button" href="{{buildPath "import" .Name}}">{{t "setup.import"}}</a>{{end}}
       <a class="button primary" href="{{.Path}}">{{t (print "setup." .Name ".action")}}</a>
       {{end}}
     </li>
