@@ -29,8 +29,9 @@ export async function enterText(label: string | RegExp, text: string): Promise<v
   await flushUpdates();
 }
 
+/** A tab's label can end with its badge. */
 export async function openTab(name: string): Promise<void> {
-  fireEvent.press(await screen.findByLabelText(name));
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, \\d|$)`)));
   await flushUpdates();
 }
 

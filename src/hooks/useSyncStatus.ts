@@ -1,6 +1,8 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useRuntime, useSyncState } from './useRuntime';
+import { ErrorToastContext } from './useShowError';
 import { returnToSignIn } from '../services/auth/session';
 import { getSyncBlocker, subscribeToSyncConditions, type SyncBlocker } from '../services/sync/blocker';
 import { requestSync } from '../services/sync/scheduler';
@@ -15,15 +17,19 @@ export function useSyncBlocker(): SyncBlocker | null {
 }
 
 export function useSyncStatus() {
+  const { t } = useTranslation();
+  const showToast = useContext(ErrorToastContext);
   const runtime = useRuntime();
   const blocker = useSyncBlocker();
   const isRunning = useSyncState(({ activeSync }) => activeSync !== null);
   const lastError = useSyncState((state) => state.lastError);
 
   /** Leads to Sign-in when there is no token. */
-  function startManualSync(): void {
-    if (blocker === 'signedOut') returnToSignIn(runtime, 'sync_requested');
-    else void requestSync(runtime, 'manual');
+  async function startManualSync(): Promise<void> {
+    if (blocker === 'signedOut') return returnToSignIn(runtime, 'sync_requested');
+
+    await requestSync(runtime, 'manual'); // It reads the network type again, so the blocker can end.
+    if (blocker && getSyncBlocker(runtime) === blocker) showToast?.(t(`sync.blocked.${blocker}`));
   }
 
   return {

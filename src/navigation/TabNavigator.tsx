@@ -22,6 +22,10 @@ export function TabNavigator() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const pendingCount = useQuery(countPendingRecords);
+  const pendingBadge = pendingCount > 0 && {
+    tabBarBadge: pendingCount,
+    tabBarAccessibilityLabel: `${t('common.tabs.sync')}, ${t('sync.pendingCount', { count: pendingCount })}`,
+  };
 
   function getTabOptions(tab: keyof typeof TAB_ICONS): BottomTabNavigationOptions {
     const icon = TAB_ICONS[tab];
@@ -57,11 +61,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Visits" component={VisitsScreen} options={getTabOptions('visits')} />
       <Tab.Screen name="Venues" component={VenuesScreen} options={getTabOptions('venues')} />
-      <Tab.Screen
-        name="Sync"
-        component={SyncScreen}
-        options={{ ...getTabOptions('sync'), tabBarBadge: pendingCount || undefined }}
-      />
+<Tab.Screen name="Sync" component={SyncScreen} options={{ ...getTabOptions('sync'), ...pendingBadge }} />
       <Tab.Screen name="Settings" component={SettingsScreen} options={getTabOptions('settings')} />
     </Tab.Navigator>
   );

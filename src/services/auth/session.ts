@@ -61,10 +61,12 @@ export function returnToSignIn(runtime: Runtime, signInReason: SignInReason | nu
 
 /** Deletes the token and keeps the cached session. */
 export async function suspendSession(runtime: Runtime, signInReason: SignInReason | null): Promise<void> {
-  const { session, token } = runtime.authStore.getState();
-  if (session && !token) await saveCachedSession(runtime.adapters, { session, isOffline: false });
+  const session = findSession(runtime);
   returnToSignIn(runtime, signInReason);
-  await deleteToken(runtime.adapters);
+  await Promise.all([
+    deleteToken(runtime.adapters),
+    session && saveCachedSession(runtime.adapters, { session, isOffline: false }),
+  ]);
 }
 
 /** Deletes the token and the cached session. */

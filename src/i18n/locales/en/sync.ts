@@ -17,9 +17,13 @@ export const sync = {
     waitingForWifi: 'Waiting for WiFi – sync over mobile data is off in Settings',
     signedOut: 'Sign in to sync with the office',
   },
+  blocked: {
+    offline: 'No network. Sync starts by itself when it is back.',
+    waitingForWifi: 'Connect to WiFi, or allow mobile data in Settings.',
+  },
   runFailed: 'The last sync did not finish',
-  otherUser_one: '{{name}} has {{count}} unsent visit on this phone. It is sent when they sign in.',
-  otherUser_other: '{{name}} has {{count}} unsent visits on this phone. They are sent when they sign in.',
+  otherUser_one: '{{name}} has {{count}} unsent visit on this phone. It is sent at their next sign-in.',
+  otherUser_other: '{{name}} has {{count}} unsent visits on this phone. The visits are sent at their next sign-in.',
   section: { waiting: 'Waiting', errors: 'Errors', lostPhotos: 'Lost photos' },
   dismissLostPhotos: 'Dismiss lost photos',
   row: {

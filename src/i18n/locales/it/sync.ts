@@ -19,6 +19,10 @@ export const sync: typeof english = {
     waitingForWifi: 'In attesa del WiFi – i dati mobili sono esclusi nelle Impostazioni',
     signedOut: 'Accedi per sincronizzare con l’ufficio',
   },
+  blocked: {
+    offline: 'Nessuna rete. La sincronizzazione parte da sola appena torna.',
+    waitingForWifi: 'Collegati a un WiFi, oppure consenti i dati mobili nelle Impostazioni.',
+  },
   runFailed: 'Sincronizzazione non completata',
   otherUser_one:
     '{{name}} ha {{count}} visita non inviata su questo telefono. Partirà al suo prossimo accesso.',

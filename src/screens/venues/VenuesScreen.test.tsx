@@ -1,0 +1,83 @@
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { COLLECTOR_USER } from '../../../dev/seed/users';
+import { buildVenue } from '../../../dev/testing/builders';
+import { createConnectedPhone, createFreshInstall } from '../../../dev/testing/connectedPhone';
+import { createOfflinePhone } from '../../../dev/testing/phone';
+import { enterText, openTab, pressButton, renderApp, submitSignIn } from '../../../dev/testing/screens';
+import { suspendNextResponse } from '../../../dev/testing/sync';
+
+async function renderGuestVenues() {
+  const { device } = await createFreshInstall();
+  device.conditions.setState({ networkType: 'none' });
+  await renderApp(device);
+  await pressButton('Continue without an account');
+  await openTab('Venues');
+}
+
+async function renderVenuesAfterSignIn(device) {
+  await renderApp(device);
+  await submitSignIn(COLLECTOR_USER);
+  await openTab('Venues');
+}
+
+test('a fresh install with no connection shows the empty state', async () => {
+  await renderGuestVenues();
+
+  expect(screen.getByRole('heading', { name: 'No venues yet – sync with the office' })).toBeVisible();
+  expect(screen.getByText('You are offline')).toBeVisible();
+});
+
+test('Sync now leads a guest back to Sign-in', async () => {
+  await renderGuestVenues();
+
+  await pressButton('Sync now');
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('shows a loading state while the first master fetch is slow', async () => {
+  const { device } = await createFreshInstall();
+  const suspension = suspendNextResponse(device, '/master');
+  await renderVenuesAfterSignIn(device);
+  expect(screen.getByText('Loading venues from the office')).toBeVisible();
+
+  await act(() => suspension.then((deliverResponse) => deliverResponse()));
+
+  expect(await screen.findByRole('button', { name: /^Bar Centrale/ })).toBeVisible();
+});
+
+test('a failed first fetch is explained, and Sync now tries again', async () => {
+  const { device, server } = await createFreshInstall();
+  server.addFault({ type: 'status', status: 503, path: '/master' });
+  await renderVenuesAfterSignIn(device);
+  expect(await screen.findByText('The office’s system has a problem.')).toBeVisible();
+  server.clearFaults();
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByRole('button', { name: /^Bar Centrale/ })).toBeVisible();
+});
+
+test('pull to refresh brings a share of 60% to Venue detail', async () => {
+  const { device, office } = await createConnectedPhone();
+  await renderApp(device);
+  await openTab('Venues');
+  await act(() => office.putVenue(buildVenue({ managerSharePct: 60 })));
+
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+  await pressButton(/^Bar Centrale/);
+
+  expect(screen.getByLabelText('Share 60%')).toBeVisible();
+});
+
+test('a search with no match says so', async () => {
+  const { device } = await createOfflinePhone();
+  await renderApp(device);
+  await openTab('Venues');
+
+  await enterText('Search venues', 'bowling');
+
+  expect(screen.getByRole('heading', { name: 'No venue found' })).toBeVisible();
+});
