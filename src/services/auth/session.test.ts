@@ -30,30 +30,44 @@ test('a 401 keeps three pending visits and an open one, and the three are sent a
   await signInTestUser(runtime);
   await requestSync(runtime, 'signIn');
 
-  expect([...closedIds, openId].map((id) => getStoredVisit(runtime, id).state)).toEqual(['synced', 'synced', 'synced', 'open']);
+  expect([...closedIds, openId].map((id) => getStoredVisit(runtime, id).state)).toEqual([
+    'synced',
+    'synced',
+    'synced',
+    'open',
+  ]);
 });
 
 test.each([
   ['token_invalid', expect.objectContaining({ user: expect.objectContaining({ username: 'l.conti' }) })],
   ['device_revoked', null],
   ['user_deactivated', null],
-])('a 401 with %s deletes the cached session only if it is a revocation', async (code, expectedCachedSession) => {
-  const { device, runtime, server } = await createConnectedPhone();
-  const visitId = createClosedVisit(runtime);
-  server.addFault({ type: 'status', status: 401, code });
+])(
+  'a 401 with %s deletes the cached session only if it is a revocation',
+  async (code, expectedCachedSession) => {
+    const { device, runtime, server } = await createConnectedPhone();
+    const visitId = createClosedVisit(runtime);
+    server.addFault({ type: 'status', status: 401, code });
 
-  await requestSync(runtime, 'newRecord');
+    await requestSync(runtime, 'newRecord');
 
-  expect(await getAuthStateAfterRestart(device)).toMatchObject({ session: null, cachedSession: expectedCachedSession });
-  expect(await listStoredOutboxItems(device)).toMatchObject([{ recordId: visitId }]);
-});
+    expect(await getAuthStateAfterRestart(device)).toMatchObject({
+      session: null,
+      cachedSession: expectedCachedSession,
+    });
+    expect(await listStoredOutboxItems(device)).toMatchObject([{ recordId: visitId }]);
+  },
+);
 
 test('Switch user keeps the cached session', async () => {
   const { device, runtime } = await createConnectedPhone();
 
   await switchUser(runtime);
 
-  expect(await getAuthStateAfterRestart(device)).toMatchObject({ session: null, cachedSession: { user: { username: 'l.conti' } } });
+  expect(await getAuthStateAfterRestart(device)).toMatchObject({
+    session: null,
+    cachedSession: { user: { username: 'l.conti' } },
+  });
 });
 
 test('signing out offline deletes the cached session and the token', async () => {
@@ -98,7 +112,10 @@ test.each([
   device.adapters.secureStorage.getItem = getItem;
   device.adapters.logError = jest.fn();
 
-  expect(await getAuthStateAfterRestart(device)).toMatchObject({ session: null, cachedSession: { user: { username: 'l.conti' } } });
+  expect(await getAuthStateAfterRestart(device)).toMatchObject({
+    session: null,
+    cachedSession: { user: { username: 'l.conti' } },
+  });
   expect(getStoredVisit(runtime, visitId).state).toBe('closed');
 });
 

@@ -93,7 +93,10 @@ describe('a kill during a sign-in to another office', () => {
   test('after the token is written does not pair it with the old session', async () => {
     const runtime = await killSignInAfterWrite('secureStorage', 'token');
 
-    expect(runtime.authStore.getState()).toMatchObject({ token: null, cachedSession: { apiUrl: 'https://office.example.com' } });
+    expect(runtime.authStore.getState()).toMatchObject({
+      token: null,
+      cachedSession: { apiUrl: 'https://office.example.com' },
+    });
   });
 
   test("after the session is written does not show the old company's venues", async () => {
@@ -118,12 +121,18 @@ test.each([
   { code: 'user_deactivated', username: 'L.Conti', keepsCachedSession: false },
   { code: 'user_deactivated', username: 's.ricci', keepsCachedSession: true },
   { code: 'invalid_credentials', username: 'l.conti', keepsCachedSession: true },
-])("a login of $username refused with $code keeps l.conti's cached session: $keepsCachedSession", async ({ code, username, keepsCachedSession }) => {
-  const { runtime, server } = await createConnectedPhone();
-  await switchUser(runtime);
-  server.addFault({ type: 'status', status: 401, code, path: '/auth/login' });
+])(
+  "a login of $username refused with $code keeps l.conti's cached session: $keepsCachedSession",
+  async ({ code, username, keepsCachedSession }) => {
+    const { runtime, server } = await createConnectedPhone();
+    await switchUser(runtime);
+    server.addFault({ type: 'status', status: 401, code, path: '/auth/login' });
 
-  const failure = await signIn(runtime, { apiUrl: server.baseUrl, username, password: 'secret' });
+    const failure = await signIn(runtime, { apiUrl: server.baseUrl, username, password: 'secret' });
 
-  expect([failure, runtime.authStore.getState().cachedSession !== null]).toEqual([code, keepsCachedSession]);
-});
+    expect([failure, runtime.authStore.getState().cachedSession !== null]).toEqual([
+      code,
+      keepsCachedSession,
+    ]);
+  },
+);

@@ -3,7 +3,12 @@ import { COMPANY } from '../../../dev/seed/officeData';
 import { buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
 import { DAY_MS, interceptResponses } from '../../../dev/testing/sync';
-import { closeTestVisit, createClosedVisit, createOpenVisit, getStoredVisit } from '../../../dev/testing/visits';
+import {
+  closeTestVisit,
+  createClosedVisit,
+  createOpenVisit,
+  getStoredVisit,
+} from '../../../dev/testing/visits';
 import { findCurrentVenue } from '../currentMasterData';
 import { findSession } from '../runtime';
 import { createRuntime } from '../startup';
@@ -21,7 +26,9 @@ test('a visit closed at 50% keeps its share, and the next one uses the 60% that 
   await requestSync(runtime, 'network');
   const secondId = createClosedVisit(runtime, { in: 3000 });
 
-  expect([firstId, secondId].map((id) => getStoredVisit(runtime, id).submission.managerSharePct)).toEqual([50, 60]);
+  expect([firstId, secondId].map((id) => getStoredVisit(runtime, id).submission.managerSharePct)).toEqual([
+    50, 60,
+  ]);
 });
 
 test('an inactive venue with a 0% share is stored', async () => {
@@ -35,7 +42,9 @@ test('an inactive venue with a 0% share is stored', async () => {
 
 test('1,200 changed venues all arrive', async () => {
   const { runtime, office } = await createConnectedPhone({ venues: [], machines: [] });
-  await Promise.all(Array.from({ length: 1200 }, (_, index) => office.putVenue(buildVenue({ id: `V${index}` }))));
+  await Promise.all(
+    Array.from({ length: 1200 }, (_, index) => office.putVenue(buildVenue({ id: `V${index}` }))),
+  );
 
   await requestSync(runtime, 'foreground');
 
@@ -56,7 +65,9 @@ test('rows that could not be stored are fetched again', async () => {
   const { device, runtime, office } = await createConnectedPhone();
   await office.putVenue(buildVenue({ managerSharePct: 60 }));
   device.adapters.logError = jest.fn();
-  runtime.db.execSync("CREATE TRIGGER fail BEFORE UPDATE ON venues BEGIN SELECT raise(ABORT, 'disk full'); END");
+  runtime.db.execSync(
+    "CREATE TRIGGER fail BEFORE UPDATE ON venues BEGIN SELECT raise(ABORT, 'disk full'); END",
+  );
   await requestSync(runtime, 'foreground');
   runtime.db.execSync('DROP TRIGGER fail');
 
@@ -85,15 +96,18 @@ test.each([
   { trigger: 'manual', dayOffset: 0, expectedPaths: ['/visits/changes'] },
   { trigger: 'foreground', dayOffset: 2, expectedPaths: ['/visits/changes', '/master'] },
   { trigger: 'foreground', dayOffset: -365, expectedPaths: ['/visits/changes', '/master'] },
-])('a $trigger run $dayOffset days later fetches $expectedPaths in full, once', async ({ trigger, dayOffset, expectedPaths }) => {
-  const { device, runtime, server } = await createConnectedPhone();
-  device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
+])(
+  'a $trigger run $dayOffset days later fetches $expectedPaths in full, once',
+  async ({ trigger, dayOffset, expectedPaths }) => {
+    const { device, runtime, server } = await createConnectedPhone();
+    device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
 
-  await requestSync(runtime, trigger);
-  await requestSync(runtime, 'foreground');
+    await requestSync(runtime, trigger);
+    await requestSync(runtime, 'foreground');
 
-  expect(listFullFetchPaths(server)).toEqual(expectedPaths);
-});
+    expect(listFullFetchPaths(server)).toEqual(expectedPaths);
+  },
+);
 
 test('a sign-in causes both full fetches, also when the app is killed before them', async () => {
   const { device, runtime, server } = await createConnectedPhone();

@@ -3,7 +3,13 @@ import { createCollectorClient } from '../../../dev/api-client/collectorClient';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
 import { buildTestSubmission } from '../../../dev/testing/submissions';
 import { closeCorrection } from '../../../dev/testing/sync';
-import { closeTestVisit, createClosedVisit, createOpenVisit, getStoredVisit, saveTestReading } from '../../../dev/testing/visits';
+import {
+  closeTestVisit,
+  createClosedVisit,
+  createOpenVisit,
+  getStoredVisit,
+  saveTestReading,
+} from '../../../dev/testing/visits';
 import { listCurrentMachines, listVenueMachines } from '../currentMasterData';
 import { loadDraft, saveDraft } from '../visit/drafts';
 import { saveRecord } from '../visit/editing';
@@ -59,7 +65,10 @@ test('a rejection of revision 1 does not replace the 422 of revision 2', async (
 
   await requestSync(runtime, 'manual');
 
-  expect(getStoredVisit(runtime, visitId).rejection).toMatchObject({ reason: null, problemCode: 'totals_mismatch' });
+  expect(getStoredVisit(runtime, visitId).rejection).toMatchObject({
+    reason: null,
+    problemCode: 'totals_mismatch',
+  });
 });
 
 test('a rejection of a visit whose response was lost arrives with the retry', async () => {
@@ -81,7 +90,10 @@ test('a void arrives with its reason', async () => {
 
   await requestSync(runtime, 'foreground');
 
-  expect(getStoredVisit(runtime, visitId)).toMatchObject({ state: 'voided', rejection: { reason: 'Wrong venue', keepCashEntries: true } });
+  expect(getStoredVisit(runtime, visitId)).toMatchObject({
+    state: 'voided',
+    rejection: { reason: 'Wrong venue', keepCashEntries: true },
+  });
 });
 
 test('the correction of a voided visit is voided and supplies no previous reading', async () => {

@@ -3,7 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { findVisitItem } from './outbox';
 import { updateVisit } from './storedVisits';
 import { commitChanges, type SyncRun } from './syncRun';
-import { requeueLostVisits } from './unlistedVisits';
+import { classifyUnlistedVisits, markVisitLost } from './unlistedVisits';
 import { getMetadata, setMetadata, type SyncCursor } from '../../db/repositories/metadataRepository';
 import {
   listAcknowledgedVisits,
@@ -15,9 +15,9 @@ import type { Schemas } from '../../domain/types';
 
 /**
  * Fetches without `since` when `isManual`, after sign-in and on the first run of each day.
- * It then returns the acknowledged visits that the server did not list.
+ * It then returns the ids of the synced visits that seem too old for the server to list.
  */
-export async function fetchVisitChanges(run: SyncRun, isManual: boolean): Promise<VisitSyncRow[]> {
+export async function fetchVisitChanges(run: SyncRun, isManual: boolean): Promise<string[]> {
   const { adapters, db } = run.runtime;
   const cursor = getMetadata(db, 'changesCursor');
   if (isManual || !cursor || !isSameDay(cursor.fullFetchAt, adapters.getCurrentTime())) {
@@ -28,20 +28,21 @@ export async function fetchVisitChanges(run: SyncRun, isManual: boolean): Promis
   return [];
 }
 
-async function fetchAllChanges(run: SyncRun): Promise<VisitSyncRow[]> {
+async function fetchAllChanges(run: SyncRun): Promise<string[]> {
   const { adapters, db } = run.runtime;
   const changes = await run.api.fetchVisitChanges();
 
   const rowsById = new Map(listAcknowledgedVisits(db, run.session).map((row) => [row.id, row]));
   const listedIds = new Set(changes.visits.map(({ id }) => id));
   const unlistedRows = [...rowsById.values()].filter(({ id }) => !listedIds.has(id));
+  const { lostVisitIds, oldVisitIds } = classifyUnlistedVisits(unlistedRows, adapters.getCurrentTime());
   const visits = changes.visits.filter((status) => !isUnchanged(rowsById.get(status.id), status));
 
   commitChanges(run, () => {
     const hasChanges = storeChanges(run, { ...changes, visits }, adapters.getCurrentTime().toISOString());
-    return requeueLostVisits(run, unlistedRows) || hasChanges;
+    return lostVisitIds.map((id) => markVisitLost(run, id)).includes(true) || hasChanges;
   });
-  return unlistedRows;
+  return oldVisitIds;
 }
 
 /** Stores the cursor with the changes that it covers. Returns whether a visit changed. */

@@ -15,7 +15,15 @@ test('a closed visit gets one item while offline', async () => {
   await requestSync(runtime, 'manual');
 
   expect(await listStoredOutboxItems(device)).toMatchObject([
-    { entity: 'visit', recordId: visitId, companyId: company.id, userId: user.id, payload: { revision: 1 }, attempts: 0, lastError: null },
+    {
+      entity: 'visit',
+      recordId: visitId,
+      companyId: company.id,
+      userId: user.id,
+      payload: { revision: 1 },
+      attempts: 0,
+      lastError: null,
+    },
   ]);
 });
 
@@ -73,7 +81,9 @@ test('an item keeps its attempts over a restart, and is never dropped for them',
 test('500 queued visits are all sent after a restart', async () => {
   const route = buildRoute(500);
   const { device, runtime, server } = await createConnectedPhone(route);
-  const visitIds = route.machines.map(({ id, venueId }) => createClosedVisit(runtime, { machineId: id }, venueId));
+  const visitIds = route.machines.map(({ id, venueId }) =>
+    createClosedVisit(runtime, { machineId: id }, venueId),
+  );
 
   await requestSync(await createRuntime(device.adapters), 'startup');
 

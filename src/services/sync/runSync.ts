@@ -63,7 +63,7 @@ async function syncSession(runtime: Runtime, triggers: SyncTrigger[]): Promise<v
 
 async function runSteps(run: SyncRun, isManual: boolean): Promise<void> {
   await sendVisits(run);
-  const unlistedRows = await attemptStep(run, () => fetchVisitChanges(run, isManual));
+  const oldVisitIds = await attemptStep(run, () => fetchVisitChanges(run, isManual));
 
   // The changes can show that the server has lost visits. Master data must include them again.
   await reconcileOutbox(run.runtime);
@@ -71,7 +71,7 @@ async function runSteps(run: SyncRun, isManual: boolean): Promise<void> {
 
   await attemptStep(run, () => fetchMasterData(run));
   await sendPhotos(run);
-  await attemptStep(run, () => archiveOldVisits(run, unlistedRows ?? []));
+  await attemptStep(run, () => archiveOldVisits(run, oldVisitIds ?? []));
 }
 
 function finishRun(run: SyncRun): void {

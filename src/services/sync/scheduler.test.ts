@@ -1,7 +1,13 @@
 import { countPendingRecords } from './overview';
 import { requestSync, startSyncScheduler } from './scheduler';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
-import { createVisitWithPhotos, DAY_MS, listStoredOutboxItems, suspendNextResponse, waitForSync } from '../../../dev/testing/sync';
+import {
+  createVisitWithPhotos,
+  DAY_MS,
+  listStoredOutboxItems,
+  suspendNextResponse,
+  waitForSync,
+} from '../../../dev/testing/sync';
 import { createClosedVisit, createOpenVisit } from '../../../dev/testing/visits';
 import { updateSettings } from '../settings';
 
@@ -125,7 +131,10 @@ test.each([365, -365])('a clock jump of %d days does not delay the retry', async
 
 test.each([
   ['Sync now', ({ runtime }) => void requestSync(runtime, 'manual')],
-  ['a returning network', ({ device }) => ['none', 'wifi'].forEach((networkType) => device.conditions.setState({ networkType }))],
+  [
+    'a returning network',
+    ({ device }) => ['none', 'wifi'].forEach((networkType) => device.conditions.setState({ networkType })),
+  ],
 ])('%s skips the backoff', async (_, causeTrigger) => {
   const phone = await createPhoneInBackoff();
 

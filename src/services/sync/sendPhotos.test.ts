@@ -1,7 +1,12 @@
 import { getSyncOverview } from './overview';
 import { requestSync } from './scheduler';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
-import { closeCorrection, createVisitWithPhotos, interceptResponses, listSubmittedVisitIds } from '../../../dev/testing/sync';
+import {
+  closeCorrection,
+  createVisitWithPhotos,
+  interceptResponses,
+  listSubmittedVisitIds,
+} from '../../../dev/testing/sync';
 import { createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
 
 function listPhotoIdsByRequest(server) {
@@ -52,7 +57,10 @@ test("a visit's photos do not hold back the next visit of its venue", async () =
 
 test.each([
   ['whose file is gone', (photoFiles, photoId) => photoFiles.deletePhoto(photoId)],
-  ['that is not a JPEG', (photoFiles, photoId) => photoFiles.importPicture(photoId, 'data:image/jpeg;base64,AAAA')],
+  [
+    'that is not a JPEG',
+    (photoFiles, photoId) => photoFiles.importPicture(photoId, 'data:image/jpeg;base64,AAAA'),
+  ],
 ])('a photo %s is reported as lost, and the visit syncs', async (_, damagePhoto) => {
   const { device, runtime, office } = await createConnectedPhone();
   const { photoIds } = await createVisitWithPhotos(runtime, 2);
@@ -60,7 +68,9 @@ test.each([
 
   await requestSync(runtime, 'newRecord');
 
-  expect(getSyncOverview(runtime).visitsWithLostPhotos).toMatchObject([{ state: 'synced', lostPhotoIds: [photoIds[0]] }]);
+  expect(getSyncOverview(runtime).visitsWithLostPhotos).toMatchObject([
+    { state: 'synced', lostPhotoIds: [photoIds[0]] },
+  ]);
   expect((await office.getPhoto(photoIds[1])).length).toBeGreaterThan(0);
 });
 
@@ -112,5 +122,9 @@ test("a photo's acknowledgement does not touch a correction that closed during t
 
   await requestSync(runtime, 'newRecord');
 
-  expect(getStoredVisit(runtime, visitId)).toMatchObject({ state: 'closed', acknowledgedRevision: 1, submission: { revision: 2 } });
+  expect(getStoredVisit(runtime, visitId)).toMatchObject({
+    state: 'closed',
+    acknowledgedRevision: 1,
+    submission: { revision: 2 },
+  });
 });

@@ -3,7 +3,13 @@ import { requestSync } from './scheduler';
 import { createCollectorClient } from '../../../dev/api-client/collectorClient';
 import { buildMachine, buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
-import { buildRoute, createVisitWithPhotos, DAY_MS, listStoredOutboxItems, listSubmittedVisitIds } from '../../../dev/testing/sync';
+import {
+  buildRoute,
+  createVisitWithPhotos,
+  DAY_MS,
+  listStoredOutboxItems,
+  listSubmittedVisitIds,
+} from '../../../dev/testing/sync';
 import { closeTestVisit, createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
 import { findCurrentVenue, listVenueMachines } from '../currentMasterData';
 import { findSession } from '../runtime';
@@ -51,12 +57,16 @@ test('a visit whose response is lost counts once', async () => {
 test('a visit that always gets a 500 blocks neither other venues nor the fetches', async () => {
   const { device, runtime, server } = await createConnectedPhone(buildRoute(3));
   server.addFault({ type: 'status', status: 500, venueId: 'V001' });
-  const visitIds = ['001', '002', '003'].map((suffix) => createClosedVisit(runtime, { machineId: `M${suffix}` }, `V${suffix}`));
+  const visitIds = ['001', '002', '003'].map((suffix) =>
+    createClosedVisit(runtime, { machineId: `M${suffix}` }, `V${suffix}`),
+  );
 
   await requestSync(runtime, 'newRecord');
 
   expect(visitIds.map((id) => getStoredVisit(runtime, id).state)).toEqual(['closed', 'synced', 'synced']);
-  expect(await listStoredOutboxItems(device)).toMatchObject([{ recordId: visitIds[0], attempts: 1, lastError: 'server_error' }]);
+  expect(await listStoredOutboxItems(device)).toMatchObject([
+    { recordId: visitIds[0], attempts: 1, lastError: 'server_error' },
+  ]);
   expect(server.requests.at(-1).path).toBe('/master');
 });
 
@@ -84,7 +94,10 @@ test('a second visit starts from the unsent first one, also after a master fetch
 
   const secondId = createClosedVisit(runtime, { in: 3000, out: 900 });
 
-  expect(getStoredVisit(runtime, secondId).submission).toMatchObject({ oldResidualDebtCents: 40_000, readings: [{ prevIn: 2500 }] });
+  expect(getStoredVisit(runtime, secondId).submission).toMatchObject({
+    oldResidualDebtCents: 40_000,
+    readings: [{ prevIn: 2500 }],
+  });
 });
 
 test('a 422 rejects the visit and lets the next one of its venue go', async () => {
@@ -95,7 +108,11 @@ test('a 422 rejects the visit and lets the next one of its venue go', async () =
 
   await requestSync(runtime, 'newRecord');
 
-  expect(getStoredVisit(runtime, firstId)).toMatchObject({ state: 'rejected', acknowledgedRevision: null, rejection: { problemCode: 'totals_mismatch' } });
+  expect(getStoredVisit(runtime, firstId)).toMatchObject({
+    state: 'rejected',
+    acknowledgedRevision: null,
+    rejection: { problemCode: 'totals_mismatch' },
+  });
   expect(getStoredVisit(runtime, secondId).state).toBe('synced');
   expect(await listStoredOutboxItems(device)).toEqual([]);
 });
@@ -176,7 +193,9 @@ test('an acknowledgement that cannot be stored leaves the visit pending', async 
   const { device, runtime } = await createConnectedPhone();
   createClosedVisit(runtime);
   device.adapters.logError = jest.fn();
-  runtime.db.execSync("CREATE TRIGGER fail BEFORE UPDATE ON visits BEGIN SELECT raise(ABORT, 'disk full'); END");
+  runtime.db.execSync(
+    "CREATE TRIGGER fail BEFORE UPDATE ON visits BEGIN SELECT raise(ABORT, 'disk full'); END",
+  );
 
   await requestSync(runtime, 'newRecord');
 

@@ -2,7 +2,15 @@ import { countPendingRecords } from './overview';
 import { requestSync } from './scheduler';
 import { buildMachine, buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
-import { buildRoute, closeCorrection, createVisitWithPhotos, DAY_MS, interceptResponses, listStoredOutboxItems, listSubmittedVisitIds } from '../../../dev/testing/sync';
+import {
+  buildRoute,
+  closeCorrection,
+  createVisitWithPhotos,
+  DAY_MS,
+  interceptResponses,
+  listStoredOutboxItems,
+  listSubmittedVisitIds,
+} from '../../../dev/testing/sync';
 import { createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
 import { findCurrentVenue, listVenueMachines } from '../currentMasterData';
 
@@ -16,21 +24,41 @@ async function createSyncedVisit() {
   const { visitId, photoIds } = await createVisitWithPhotos(phone.runtime, 1);
   await requestSync(phone.runtime, 'newRecord');
   phone.server.requests.length = 0;
-  return { ...phone, visitId, photoId: photoIds[0], emptyBackup, acceptedBackup: phone.server.createBackup() };
+  return {
+    ...phone,
+    visitId,
+    photoId: photoIds[0],
+    emptyBackup,
+    acceptedBackup: phone.server.createBackup(),
+  };
 }
 
 describe('after the server is restored from a backup', () => {
-  test.each([0, 365, -365])('a synced visit and its photo are present again, once, with a clock %d days out', async (dayOffset) => {
-    const { device, runtime, server, office, photoId, emptyBackup } = await createSyncedVisit();
+  test.each([0, 365, -365])(
+    'a synced visit and its photo are present again, once, with a clock %d days out',
+    async (dayOffset) => {
+      const { device, runtime, server, office, photoId, emptyBackup } = await createSyncedVisit();
+      server.restoreBackup(emptyBackup);
+      device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
+
+      await requestSync(runtime, 'manual');
+      await requestSync(runtime, 'retry');
+
+      expect((await office.getVenue('V001')).residualDebtCents).toBe(40_000);
+      expect((await office.getPhoto(photoId)).length).toBeGreaterThan(0);
+      expect(countPendingRecords(runtime)).toBe(0);
+    },
+  );
+
+  test('a visit that was resent keeps its photo for a second restore', async () => {
+    const { runtime, server, office, photoId, emptyBackup } = await createSyncedVisit();
     server.restoreBackup(emptyBackup);
-    device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
-
     await requestSync(runtime, 'manual');
-    await requestSync(runtime, 'retry');
 
-    expect((await office.getVenue('V001')).residualDebtCents).toBe(40_000);
+    server.restoreBackup(emptyBackup);
+    await requestSync(runtime, 'manual');
+
     expect((await office.getPhoto(photoId)).length).toBeGreaterThan(0);
-    expect(countPendingRecords(runtime)).toBe(0);
   });
 
   test('a lost visit is pending, and supplies previous readings, until it is resent', async () => {
@@ -61,7 +89,9 @@ describe('after the server is restored from a backup', () => {
 
   test('an older row in an acknowledgement starts the repair without Sync now', async () => {
     const spareMachine = buildMachine({ id: 'M002', code: 'SL-002', status: 'outOfService' });
-    const { runtime, server, office } = await createConnectedPhone({ machines: [buildMachine(), spareMachine] });
+    const { runtime, server, office } = await createConnectedPhone({
+      machines: [buildMachine(), spareMachine],
+    });
     const backup = server.createBackup();
     await office.putMachine({ ...spareMachine, serial: 'GD0000002' });
     const lostId = createClosedVisit(runtime, { in: 2500 });
@@ -124,19 +154,22 @@ describe('after the server is restored from a backup', () => {
     });
   });
 
-  test.each(['emptyBackup', 'acceptedBackup'])('a rejected visit waits for its correction after %s', async (backupName) => {
-    const fixture = await createSyncedVisit();
-    const { runtime, server, office, visitId } = fixture;
-    await office.rejectVisit(visitId, REJECTION);
-    await requestSync(runtime, 'foreground');
-    server.restoreBackup(fixture[backupName]);
+  test.each(['emptyBackup', 'acceptedBackup'])(
+    'a rejected visit waits for its correction after %s',
+    async (backupName) => {
+      const fixture = await createSyncedVisit();
+      const { runtime, server, office, visitId } = fixture;
+      await office.rejectVisit(visitId, REJECTION);
+      await requestSync(runtime, 'foreground');
+      server.restoreBackup(fixture[backupName]);
 
-    await requestSync(runtime, 'manual');
+      await requestSync(runtime, 'manual');
 
-    expect(getStoredVisit(runtime, visitId).state).toBe('rejected');
-    expect(listSubmittedVisitIds(server)).toEqual([]);
-    expect(listVenueMachines(runtime, 'V001')).toMatchObject([{ lastIn: 2500 }]);
-  });
+      expect(getStoredVisit(runtime, visitId).state).toBe('rejected');
+      expect(listSubmittedVisitIds(server)).toEqual([]);
+      expect(listVenueMachines(runtime, 'V001')).toMatchObject([{ lastIn: 2500 }]);
+    },
+  );
 
   test.each([
     ['emptyBackup', 'voided'],

@@ -14,31 +14,38 @@ import { listPhotoIds } from '../../domain/visit/closing';
 /** The server's 90 days, less a margin for a phone clock that is slightly wrong. */
 const CERTAINLY_LISTED_DAYS = 88;
 
-/** Call it in a transaction. Handles the visits that are too recent to be omitted. Returns whether one changed. */
-export function requeueLostVisits(run: SyncRun, unlistedRows: VisitSyncRow[]): boolean {
-  const now = run.runtime.adapters.getCurrentTime();
-  return unlistedRows
-    .filter(({ closedAt }) => {
-      const ageDays = differenceInDays(now, closedAt);
-      return ageDays >= 0 && ageDays < CERTAINLY_LISTED_DAYS;
-    })
-    .map(({ id }) => requeueVisit(run, id))
-    .includes(true);
+/** The visits that are too recent to be omitted are lost. The other synced ones are probably old. */
+export function classifyUnlistedVisits(rows: VisitSyncRow[], now: Date) {
+  function isRecent({ closedAt }: VisitSyncRow): boolean {
+    const ageDays = differenceInDays(now, closedAt);
+    return ageDays >= 0 && ageDays < CERTAINLY_LISTED_DAYS;
+  }
+  return {
+    lostVisitIds: rows.filter(isRecent).map(({ id }) => id),
+    oldVisitIds: rows.filter((row) => row.state === 'synced' && !isRecent(row)).map(({ id }) => id),
+  };
+}
+
+/** Call it in a transaction. A voided visit is not sent again, because the server would then count it. */
+export function markVisitLost(run: SyncRun, visitId: string): boolean {
+  return updateVisit(run, visitId, (visit) =>
+    visit.state === 'voided' ? { ...visit, missingPhotoIds: [] } : revokeAcknowledgement(visit, null),
+  );
 }
 
 /**
- * The phone's clock cannot prove that a visit is old, so each remaining synced visit is sent once more.
+ * The phone's clock cannot prove that a visit is old, so each one is sent once more.
  * If the server already had it whole, it has had it for 90 days, and the photos can leave the phone.
  */
-export async function archiveOldVisits(run: SyncRun, unlistedRows: VisitSyncRow[]): Promise<void> {
-  for (const { id } of unlistedRows) {
+export async function archiveOldVisits(run: SyncRun, visitIds: string[]): Promise<void> {
+  for (const id of visitIds) {
     const visit = findSubmittedVisit(run, id);
-    if (visit?.state !== 'synced' || visit.acknowledgedRevision === null) continue;
+    if (!visit) continue;
     try {
       await verifyVisit(run, visit.submission);
     } catch (error) {
       if (!hasProblemStatus(error, 409, 422)) throw error;
-      commitChanges(run, () => requeueVisit(run, id));
+      commitChanges(run, () => markVisitLost(run, id));
     }
   }
 }
@@ -55,11 +62,4 @@ async function verifyVisit(run: SyncRun, submission: VisitSubmission): Promise<v
     listPhotoIds(submission).forEach((photoId) => adapters.photoFiles.deletePhoto(photoId));
     return updateVisit(run, submission.id, (visit) => ({ ...visit, isArchived: true }));
   });
-}
-
-/** A voided visit is not sent again, because the server would then count it. */
-function requeueVisit(run: SyncRun, visitId: string): boolean {
-  return updateVisit(run, visitId, (visit) =>
-    visit.state === 'voided' ? { ...visit, missingPhotoIds: [] } : revokeAcknowledgement(visit, null),
-  );
 }
