@@ -56,7 +56,17 @@ describe('an acknowledgement', () => {
   const submission = buildTestSubmission({ userId: 'user', revision: 2 });
 
   async function submitVisit(overrides) {
-    const body = { id: submission.id, revision: 2, state: 'accepted', previousReadings: [], missingPhotoIds: [], refusedPhotoIds: [], venue: buildVenue(), machines: [], ...overrides };
+    const body = {
+      id: submission.id,
+      revision: 2,
+      state: 'accepted',
+      previousReadings: [],
+      missingPhotoIds: [],
+      refusedPhotoIds: [],
+      venue: buildVenue(),
+      machines: [],
+      ...overrides,
+    };
     return (await createTestClient(async () => Response.json(body, { status: 201 }))).submitVisit(submission);
   }
 
@@ -64,9 +74,12 @@ describe('an acknowledgement', () => {
     await expect(submitVisit({})).resolves.toMatchObject({ isNewRevision: true });
   });
 
-  test.each([{ id: 'another-visit' }, { revision: 1 }])('with %j is an invalid response', async (overrides) => {
-    await expect(submitVisit(overrides)).rejects.toMatchObject({ code: 'invalid_response' });
-  });
+  test.each([{ id: 'another-visit' }, { revision: 1 }])(
+    'with %j is an invalid response',
+    async (overrides) => {
+      await expect(submitVisit(overrides)).rejects.toMatchObject({ code: 'invalid_response' });
+    },
+  );
 });
 
 test('a cancelled client sends nothing', async () => {

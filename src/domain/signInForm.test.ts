@@ -26,5 +26,7 @@ test.each([
 });
 
 test('a development build accepts HTTP', () => {
-  expect(parseAddress('http://localhost:8080', { allowsHttp: true }).data.apiUrl).toBe('http://localhost:8080');
+  expect(parseAddress('http://localhost:8080', { allowsHttp: true }).data.apiUrl).toBe(
+    'http://localhost:8080',
+  );
 });

@@ -48,6 +48,7 @@ export function TabNavigator() {
         tabBarBadgeStyle: {
           backgroundColor: colors.warning,
           color: colors.onPrimary,
+          fontFamily: 'System',
           fontSize: 11,
           fontWeight: '700',
         },
@@ -61,7 +62,11 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Visits" component={VisitsScreen} options={getTabOptions('visits')} />
       <Tab.Screen name="Venues" component={VenuesScreen} options={getTabOptions('venues')} />
-<Tab.Screen name="Sync" component={SyncScreen} options={{ ...getTabOptions('sync'), ...pendingBadge }} />
+      <Tab.Screen
+        name="Sync"
+        component={SyncScreen}
+        options={{ ...getTabOptions('sync'), ...pendingBadge }}
+      />
       <Tab.Screen name="Settings" component={SettingsScreen} options={getTabOptions('settings')} />
     </Tab.Navigator>
   );

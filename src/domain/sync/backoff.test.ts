@@ -8,9 +8,12 @@ test.each([
   { failureCount: 3, jitter: 1, expectedDelayMs: 40_000 },
   { failureCount: 5000, jitter: 0, expectedDelayMs: 150_000 },
   { failureCount: 5000, jitter: 1, expectedDelayMs: 300_000 },
-])('failure $failureCount with jitter $jitter waits $expectedDelayMs ms', ({ failureCount, jitter, expectedDelayMs }) => {
-  expect(createBackoff(failureCount, jitter, FAILURE_TIME).delayMs).toBe(expectedDelayMs);
-});
+])(
+  'failure $failureCount with jitter $jitter waits $expectedDelayMs ms',
+  ({ failureCount, jitter, expectedDelayMs }) => {
+    expect(createBackoff(failureCount, jitter, FAILURE_TIME).delayMs).toBe(expectedDelayMs);
+  },
+);
 
 test.each([
   ['2027-01-12T09:00:04Z', 6000],

@@ -51,11 +51,16 @@ test('the last sync time is kept over a restart', async () => {
 
 test('a failed visit shows its error, attempts and next retry, until Sync now sends it', async () => {
   const { device, runtime, server } = await createConnectedPhone();
-  Object.assign(device.adapters, { getCurrentTime: () => new Date('2027-01-12T07:12:00Z'), getRandomNumber: () => 1 });
+  Object.assign(device.adapters, {
+    getCurrentTime: () => new Date('2027-01-12T07:12:00Z'),
+    getRandomNumber: () => 1,
+  });
   server.addFault({ type: 'dropRequest', path: '/visits', count: 1 });
   createClosedVisit(runtime);
   await renderSyncScreen(device);
-  expect(await screen.findByText('The office could not be reached. 1 attempt · next one in 10 s')).toBeVisible();
+  expect(
+    await screen.findByText('The office could not be reached. 1 attempt · next one in 10 s'),
+  ).toBeVisible();
 
   fireEvent.press(await screen.findByRole('button', { name: 'Sync now', busy: false }));
 

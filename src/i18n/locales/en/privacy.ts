@@ -5,7 +5,7 @@ export const privacy = {
   section: { recorded: 'What and why', storage: 'Where it is kept' },
   location: {
     title: 'Location',
-    text: 'Read once when you start a visit, to show that it took place at the venue. It is never followed in between. If you refuse, the visit starts without it.',
+    text: 'Read once when you start a visit, to show that it took place at the venue. You are never tracked in between. If you refuse, the visit starts without it.',
   },
   identity: {
     title: 'Your name',

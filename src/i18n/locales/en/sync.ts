@@ -23,7 +23,8 @@ export const sync = {
   },
   runFailed: 'The last sync did not finish',
   otherUser_one: '{{name}} has {{count}} unsent visit on this phone. It is sent at their next sign-in.',
-  otherUser_other: '{{name}} has {{count}} unsent visits on this phone. The visits are sent at their next sign-in.',
+  otherUser_other:
+    '{{name}} has {{count}} unsent visits on this phone. The visits are sent at their next sign-in.',
   section: { waiting: 'Waiting', errors: 'Errors', lostPhotos: 'Lost photos' },
   dismissLostPhotos: 'Dismiss lost photos',
   row: {
