@@ -25,7 +25,12 @@ export async function createVisitWithPhotos(runtime: Runtime, photoCount: number
   const visitId = createOpenVisit(runtime);
   const photoIds = await Promise.all(Array.from({ length: photoCount }, () => createTestPhoto(runtime)));
   for (const photoId of photoIds) {
-    saveRecord(runtime, visitId, 'cashOps', { id: crypto.randomUUID(), type: 'expense', amountCents: 100, photoId });
+    saveRecord(runtime, visitId, 'cashOps', {
+      id: crypto.randomUUID(),
+      type: 'expense',
+      amountCents: 100,
+      photoId,
+    });
   }
   closeTestVisit(runtime, visitId);
   return { visitId, photoIds };
