@@ -1,6 +1,7 @@
 package console
 
 import (
+	"context"
 	"net/http"
 	"net/url"
 	"path"
@@ -21,6 +22,7 @@ const (
 // request is one console request. It is also the context.Context of the services that it calls.
 type request struct {
 	*gin.Context
+	ctx       context.Context
 	actor     domain.Actor // The zero value on a public page.
 	company   domain.Company
 	locale    *locale.Locale

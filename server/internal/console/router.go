@@ -44,7 +44,7 @@ func (routes router) post(path string, handle pageHandler) {
 
 func (routes router) adaptHandler(handle pageHandler) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		r := &request{Context: c, templates: &routes.handler.templates}
+		r := &request{Context: c, ctx: c.Request.Context(), templates: &routes.handler.templates}
 		err := routes.prepareRequest(r)
 		if err == nil {
 			err = handle(r)
