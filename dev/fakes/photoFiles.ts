@@ -37,7 +37,6 @@ export function createFakePhotoFiles(store: PhotoStore = new Map<string, StoredP
       return new File([bytes], `${photoId}.jpg`, { type: 'image/jpeg' });
     },
     getModifiedTimeMs: (photoId) => store.get(photoId)?.modifiedTimeMs ?? null,
-    readBase64: async (photoId) => getBase64(photoId),
     deletePhoto: (photoId) => void store.delete(photoId),
     listPhotoIds: () => [...store.keys()],
   };

@@ -71,8 +71,6 @@ export interface PhotoFiles {
   getUploadPart(photoId: string): Blob;
   /** Milliseconds since the epoch, or null when the file does not exist. */
   getModifiedTimeMs(photoId: string): number | null;
-  /** Rejects when the file does not exist. */
-  readBase64(photoId: string): Promise<string>;
   /** Does nothing when the file does not exist. */
   deletePhoto(photoId: string): void;
   listPhotoIds(): string[];

@@ -20,6 +20,7 @@ import {
 import type { Visit } from '../domain/visit/types';
 import { useRootNavigation } from '../navigation/types';
 import { closeVisit } from '../services/visit/closing';
+import { dismissAppliedChanges } from '../services/visit/editing';
 
 /** Going back keeps the draft, so this form has no leave guard. */
 export function useTotalCount(visit: Visit) {
@@ -65,6 +66,7 @@ export function useTotalCount(visit: Visit) {
     form,
     statement,
     paymentLines: usePaymentLines(visit, form),
+    dismissChanges: useAction(() => dismissAppliedChanges(runtime, visit.id)).run,
     confirmClose: () => submitForm(closeUnlessUnpaid),
     isAskingAboutPayment,
     closeWithoutPayment: () => submitForm(closeAndOpenReceipt),

@@ -18,7 +18,6 @@ export const photoFiles: PhotoFiles = {
   getUri: (photoId) => getFile(photoId).uri,
   getUploadPart: getFile,
   getModifiedTimeMs: (photoId) => getFile(photoId).lastModified,
-  readBase64: (photoId) => getFile(photoId).base64(),
   deletePhoto(photoId) {
     const file = getFile(photoId);
     if (file.exists) file.delete();

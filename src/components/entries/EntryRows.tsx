@@ -18,7 +18,8 @@ const TONES_BY_MOVEMENT_STATE = { pending: 'warning', applied: 'success', cancel
 interface EntryRowProps<Entry> {
   record: Entry;
   machineCode?: string;
-  onPress: () => void;
+  /** Omitted for a read-only row. */
+  onPress?: () => void;
 }
 
 export function CashOpRow({ record, machineCode, onPress }: EntryRowProps<CashOp>) {
@@ -34,11 +35,9 @@ export function CashOpRow({ record, machineCode, onPress }: EntryRowProps<CashOp
         record.note,
       )}
       subtitleIcon={record.photoId ? { name: 'camera', label: t('photo.attached') } : undefined}
-      maxSubtitleLines={2}
       leading={<IconTile icon={ICONS_BY_ENTRY_KIND[getCashOpEntryKind(record)]} tone="secondary" />}
       value={{ text: formatMoney(record.amountCents) }}
-      hasChevron
-      onPress={onPress}
+      {...getLinkProps(onPress)}
     />
   );
 }
@@ -55,11 +54,9 @@ export function BreakdownRow({ record, machineCode, onPress }: EntryRowProps<Bre
     <ListRow
       title={t('entries.kind.breakdown')}
       subtitle={joinCaption(machineCode, record.description)}
-      maxSubtitleLines={2}
       leading={<IconTile icon={ICONS_BY_ENTRY_KIND.breakdown} tone="secondary" />}
       badge={badge}
-      hasChevron
-      onPress={onPress}
+      {...getLinkProps(onPress)}
     />
   );
 }
@@ -72,11 +69,9 @@ export function MovementRow({ record, machineCode, onPress }: EntryRowProps<Move
     <ListRow
       title={t(`entries.movement.title.${action}`)}
       subtitle={joinCaption(machineCode, t(`entries.movement.direction.${action}`, { venueName }))}
-      maxSubtitleLines={2}
       leading={<IconTile icon={ICONS_BY_ENTRY_KIND.movement} tone="secondary" />}
       badge={{ label: t(`entries.movement.state.${state}`), tone: TONES_BY_MOVEMENT_STATE[state] }}
-      hasChevron
-      onPress={onPress}
+      {...getLinkProps(onPress)}
     />
   );
 }
@@ -88,10 +83,13 @@ export function EarlierBreakdownRow({ record, onPress }: EntryRowProps<EarlierBr
     <ListRow
       title={t('entries.breakdown.markMachineFixed', { code: record.machineCode })}
       subtitle={joinCaption(record.description, t('entries.breakdown.reported', { date }))}
-      maxSubtitleLines={2}
       leading={<IconTile icon={ICONS_BY_ENTRY_KIND.breakdown} tone="warning" />}
-      hasChevron
-      onPress={onPress}
+      {...getLinkProps(onPress)}
     />
   );
+}
+
+/** A read-only row shows its whole text, because it opens no form that would. */
+function getLinkProps(onPress?: () => void) {
+  return onPress && { onPress, hasChevron: true, maxSubtitleLines: 2 };
 }

@@ -14,16 +14,45 @@ import { SectionHeader } from '../ui/SectionHeader';
 export function EntrySection({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { cashOps, breakdowns, movements } = visit.records;
 
   function openEntryForm(entryKind: EntryKind, ids?: { recordId?: string; fixedBreakdownId?: string }): void {
     navigation.navigate('VisitEntry', { visitId: visit.id, entryKind, ...ids });
   }
 
+  const earlierBreakdownRows = listEarlierBreakdowns(visit).map((record) => (
+    <EarlierBreakdownRow
+      key={record.id}
+      record={record}
+      onPress={() => openEntryForm('breakdown', { fixedBreakdownId: record.id })}
+    />
+  ));
+
+  return (
+    <>
+      <EntryActionRow onSelect={openEntryForm} />
+      <RecordedEntries
+        visit={visit}
+        onSelect={(entryKind, recordId) => openEntryForm(entryKind, { recordId })}
+      />
+      <RowSection title={t('entries.breakdown.earlier')} rows={earlierBreakdownRows} />
+    </>
+  );
+}
+
+interface RecordedEntriesProps {
+  visit: Visit;
+  /** Omitted for a read-only list. */
+  onSelect?: (entryKind: EntryKind, recordId: string) => void;
+}
+
+export function RecordedEntries({ visit, onSelect }: RecordedEntriesProps) {
+  const { t } = useTranslation();
+  const { cashOps, breakdowns, movements } = visit.records;
+
   function getRowProps(entryKind: EntryKind, record: { id: string; machineId?: string | null }) {
     return {
       machineCode: visit.snapshot.machines.find(({ id }) => id === record.machineId)?.code,
-      onPress: () => openEntryForm(entryKind, { recordId: record.id }),
+      onPress: onSelect && (() => onSelect(entryKind, record.id)),
     };
   }
 
@@ -38,21 +67,7 @@ export function EntrySection({ visit }: { visit: Visit }) {
       <MovementRow key={record.id} record={record} {...getRowProps('movement', record)} />
     )),
   ];
-  const earlierBreakdownRows = listEarlierBreakdowns(visit).map((record) => (
-    <EarlierBreakdownRow
-      key={record.id}
-      record={record}
-      onPress={() => openEntryForm('breakdown', { fixedBreakdownId: record.id })}
-    />
-  ));
-
-  return (
-    <>
-      <EntryActionRow onSelect={openEntryForm} />
-      <RowSection title={t('entries.recorded')} rows={recordRows} />
-      <RowSection title={t('entries.breakdown.earlier')} rows={earlierBreakdownRows} />
-    </>
-  );
+  return <RowSection title={t('entries.recorded')} rows={recordRows} />;
 }
 
 function RowSection({ title, rows }: { title: string; rows: ReactElement[] }) {

@@ -22,7 +22,7 @@ export function ReceiptReading({ reading, snapshot }: { reading: Reading; snapsh
         title={code}
         subtitle={description}
         leading={<MachineTile kind={reading.machineKind} />}
-        trailing={<AppText variant="lineStrong">{net}</AppText>}
+        value={{ text: net }}
       />
       <View style={styles.details}>
         {meters.map(({ name, previous, current }) => (

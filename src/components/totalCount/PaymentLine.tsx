@@ -4,12 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { PaymentEditor } from './PaymentEditor';
 import { parseAmountCents } from '../../domain/money';
-import { joinCaption } from '../../domain/text';
-import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ClosingForm } from '../../hooks/usePaymentLines';
 import { spacing } from '../../theme';
-import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
@@ -35,7 +32,6 @@ interface PaymentLineProps {
 export function PaymentLine({ form, index, isExpanded, canPayVenue, onExpand, onRemove }: PaymentLineProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const isCompact = useCompactLayout();
   const payment = useWatch({ control: form.control, name: 'payments' })[index];
   if (!payment) return null;
 
@@ -68,17 +64,14 @@ export function PaymentLine({ form, index, isExpanded, canPayVenue, onExpand, on
         <View style={styles.summary}>
           <ListRow
             title={t(`statement.method.${method}`)}
-            subtitle={joinCaption(t(`statement.direction.${direction}`), reference)}
+            subtitle={`${t(`statement.direction.${direction}`)}\n${reference}`.trim()}
             leading={
-              !isCompact && (
-                <IconTile
-                  icon={ICONS_BY_METHOD[method]}
-                  tone={direction === 'toVenue' ? 'accent' : 'success'}
-                />
-              )
+              <IconTile
+                icon={ICONS_BY_METHOD[method]}
+                tone={direction === 'toVenue' ? 'accent' : 'success'}
+              />
             }
-            trailing={<AppText variant="row">{amount}</AppText>}
-            stateLabel={amount}
+            value={{ text: amount }}
             onPress={onExpand}
           />
         </View>

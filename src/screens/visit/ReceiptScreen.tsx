@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { RecordedEntries } from '../../components/entries/EntrySection';
 import { ReceiptActions } from '../../components/receipt/ReceiptActions';
 import { ReceiptHeader } from '../../components/receipt/ReceiptHeader';
 import { ReceiptPhotos } from '../../components/receipt/ReceiptPhotos';
@@ -36,6 +37,7 @@ export function ReceiptScreen({ route }: RootScreenProps<'Receipt'>) {
         items={submission.readings}
         getKey={({ id }) => id}
         renderRow={(reading) => <ReceiptReading reading={reading} snapshot={visit.snapshot} />}
+        footer={<RecordedEntries visit={visit} />}
       />
       <ScreenFooter>
         <ReceiptActions receipt={receipt} />

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildVenue } from '../../../dev/testing/builders';
-import { createOfflinePhone } from '../../../dev/testing/phone';
+import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
 import { enterText, flushUpdates, pressButton, renderApp, selectOption } from '../../../dev/testing/screens';
 import {
   closeTestVisit,
@@ -67,6 +67,17 @@ test('shows the lines from the meters to the amount due', async () => {
   ]) {
     expect(screen.getAllByLabelText(expectedLine)[0]).toBeVisible();
   }
+});
+
+test('says which term the office changed during the visit', async () => {
+  const { device, runtime } = await createOfflinePhone();
+  createOpenVisit(runtime);
+  storeMasterRows(runtime, { venues: [buildVenue({ managerSharePct: 60 })] });
+
+  await openTotalCount(device);
+
+  expect(screen.getByText('Venue share: 50% → 60%')).toBeVisible();
+  expect(screen.getByLabelText('Venue share 60% €480.00')).toBeVisible();
 });
 
 describe('payments', () => {
@@ -238,7 +249,7 @@ describe('draft', () => {
     await openTotalCount(device);
 
     expect(screen.getByLabelText('Discount or rebate')).toHaveDisplayValue('6');
-    expect(screen.getByRole('button', { name: 'Cheque, From the venue · No. 12, €100.00' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Cheque, From the venue No. 12, €100.00' })).toBeVisible();
     expect(screen.getByLabelText('New residual debt')).toHaveDisplayValue('290');
   });
 

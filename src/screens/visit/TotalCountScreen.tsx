@@ -8,25 +8,27 @@ import { SettlementCards } from '../../components/totalCount/SettlementCards';
 import { FormAmountField } from '../../components/ui/FormFields';
 import { StackScreen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
+import { ChangesBanner } from '../../components/visit/ChangesBanner';
 import { EditableVisit } from '../../components/visit/EditableVisit';
-import type { Visit } from '../../domain/visit/types';
 import { useTotalCount } from '../../hooks/useTotalCount';
 import type { RootScreenProps } from '../../navigation/types';
+import type { VisitDetail } from '../../services/visit/loading';
 
 export function TotalCountScreen({ route }: RootScreenProps<'TotalCount'>) {
   return (
     <EditableVisit visitId={route.params.visitId}>
-      {({ visit }) => <TotalCountForm visit={visit} />}
+      {(detail) => <TotalCountForm detail={detail} />}
     </EditableVisit>
   );
 }
 
-function TotalCountForm({ visit }: { visit: Visit }) {
+function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDetail }) {
   const { t } = useTranslation();
   const {
     form,
     statement,
     paymentLines,
+    dismissChanges,
     confirmClose,
     isAskingAboutPayment,
     closeWithoutPayment,
@@ -44,6 +46,12 @@ function TotalCountForm({ visit }: { visit: Visit }) {
           />
         }
       >
+        <ChangesBanner
+          title={t('visit.changes.appliedTitle')}
+          changes={appliedChanges}
+          actionLabel={t('visit.changes.dismiss')}
+          onAction={dismissChanges}
+        />
         <SettlementCards statement={statement} snapshot={visit.snapshot} />
         <FormAmountField control={form.control} name="discount" label={t('totalCount.discount')} />
         <PaymentsSection form={form} paymentLines={paymentLines} totals={statement.totals} />

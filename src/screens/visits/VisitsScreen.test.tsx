@@ -3,7 +3,7 @@ import { Button } from 'react-native';
 
 import { createFakeDevice } from '../../../dev/fakes/device';
 import { createOfflinePhone, TEST_API_URL } from '../../../dev/testing/phone';
-import { openTab, pressButton, renderApp } from '../../../dev/testing/screens';
+import { pressButton, renderApp } from '../../../dev/testing/screens';
 import {
   createClosedVisit,
   createOpenVisit,
@@ -75,13 +75,13 @@ test('sums the visits of today only', async () => {
   expect(screen.getByLabelText('Collected today €2,315.00')).toBeVisible();
 });
 
-test('the totals restart on the next day', async () => {
+test('the totals restart when the app is reopened on the next day', async () => {
   const { device } = await createPhoneWithTwoDays();
   await renderApp(device);
-  await openTab('Venues');
+  act(() => device.conditions.setState({ isInForeground: false }));
 
-  device.conditions.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + 86_400_000 }));
-  await openTab('Visits');
+  const clockOffsetMs = Date.parse('2027-01-13T07:00') - Date.now();
+  await act(async () => device.conditions.setState({ isInForeground: true, clockOffsetMs }));
 
   expect(screen.getByLabelText('Closed today 0')).toBeVisible();
 });

@@ -82,11 +82,17 @@ function renderTable({ title, rows }: StatementTable): Markup {
   const tableRows = rows.map(
     ({ label, detail, amount, isTotal }) => markup`
       <tr class="${isTotal && 'total'}">
-        <td>${label}${detail && markup`<br><small>${detail}</small>`}</td>
+        <td>${label}${detail && renderDetail(detail)}</td>
         <td class="number">${amount}</td>
       </tr>`,
   );
   return markup`<section><h2>${title}</h2><table class="statement">${tableRows}</table></section>`;
+}
+
+/** Wraps at spaces only, so that a machine code does not break at its hyphen. */
+function renderDetail(detail: string): Markup {
+  const words = detail.split(' ').map((word) => markup`<span class="word">${word}</span> `);
+  return markup`<br><small>${words}</small>`;
 }
 
 function renderPhotos(heading: Markup, photos: EmbeddedPhoto[]): Markup[] {

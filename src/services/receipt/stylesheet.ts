@@ -45,6 +45,7 @@ export const STYLESHEET = markup`
   .statement { border-top: 0.75pt solid #111; }
   .statement td { padding-top: 2pt; padding-bottom: 2pt; }
   .total { border-top: 0.5pt solid #ccc; font-weight: 700; }
+  .word { display: inline-block; }
   .memo { margin-top: 10pt; color: #555; }
   .signature { margin-top: 44pt; padding-top: 3pt; border-top: 0.75pt solid #111; }
   .unbreakable { break-inside: avoid; }
