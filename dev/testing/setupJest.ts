@@ -1,13 +1,13 @@
 import { runInThisContext } from 'node:vm';
 
-import { cleanup } from '@testing-library/react-native/pure';
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
 
 // jest-expo installs a fetch that sends nothing. Node's is in the context outside the test's sandbox.
 globalThis.fetch = runInThisContext('fetch');
 
 // The automatic cleanup first yields to timers, which lets a list update outside act().
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 // The Jest mocks that these native libraries publish. The app's own modules are never mocked.
 jest.mock('react-native-keyboard-controller', () =>
