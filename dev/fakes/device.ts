@@ -5,6 +5,7 @@ import { MemoryDatabase } from './database';
 import { createFakePhotoFiles } from './photoFiles';
 import { createFakeSharing, type SharedItem } from './sharing';
 import { createMemoryStorage } from './storage';
+import { startTimer } from '../../src/adapters/timer';
 import type { Adapters } from '../../src/adapters/types';
 import type { NetworkType } from '../../src/domain/types';
 
@@ -59,6 +60,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     ...createFakeSharing((item) => sharedItems.push(item)),
     datePicker: { type: 'dialog', pickDate: async ({ value }) => value },
     getCurrentTime: () => new Date(Date.now() + conditions.getState().clockOffsetMs),
+    startTimer,
     createUuid: () => crypto.randomUUID(),
     getRandomNumber: Math.random,
     getLanguageCodes: () => ['en'],

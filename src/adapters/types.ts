@@ -139,6 +139,8 @@ export interface Adapters {
   sharing: SharingAdapter;
   datePicker: DatePickerAdapter;
   getCurrentTime(): Date;
+  /** Calls `callback` once, after `delayMs`. Returns the function that cancels the timer. */
+  startTimer(callback: () => void, delayMs: number): () => void;
   createUuid(): string;
   /** At least 0 and below 1. */
   getRandomNumber(): number;

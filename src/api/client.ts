@@ -29,29 +29,30 @@ export function createApiClient(adapters: Adapters, { apiUrl, token, signal }: A
     fetch: adapters.fetch,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
+  const context = { startTimer: adapters.startTimer, cancelSignal: signal };
 
   return {
     logIn: (body: Schemas['Credentials']) =>
       executeRequest(
         (options) => client.POST('/auth/login', { ...options, body }),
         loginResultSchema,
-        signal,
+        context,
       ),
 
-    logOut: () => executeRequest((options) => client.POST('/auth/logout', options), emptyBodySchema, signal),
+    logOut: () => executeRequest((options) => client.POST('/auth/logout', options), emptyBodySchema, context),
 
     fetchMasterData: (since?: string) =>
       executeRequest(
         (options) => client.GET('/master', { ...options, params: { query: { since } } }),
         masterDataSchema,
-        signal,
+        context,
       ),
 
     fetchVisitChanges: (since?: string) =>
       executeRequest(
         (options) => client.GET('/visits/changes', { ...options, params: { query: { since } } }),
         visitChangesSchema,
-        signal,
+        context,
       ),
 
     submitVisit: (submission: VisitSubmission, photo?: Blob): Promise<Acknowledgement> =>
@@ -66,7 +67,7 @@ export function createApiClient(adapters: Adapters, { apiUrl, token, signal }: A
           return { data: data && { ...data, isNewRevision: response.status === 201 }, error, response };
         },
         createAcknowledgementSchema(submission.id, submission.revision),
-        signal,
+        context,
       ),
   };
 }

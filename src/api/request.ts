@@ -2,6 +2,7 @@ import type { ZodType } from 'zod';
 
 import { ConnectionError, ProblemError } from './errors';
 import { problemSchema } from './responseSchemas';
+import type { Adapters } from '../adapters/types';
 import type { Schemas } from '../domain/types';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
@@ -12,15 +13,19 @@ interface FetchResult<Body> {
   response: Response;
 }
 
+interface RequestContext extends Pick<Adapters, 'startTimer'> {
+  cancelSignal?: AbortSignal;
+}
+
 type SendRequest<Body> = (options: Pick<RequestInit, 'signal' | 'redirect'>) => Promise<FetchResult<Body>>;
 
 /** Returns a body that matches `bodySchema`, or throws a ProblemError or a ConnectionError. */
 export async function executeRequest<Body>(
   sendRequest: SendRequest<Body>,
   bodySchema: ZodType,
-  cancelSignal?: AbortSignal,
+  context: RequestContext,
 ): Promise<Body> {
-  const { data, error, response } = await sendWithTimeout(sendRequest, cancelSignal);
+  const { data, error, response } = await sendWithTimeout(sendRequest, context);
   if (response.ok && bodySchema.safeParse(data).success) return data as Body;
   if (error && problemSchema.safeParse(error).success && error.status === response.status) {
     throw new ProblemError(error.status, error.code, error.detail);
@@ -33,13 +38,13 @@ export async function executeRequest<Body>(
 
 async function sendWithTimeout<Body>(
   sendRequest: SendRequest<Body>,
-  cancelSignal?: AbortSignal,
+  { startTimer, cancelSignal }: RequestContext,
 ): Promise<FetchResult<Body>> {
   if (cancelSignal?.aborted) throw createAbortError(cancelSignal);
 
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  const cancelTimer = startTimer(abortRequest, REQUEST_TIMEOUT_MS);
   cancelSignal?.addEventListener('abort', abortRequest);
   // On Android, Expo's response.text() never settles after an abort, so the abort must end the wait itself.
   const abortRejection = new Promise<never>((_, reject) =>
@@ -60,7 +65,7 @@ async function sendWithTimeout<Body>(
     }
     throw new ConnectionError('unreachable', 'fetch failed', { cause });
   } finally {
-    clearTimeout(timer);
+    cancelTimer();
     cancelSignal?.removeEventListener('abort', abortRequest);
   }
 }

@@ -4,6 +4,7 @@ import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
 
+import { startTimer } from '../timer';
 import type { Adapters } from '../types';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
@@ -36,6 +37,7 @@ export function createExpoAdapters(): Adapters {
     sharing,
     datePicker,
     getCurrentTime: () => new Date(),
+    startTimer,
     createUuid: randomUUID,
     getRandomNumber: Math.random,
     getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),

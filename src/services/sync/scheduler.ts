@@ -56,15 +56,18 @@ async function drainTriggers(runtime: Runtime): Promise<void> {
 }
 
 function startRetryTimer(runtime: Runtime): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancelTimer: (() => void) | undefined;
   const unsubscribe = runtime.syncStore.subscribe(({ retryDelayMs }, previous) => {
     if (retryDelayMs === previous.retryDelayMs) return;
-    clearTimeout(timer);
+    cancelTimer?.();
     if (retryDelayMs === null) return;
-    timer = setTimeout(() => void requestSync(runtime, 'retry'), Math.max(retryDelayMs, MIN_RETRY_DELAY_MS));
+    cancelTimer = runtime.adapters.startTimer(
+      () => void requestSync(runtime, 'retry'),
+      Math.max(retryDelayMs, MIN_RETRY_DELAY_MS),
+    );
   });
   return () => {
     unsubscribe();
-    clearTimeout(timer);
+    cancelTimer?.();
   };
 }
