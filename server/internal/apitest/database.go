@@ -19,6 +19,7 @@ func (s *Server) ConnectDatabase() *pgx.Conn {
 // ExecuteSQL runs one statement.
 func (s *Server) ExecuteSQL(statement string, args ...any) {
 	s.t.Helper()
+	s.database.PreventReuse()
 	_, err := s.ConnectDatabase().Exec(s.t.Context(), statement, args...)
 	require.NoError(s.t, err)
 }

@@ -33,13 +33,15 @@ type Server struct {
 	Collector   *Client
 
 	t           testing.TB
+	database    *testdb.Database
 	clockOffset atomic.Int64
 }
 
 // NewServer creates a database and a router that last until the test ends.
 func NewServer(t testing.TB) *Server {
 	t.Helper()
-	server := &Server{t: t, DatabaseURL: testdb.CreateDatabase(t)}
+	database := testdb.AcquireDatabase(t)
+	server := &Server{t: t, database: database, DatabaseURL: database.URL}
 	store := testdb.OpenStore(t, server.DatabaseURL)
 	server.Service = service.New(store, service.Options{Now: server.Now, PasswordHashCost: bcrypt.MinCost})
 	server.ConfigureRouter(config.Config{LogLevel: slog.LevelWarn}, t.Output())

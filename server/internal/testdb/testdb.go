@@ -1,10 +1,12 @@
-// Package testdb gives each test its own PostgreSQL database.
+// Package testdb gives each test exclusive use of a PostgreSQL database.
 package testdb
 
 import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"errors"
+	"fmt"
 	"net/url"
 	"os"
 	"strings"
@@ -16,44 +18,48 @@ import (
 	"tallyroute/server/internal/storage"
 )
 
-const (
-	defaultDatabaseURL = "postgres://localhost:5432/postgres"
-	maxConnections     = 5
-)
+const maxConnections = 5
 
-// CreateDatabase returns the URL of an empty database, which is dropped when the test ends.
+// adminURL is read once, because tests of the command line set DATABASE_URL themselves.
+var adminURL = cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432/postgres")
+
+// CreateDatabase returns the URL of a database with no schema, which is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	adminURL := cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL)
-	name := "tallyroute_test_" + strings.ToLower(rand.Text())
-	executeStatement(t, adminURL, "CREATE DATABASE "+name)
-	t.Cleanup(func() { executeStatement(t, adminURL, "DROP DATABASE "+name+" WITH (FORCE)") })
-
-	databaseURL, err := url.Parse(adminURL)
-	require.NoError(t, err)
-	databaseURL.Path = "/" + name
-	return databaseURL.String()
+	database := createDatabase(t)
+	t.Cleanup(func() { require.NoError(t, database.drop()) })
+	return database.URL
 }
 
-// OpenStore connects to databaseURL and applies the migrations.
+// OpenStore connects to databaseURL until the test ends.
 func OpenStore(t testing.TB, databaseURL string) *storage.Store {
 	t.Helper()
 	store, err := storage.Open(databaseURL, maxConnections)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, store.Close()) })
-	_, err = store.Migrate(t.Context())
-	require.NoError(t, err)
 	return store
 }
 
-func executeStatement(t testing.TB, databaseURL, statement string) {
+func createDatabase(t testing.TB) *Database {
 	t.Helper()
-	ctx := context.WithoutCancel(t.Context()) // t.Context ends before cleanups run.
+	name := "tallyroute_test_" + strings.ToLower(rand.Text())
+	require.NoError(t, executeSQL(adminURL, "CREATE DATABASE "+name))
+	databaseURL, err := url.Parse(adminURL)
+	require.NoError(t, err)
+	databaseURL.Path = "/" + name
+	return &Database{URL: databaseURL.String(), name: name}
+}
+
+func (database *Database) drop() error {
+	return executeSQL(adminURL, "DROP DATABASE "+database.name+" WITH (FORCE)")
+}
+
+func executeSQL(databaseURL, statements string) error {
+	ctx := context.Background() // A test's context ends before its cleanups run.
 	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
-		t.Fatalf("PostgreSQL does not answer; set DATABASE_URL to a server whose role can create databases: %v", err)
+		return fmt.Errorf("PostgreSQL does not answer; set DATABASE_URL to a server whose role can create databases: %w", err)
 	}
-	_, err = connection.Exec(ctx, statement)
-	require.NoError(t, connection.Close(ctx))
-	require.NoError(t, err)
+	_, err = connection.Exec(ctx, statements)
+	return errors.Join(err, connection.Close(ctx))
 }

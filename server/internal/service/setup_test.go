@@ -1,0 +1,11 @@
+package service_test
+
+import (
+	"testing"
+
+	"tallyroute/server/internal/testdb"
+)
+
+func TestMain(m *testing.M) {
+	testdb.RunTests(m)
+}
