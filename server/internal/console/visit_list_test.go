@@ -2,6 +2,7 @@ package console_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -31,6 +32,16 @@ func TestVisitListAppliesEachFilter(t *testing.T) {
 	} {
 		require.Equal(t, []string{expected.ReceiptNumber}, office.openPage("/console/visits?"+query).listTexts("tbody a"), query)
 	}
+}
+
+func TestVisitSearchThatMatchesManyVenuesOmitsTheOthers(t *testing.T) {
+	t.Parallel()
+	server, office := openConsole(t)
+	putNamedVenues(server, append([]string{"Sala Aurora"}, slices.Repeat([]string{"Bar Sport"}, 51)...)...)
+	server.Collector.NewVisit("V001").Submit()
+	atBar := server.Collector.NewVisit("V002").Submit()
+
+	require.Equal(t, []string{atBar.ReceiptNumber}, office.openPage("/console/visits?search=bar").listTexts("tbody a"))
 }
 
 func TestVisitSearchKeepsVenueFilter(t *testing.T) {

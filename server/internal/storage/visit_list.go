@@ -10,6 +10,8 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
+const maxNarrowSearchVenues = 50
+
 // GetVisitSummary returns a visit's list row without its flags, or CodeNotFound.
 func (s *Store) GetVisitSummary(ctx context.Context, id uuid.UUID) (domain.VisitSummary, error) {
 	return takeRow[domain.VisitSummary](s.selectVisitSummaries(ctx).Where("v.id = ?", id), "visit", id)
@@ -56,9 +58,23 @@ func applyVisitFilter(query *gorm.DB, filter domain.VisitFilter) *gorm.DB {
 		query = query.Where("EXISTS (SELECT FROM flags WHERE visit_id = v.id AND reviewed_at IS NULL)")
 	}
 	if search := domain.SanitizeText(strings.TrimSpace(filter.Search)); search != "" {
-		venueIDs := applySearch(query.Session(&gorm.Session{NewDB: true}).Table("venues").Select("id"), "search_text", search)
-		// ANY(ARRAY(...)), unlike IN, lets each side of the OR use its index.
-		query = query.Where("v.receipt_number = ? OR v.venue_id = ANY(ARRAY(?))", search, venueIDs)
+		query = applyVisitSearch(query, search)
 	}
 	return query
+}
+
+// applyVisitSearch matches a whole receipt number or the words of a venue. The planner cannot estimate
+// how many venues match, so they are counted first. ANY(ARRAY(...)) makes it read and sort every visit
+// of those venues, and IN makes it read the newest visits until the page is full.
+func applyVisitSearch(query *gorm.DB, search string) *gorm.DB {
+	db := query.Session(&gorm.Session{NewDB: true})
+	selectVenueIDs := func() *gorm.DB { return applySearch(db.Table("venues").Select("id"), "search_text", search) }
+	var venueCount int64
+	if result := selectVenueIDs().Count(&venueCount); result.Error != nil {
+		return result
+	}
+	if venueCount > maxNarrowSearchVenues {
+		return query.Where("v.receipt_number = ? OR v.venue_id IN (?)", search, selectVenueIDs())
+	}
+	return query.Where("v.receipt_number = ? OR v.venue_id = ANY(ARRAY(?))", search, selectVenueIDs())
 }
