@@ -119,6 +119,10 @@ func (f attentionFormatter) describeDevice(device domain.DeviceSummary) attentio
 	}
 }
 
+// formatAge counts calendar days, as the breakdown list does.
 func (f attentionFormatter) formatAge(instant time.Time) string {
+	if dayCount := f.locale.CountDays(instant, f.now); dayCount > 0 {
+		return f.locale.Translate("duration.days", "Count", dayCount)
+	}
 	return formatDuration(f.locale, max(f.now.Sub(instant), time.Minute))
 }

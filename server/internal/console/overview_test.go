@@ -94,7 +94,7 @@ func TestEachAttentionItemLeadsToItsPage(t *testing.T) {
 		AddBreakdown(domain.Breakdown{MachineID: "M001", Description: "Hopper jammed", Status: domain.BreakdownOpen, OutOfService: true}).
 		AddMovement(domain.Movement{MachineID: "M001", Action: domain.MovementRemove}).Submit()
 	server.Collector.SendVisit(server.Collector.NewVisit("V999").Build())
-	server.AdvanceClock(8 * 24 * time.Hour)
+	server.AdvanceClock(time.Until(server.Now().In(loadRomeLocation(t)).AddDate(0, 0, 8)))
 
 	overview := newBrowser(t, server).signIn("office", apitest.Password)
 

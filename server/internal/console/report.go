@@ -29,7 +29,6 @@ type reportView struct {
 	Summary    []amountSection
 	Tables     []reportTableView
 	PrintURL   string // empty when the page itself is the one to print
-	IsForPrint bool
 }
 
 // reportTableView has no Totals for a table whose rows do not add up to anything.
@@ -62,12 +61,13 @@ func (h *handler) parseReportRequest(r *request) (domain.ReportRequest, periodVi
 }
 
 func (h *handler) showReport(r *request) error {
-	view := reportView{Company: r.company, Now: h.service.GetCurrentTime(), IsForPrint: r.Query("print") == textform.TextTrue}
+	view := reportView{Company: r.company, Now: h.service.GetCurrentTime()}
 	if view.ReportRequest, view.PeriodView = h.parseReportRequest(r); view.PeriodView.Form.HasErrors() {
 		return r.renderPage(http.StatusUnprocessableEntity, "report", view)
 	}
 	pageRequest := domain.PageRequest{Number: r.getPageRequest().Number, Size: reportPageSize}
-	if view.IsForPrint {
+	isForPrint := r.Query("print") == textform.TextTrue
+	if isForPrint {
 		pageRequest.Size = printPageSize
 	}
 	report, err := h.service.GetReport(r, view.ReportRequest, pageRequest)
@@ -80,10 +80,15 @@ func (h *handler) showReport(r *request) error {
 	for _, table := range reportLayouts[view.Grouping].tables {
 		view.Tables = append(view.Tables, buildReportTable(r.locale, view.ReportRequest, table, report))
 	}
-	if !view.IsForPrint && (report.HasNext || pageRequest.Number > 1) {
+	if !isForPrint && (report.HasNext || pageRequest.Number > 1) {
 		view.PrintURL = view.BuildURL(reportsPath) + "&print=true"
 	}
 	return r.renderPage(http.StatusOK, "report", view)
+}
+
+// HasFigures reports whether any total differs from 0.
+func (view reportView) HasFigures() bool {
+	return view.Totals != domain.ReportAmounts{}
 }
 
 // BuildURL returns path with the parameters that select the same report.

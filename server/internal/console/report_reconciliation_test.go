@@ -22,7 +22,7 @@ func TestReportsOfRandomRoutesReconcileWithLedger(t *testing.T) {
 		t.Run(fmt.Sprintf("seed=%d", seed), func(t *testing.T) {
 			t.Parallel()
 			server := apitest.NewServer(t)
-			firstDay := domain.GetDayStart(server.Now().In(parseRomeTime(t, "2024-01-01 00:00").Location()), 1)
+			firstDay := domain.GetDayStart(server.Now().In(loadRomeLocation(t)), 1)
 			server.AdvanceClock(time.Until(firstDay.Add(30 * time.Minute))) // No operation then runs at midnight.
 			simulation := simulateRoute(server, seed, 90)
 			office := newBrowser(t, server)

@@ -82,7 +82,7 @@ func (s *routeSimulation) reviewVisit() {
 }
 
 func (s *routeSimulation) adjustDebt() {
-	adjustment := simulatedAdjustment{chooseOne(s.random, simulatedVenueIDs...), s.drawCents() - s.drawCents(), s.server.Now()}
+	adjustment := simulatedAdjustment{chooseOne(s.random, simulatedVenueIDs...), s.drawCents() - 25_000, s.server.Now()}
 	s.server.AdjustDebt(adjustment.venueID, adjustment.amountCents)
 	s.adjustments = append(s.adjustments, adjustment)
 }

@@ -115,5 +115,5 @@ func TestPrintingPagedReportIncludesEveryRow(t *testing.T) {
 	firstPage := office.openPage(recentReportPath)
 
 	require.Len(t, firstPage.listTexts("#debt tbody tr"), 25)
-	require.Len(t, firstPage.followLink("Print").listTexts("#debt tbody tr"), 26)
+	require.Len(t, firstPage.followLink("Print view").listTexts("#debt tbody tr"), 26)
 }

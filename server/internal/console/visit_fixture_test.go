@@ -27,11 +27,16 @@ func (b *browser) openVisit(visit domain.Visit) page {
 // parseRomeTime reads text such as "2024-07-01 00:30" in the default company's time zone.
 func parseRomeTime(t *testing.T, text string) time.Time {
 	t.Helper()
-	rome, err := time.LoadLocation("Europe/Rome")
-	require.NoError(t, err)
-	instant, err := time.ParseInLocation("2006-01-02 15:04", text, rome)
+	instant, err := time.ParseInLocation("2006-01-02 15:04", text, loadRomeLocation(t))
 	require.NoError(t, err)
 	return instant
+}
+
+func loadRomeLocation(t *testing.T) *time.Location {
+	t.Helper()
+	rome, err := time.LoadLocation("Europe/Rome")
+	require.NoError(t, err)
+	return rome
 }
 
 func withCountedCash(cents int64) func(*domain.Reading) {

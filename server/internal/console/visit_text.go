@@ -77,14 +77,6 @@ func (f visitFormatter) DescribeReading(reading domain.Reading) string {
 	return joinTexts(texts...)
 }
 
-// FormatMeter returns a dash for nil.
-func (f visitFormatter) FormatMeter(value *int64) string {
-	if value == nil {
-		return "—"
-	}
-	return f.locale.FormatNumber(*value)
-}
-
 func (f visitFormatter) describeMeterReset(reset domain.MeterReset) string {
 	return f.locale.Translate("visits.meterReset",
 		"Final", f.formatMeterPair(reset.FinalIn, reset.FinalOut), "Initial", f.formatMeterPair(reset.InitialIn, reset.InitialOut))

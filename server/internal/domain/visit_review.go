@@ -35,6 +35,7 @@ type VisitSummary struct {
 	NewResidualDebtCents int64     `json:"newResidualDebtCents"`
 	Totals               Totals    `json:"totals" gorm:"embedded"`
 	ArrivalNumber        int64     `json:"-"`
+	KeepCashEntries      bool      `json:"-"`
 	VisitOfficeFields
 }
 

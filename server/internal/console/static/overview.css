@@ -106,6 +106,10 @@
   align-items: start;
 }
 
+.setup .primary {
+  min-width: 180px;
+}
+
 .setup code {
   display: inline-block;
   margin: 8px 0;

@@ -126,3 +126,27 @@ pre {
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
+
+@page {
+  margin: 12mm;
+}
+
+@media print {
+  .visit-layout {
+    grid-template-columns: minmax(0, 1fr) 230px;
+  }
+
+  .item-list > .reading > div {
+    flex-basis: 0;
+  }
+
+  .photo {
+    width: 110px;
+    min-height: 80px;
+    text-align: center;
+  }
+
+  #revisions li {
+    break-inside: auto;
+  }
+}

@@ -75,7 +75,7 @@
   height: 40px;
 }
 
-.visit-table .voided .number {
+.visit-table .voided .number:not(.kept) {
   color: var(--secondary);
   text-decoration: line-through;
 }
@@ -92,6 +92,27 @@
   .visit-table :is(th, .badge) {
     white-space: normal;
   }
+}
+
+/* The errors go below the row, so that the fields stay aligned with their neighbours. */
+.day-range {
+  position: relative;
+  display: flex;
+  gap: 12px;
+}
+
+.day-range input {
+  height: 40px;
+}
+
+.day-range .field-help {
+  position: absolute;
+  width: 150px;
+}
+
+.filters:has(.day-range .field-error) {
+  row-gap: 48px;
+  margin-bottom: 40px;
 }
 
 .period-form {

@@ -3,7 +3,6 @@
 {{define "head"}}
 <link rel="stylesheet" href="/console/static/visits.css">
 <link rel="stylesheet" href="/console/static/report.css">
-{{if .IsForPrint}}<script type="module" src="/console/static/print-on-load.js"></script>{{end}}
 {{end}}
 
 {{define "subtitle"}}
@@ -20,12 +19,13 @@
   <nav class="actions" aria-label="{{t "nav.reports"}}">{{template "chips" .Groupings}}</nav>
   {{if .Rows}}
   <div class="actions">
-    {{with .PrintURL}}<a class="button" href="{{.}}">{{template "icon" "print"}}{{t "common.print"}}</a>{{else}}{{template "printButton"}}{{end}}
+    {{with .PrintURL}}<a class="button" href="{{.}}">{{template "icon" "print"}}{{t "reports.printView"}}</a>{{else}}{{template "printButton"}}{{end}}
     <a class="button" href="{{.BuildURL "/console/reports/export.xlsx"}}">{{template "icon" "download"}}XLSX</a>
     <a class="button" href="{{.BuildURL "/console/reports/export.csv"}}">{{template "icon" "download"}}CSV</a>
   </div>
   {{end}}
 </div>
+{{if .HasFigures}}
 <div class="report-summary">
   {{range .Summary}}<section class="card"><h2>{{.Title}}</h2>{{template "amountSection" .}}</section>{{end}}
 </div>
@@ -33,6 +33,7 @@
 <p class="banner danger" id="reconciliation">{{template "icon" "alert"}}{{t "reports.notReconciled" "Amount" (formatMoney .)}}</p>
 {{else}}
 <p class="banner success" id="reconciliation">{{template "icon" "check"}}{{t "reports.reconciled"}}</p>
+{{end}}
 {{end}}
 {{if .Rows}}
 {{range .Tables}}

@@ -9,7 +9,7 @@
 {{template "visitState" .State}}
 {{if gt .Revision 1}}<span class="badge">{{t "visits.revision" "Number" .Revision}}</span>{{end}}
 {{if eq .Kind "service"}}<span class="badge secondary">{{t "visits.serviceStop"}}</span>{{end}}
-<a href="{{buildPath "venues" .VenueID}}">{{.Venue.Name}}</a> · <span>{{formatDateTime .EffectiveAt}}</span>
+<a href="{{buildPath "venues" .VenueID}}">{{.Venue.Name}}</a> <span>{{formatDateTime .EffectiveAt}}</span>
 {{end}}
 
 {{define "actions"}}
@@ -20,9 +20,9 @@
 
 {{define "content"}}
 {{if eq .State "rejected"}}
-<p class="banner danger">{{template "icon" "alert"}}<span>{{t "visits.rejectedBanner"}} <q>{{.RejectReason}}</q></span></p>
+<p class="banner danger">{{template "icon" "alert"}}<span>{{t "visits.rejectedBanner"}} {{t "field.reason"}}: <q>{{.RejectReason}}</q></span></p>
 {{else if eq .State "voided"}}
-<p class="banner secondary">{{template "icon" "alert"}}<span>{{t (print "visits.voidedBanner.keepCash." .KeepCashEntries)}} <q>{{.RejectReason}}</q></span></p>
+<p class="banner secondary">{{template "icon" "alert"}}<span>{{t (print "visits.voidedBanner.keepCash." .KeepCashEntries)}} {{t "field.reason"}}: <q>{{.RejectReason}}</q></span></p>
 {{end}}
 {{range .OpenFailures}}
 <p class="banner warning">{{template "icon" "alert"}}<span>{{t "visits.hasOtherVersion"}} <a href="/console/visits/-/failed/{{.ID}}">{{t "visits.compare"}}</a></span></p>
@@ -37,7 +37,7 @@
   </div>
   <div class="stack">
     <section class="card stack" id="settlement">
-      <h2>{{t "visits.settlement"}}</h2>
+      <h2>{{if eq .State "voided"}}{{t "visits.voidedSettlement"}}{{else}}{{t "visits.settlement"}}{{end}}</h2>
       {{range .Settlement}}
       <div>
         {{with .Title}}<h3>{{.}}</h3>{{end}}
@@ -94,8 +94,8 @@
             <tr><td></td><th class="number">{{t "visits.previous"}}</th><th class="number">{{t "visits.reading"}}</th><th class="number">{{t "field.amountCents"}}</th></tr>
           </thead>
           <tbody>
-            <tr><th scope="row">In</th> <td class="number">{{$.Text.FormatMeter .PrevIn}}</td> <td class="number meter">{{formatNumber .In}}</td> <td class="number">{{formatMoney .GrossInCents}}</td></tr>
-            <tr><th scope="row">Out</th> <td class="number">{{$.Text.FormatMeter .PrevOut}}</td> <td class="number meter">{{formatNumber .Out}}</td> <td class="number">{{formatMoney .GrossOutCents}}</td></tr>
+            <tr><th scope="row">In</th> <td class="number">{{template "meterValue" .PrevIn}}</td> <td class="number meter">{{formatNumber .In}}</td> <td class="number">{{formatMoney .GrossInCents}}</td></tr>
+            <tr><th scope="row">Out</th> <td class="number">{{template "meterValue" .PrevOut}}</td> <td class="number meter">{{formatNumber .Out}}</td> <td class="number">{{formatMoney .GrossOutCents}}</td></tr>
           </tbody>
         </table>
         {{with $.Text.DescribeReading .Reading}}<p>{{.}}</p>{{end}}

@@ -2,7 +2,7 @@
 
 {{define "head"}}<link rel="stylesheet" href="/console/static/visits.css">{{end}}
 
-{{define "subtitle"}}{{with .VenueName}}<a href="{{buildPath "venues" $.Filter.Values.venueId}}">{{.}}</a> · <a href="/console/visits">{{t "visits.allVenues"}}</a>{{end}}{{end}}
+{{define "subtitle"}}{{with .VenueName}}<a href="{{buildPath "venues" $.Filter.Values.venueId}}">{{.}}</a> <a class="quiet" href="/console/visits">{{t "visits.allVenues"}}</a>{{end}}{{end}}
 
 {{define "actions"}}<a class="button" href="/console/visits/-/failed">{{t "failures.title"}}</a>{{end}}
 
@@ -25,7 +25,7 @@
 <section class="card table-card">{{template "visitTable" .Rows}}</section>
 {{template "pager" .}}
 {{else if .IsFiltered}}
-{{template "noResults"}}
+{{if not .Filter.HasErrors}}{{template "noResults"}}{{end}}
 {{else}}
 <section class="card empty-state">
   <span class="tile">{{template "icon" "visits"}}</span>

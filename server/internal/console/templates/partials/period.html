@@ -1,7 +1,9 @@
 {{/* The argument is a form with the fields "from" and "to". */}}
 {{define "dayRangeFields"}}
-{{template "dateField" (.Field "from").WithLabel "period.from"}}
-{{template "dateField" (.Field "to").WithLabel "period.to"}}
+<div class="day-range">
+  {{template "dateField" (.Field "from").WithLabel "period.from"}}
+  {{template "dateField" (.Field "to").WithLabel "period.to"}}
+</div>
 {{end}}
 
 {{/* The argument is a formField. */}}

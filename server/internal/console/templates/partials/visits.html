@@ -24,7 +24,7 @@
       <td class="optional-column">{{.UserDisplayName}}</td>
       <td>{{.ClosedText}}</td>
       <td class="number">{{formatMoney .Totals.TotalNetCents}}</td>
-      <td class="number">{{formatMoney .Totals.PaidCents}}</td>
+      <td class="number {{if .KeepCashEntries}}kept{{end}}">{{formatMoney .Totals.PaidCents}}</td>
       <td class="number">{{template "debt" .NewResidualDebtCents}}</td>
       <td>
         {{- if and .MainFlag (eq .State "accepted") -}}

@@ -1,1 +1,0 @@
-window.addEventListener('load', () => window.print());
