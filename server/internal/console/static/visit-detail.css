@@ -86,6 +86,7 @@
 
 .signature {
   width: 160px;
+  max-width: 100%;
   fill: none;
   stroke: currentcolor;
   stroke-width: 5;
