@@ -120,16 +120,19 @@ CREATE TABLE payments (
 );
 
 CREATE TABLE breakdowns (
-    visit_id           uuid    NOT NULL REFERENCES visits,
-    id                 uuid    NOT NULL,
-    machine_id         text    NOT NULL REFERENCES machines,
-    description        text    NOT NULL,
-    status             text    NOT NULL CHECK (status IN ('open', 'fixed')),
-    out_of_service     boolean NOT NULL,
+    visit_id           uuid        NOT NULL REFERENCES visits,
+    id                 uuid        NOT NULL,
+    machine_id         text        NOT NULL REFERENCES machines,
+    description        text        NOT NULL,
+    status             text        NOT NULL CHECK (status IN ('open', 'fixed')),
+    out_of_service     boolean     NOT NULL,
     fixed_breakdown_id uuid, -- no foreign key: a fix can arrive before its fault
+    effective_at       timestamptz NOT NULL,
+    arrival_number     bigint      NOT NULL,
     PRIMARY KEY (visit_id, id)
 );
 CREATE INDEX breakdowns_machine_id ON breakdowns (machine_id, fixed_breakdown_id);
+CREATE INDEX breakdowns_fixed_position ON breakdowns (effective_at, arrival_number) WHERE status = 'fixed';
 
 -- Movements are cancelled, never deleted, so that phones receive their final state.
 CREATE TABLE movements (

@@ -8,7 +8,7 @@ import (
 )
 
 const (
-	maxDestinationCount = 12
+	maxDestinationCount = 9
 	// warehouseLocation stands for a nil venue id in a form. No id starts with "-".
 	warehouseLocation = "-"
 )

@@ -12,9 +12,11 @@ import (
 
 func TestVenueSearchTreatsInputAsText(t *testing.T) {
 	t.Parallel()
-	list := openVenueList(t, "Caffè Forlì", "Bar 100%_", "Bar 1000", `<b>Bar & "Co"</b>`)
+	list := openVenueList(t, "Caffè Forlì", "Bar 100%_", "Bar 1000", `Bar A\B`, `<b>Bar & "Co"</b>`)
 
-	for search, expectedName := range map[string]string{"caffe forli": "Caffè Forlì", "100%_": "Bar 100%_", "<b>": `<b>Bar & "Co"</b>`} {
+	for search, expectedName := range map[string]string{
+		"caffe forli": "Caffè Forlì", "100%_": "Bar 100%_", "%": "Bar 100%_", "_": "Bar 100%_", `\`: `Bar A\B`, "<b>": `<b>Bar & "Co"</b>`,
+	} {
 		require.Equal(t, []string{expectedName}, list.submitForm("Search", fieldValues{"search": search}).listTexts("tbody a"))
 	}
 }

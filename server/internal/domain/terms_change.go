@@ -60,6 +60,12 @@ func (change TermsChange) Validate(entity AuditEntity) error {
 	return v.Err()
 }
 
+// ChangesField reports whether the change gives one field of row a new value.
+func (change TermsChange) ChangesField(row TermsRow, field string) bool {
+	percent, isSet := change[field]
+	return isSet && !isEqualPointee(percent, row.GetPercent(field))
+}
+
 // BuildPreview compares the change with rows, which must be in id order.
 func (change TermsChange) BuildPreview(rows []TermsRow) TermsPreview {
 	var preview TermsPreview
@@ -67,7 +73,7 @@ func (change TermsChange) BuildPreview(rows []TermsRow) TermsPreview {
 	for _, row := range rows {
 		isChanged := false
 		for _, field := range TermsChangeFields {
-			if percent, isSet := change[field]; isSet && !isEqualPointee(percent, row.GetPercent(field)) {
+			if change.ChangesField(row, field) {
 				isChanged = true
 				replacedValues = fmt.Appendln(replacedValues, row.ID, field, getValueOrDefault(row.GetPercent(field), -1))
 			}

@@ -14,12 +14,11 @@ func (s *Store) ListOpenBreakdowns(ctx context.Context, machineIDs []string) (ma
 	}
 	var rows []breakdownRow
 	err := s.db.WithContext(ctx).Raw(`
-		SELECT fault.machine_id, fault.id, fault.description, fault.out_of_service, v.effective_at AS reported_at
+		SELECT fault.machine_id, fault.id, fault.description, fault.out_of_service, fault.effective_at AS reported_at
 		FROM breakdowns fault
-		JOIN visits v ON v.id = fault.visit_id
 		WHERE fault.machine_id IN ? AND fault.status = 'open' AND NOT EXISTS (
 			SELECT FROM breakdowns fix
 			WHERE fix.machine_id = fault.machine_id AND fix.fixed_breakdown_id = fault.id AND fix.status = 'fixed')
-		ORDER BY v.effective_at, v.arrival_number, fault.id`, machineIDs).Scan(&rows).Error
+		ORDER BY fault.effective_at, fault.arrival_number, fault.id`, machineIDs).Scan(&rows).Error
 	return groupRows(rows, func(row breakdownRow) (string, domain.OpenBreakdown) { return row.MachineID, row.OpenBreakdown }), err
 }

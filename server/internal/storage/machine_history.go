@@ -24,7 +24,7 @@ const machineEventsQuery = `
 	UNION ALL
 	SELECT CASE status WHEN 'open' THEN 'breakdown' ELSE 'repair' END, effective_at, arrival_number, -1, visit_id, description,
 	       NULL, NULL, NULL, false, false, out_of_service AND status = 'open', NULL, NULL, NULL
-	FROM breakdowns JOIN visits ON visits.id = visit_id WHERE machine_id = @MachineID
+	FROM breakdowns WHERE machine_id = @MachineID
 	UNION ALL
 	SELECT 'movement', effective_at, arrival_number, record_index, visit_id, '',
 	       NULL, NULL, NULL, false, false, false, action, state, destination_venue_id

@@ -23,17 +23,16 @@ func (s *Store) ListMovements(ctx context.Context, state domain.MovementState, p
 	return findPage[domain.MovementSummary](s.selectMovementSummaries(ctx).Where("m.state = ?", state).Order(order), page)
 }
 
+// selectMovementSummaries reads names with subqueries, because planning more joins takes longer than the query.
 func (s *Store) selectMovementSummaries(ctx context.Context) *gorm.DB {
 	return s.db.WithContext(ctx).Table("movements m").
-		Select(`m.*, machines.code AS machine_code, v.receipt_number, users.display_name AS user_display_name,
-			origin.id AS origin_venue_id, origin.name AS origin_venue_name,
-			target.id AS target_venue_id, target.name AS target_venue_name,
-			location.id AS current_venue_id, location.name AS current_venue_name,
+		Select(`m.*, machines.code AS machine_code, v.receipt_number,
+			(SELECT display_name FROM users WHERE id = m.user_id) AS user_display_name,
+			origin_venue_id, (SELECT name FROM venues WHERE id = origin_venue_id) AS origin_venue_name,
+			destination_venue_id AS target_venue_id, (SELECT name FROM venues WHERE id = destination_venue_id) AS target_venue_name,
+			machines.venue_id AS current_venue_id, (SELECT name FROM venues WHERE id = machines.venue_id) AS current_venue_name,
 			m.state = 'pending' AND NOT machines.pending_movements @> jsonb_build_array(jsonb_build_object('id', m.id)) AS is_superseded`).
 		Joins("JOIN machines ON machines.id = m.machine_id").
 		Joins("JOIN visits v ON v.id = m.visit_id").
-		Joins("JOIN users ON users.id = m.user_id").
-		Joins("LEFT JOIN venues origin ON origin.id = v.venue_id AND m.action <> 'install'").
-		Joins("LEFT JOIN venues target ON target.id = m.destination_venue_id").
-		Joins("LEFT JOIN venues location ON location.id = machines.venue_id")
+		Joins("CROSS JOIN LATERAL (SELECT CASE WHEN m.action <> 'install' THEN v.venue_id END AS origin_venue_id) origin")
 }

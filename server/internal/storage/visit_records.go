@@ -20,6 +20,11 @@ type readingColumns struct {
 	domain.HistoryPosition
 }
 
+type breakdownColumns struct {
+	domain.Breakdown
+	domain.HistoryPosition
+}
+
 // InsertVisitRecords stores the visit's counted readings, cash operations, payments and breakdowns.
 func (s *Store) InsertVisitRecords(ctx context.Context, visit domain.StoredVisit) error {
 	counted := visit.GetCountedRecords()
@@ -33,6 +38,10 @@ func (s *Store) InsertVisitRecords(ctx context.Context, visit domain.StoredVisit
 			readings = append(readings, readingColumns{reading, visit.HistoryPosition})
 		}
 	}
+	var breakdowns []breakdownColumns
+	for _, breakdown := range counted.Breakdowns {
+		breakdowns = append(breakdowns, breakdownColumns{breakdown, visit.HistoryPosition})
+	}
 
 	db := s.db.WithContext(ctx)
 	if err := insertRecords(db, "readings", visit.ID, readings); err != nil {
@@ -44,7 +53,7 @@ func (s *Store) InsertVisitRecords(ctx context.Context, visit domain.StoredVisit
 	if err := insertRecords(db, "payments", visit.ID, counted.Payments); err != nil {
 		return err
 	}
-	return insertRecords(db, "breakdowns", visit.ID, counted.Breakdowns)
+	return insertRecords(db, "breakdowns", visit.ID, breakdowns)
 }
 
 // DeleteVisitRecords removes what InsertVisitRecords stored.

@@ -87,6 +87,10 @@ main,
   gap: 16px;
 }
 
+.with-aside.equal-height {
+  align-items: stretch;
+}
+
 @media (min-width: 1200px) {
   .with-aside {
     grid-template-columns: 340px minmax(0, 1fr);

@@ -26,6 +26,10 @@ td {
   border-top: 1px solid var(--border);
 }
 
+td:has(> small) {
+  padding-block: 8px;
+}
+
 tbody tr:hover {
   background: color-mix(in srgb, var(--background) 60%, transparent);
 }
@@ -122,8 +126,7 @@ tbody tr:has(:checked) {
   }
 
   .table-card > header,
-  th,
-  td {
+  .table-card :is(th, td) {
     padding: 5px 6px;
   }
 

@@ -42,7 +42,10 @@
     <tr>
       <td>{{.Name}}</td>
       {{range $field, $percent := $.Change}}
-      <td class="number"><span class="text-secondary">{{template "ownPercent" $row.GetPercent $field}} →</span> <strong>{{template "ownPercent" $percent}}</strong></td>
+      <td class="number">
+        <span class="text-secondary">{{template "ownPercent" $row.GetPercent $field}}</span>
+        {{if $.Change.ChangesField $row $field}}→ <strong>{{template "ownPercent" $percent}}</strong>{{end}}
+      </td>
       {{end}}
     </tr>
     {{end}}

@@ -22,7 +22,7 @@
   <div class="card"><dt>{{t "terms.taxRatePct"}}</dt><dd>{{formatPercent .TaxRatePct}}</dd></div>
   <div class="card"><dt>{{t "venues.lastVisit"}}</dt><dd>{{with .LastVisitAt}}{{formatDate .}}{{else}}{{t "common.never"}}{{end}}</dd></div>
 </dl>
-<div class="with-aside screen-only">
+<div class="with-aside equal-height screen-only">
   {{template "venueContract" .}}
   {{template "venueMachines" .}}
 </div>
