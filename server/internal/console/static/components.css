@@ -39,7 +39,7 @@
 :is(td, dd, .choice) small {
   display: block;
   color: var(--secondary);
-  font-size: 13px;
+  font-size: min(13px, 0.93em);
   font-weight: 400;
 }
 
@@ -51,6 +51,10 @@ td .text-warning {
 .number,
 .badge {
   white-space: nowrap;
+}
+
+.inline-block {
+  display: inline-block;
 }
 
 .icon {
@@ -141,12 +145,12 @@ td .text-warning {
 /* <dl class="stats">, with a <div class="card"> around each term and value. */
 .stats {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(180px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(170px, 1fr));
   gap: 16px;
 }
 
 .stats dd {
-  font-size: 24px;
+  font-size: clamp(20px, 2vw, 24px);
   font-weight: 700;
 }
 

@@ -107,6 +107,7 @@ main,
 
 .page-header {
   justify-content: space-between;
+  row-gap: 12px;
   min-height: 40px;
 }
 
@@ -268,6 +269,10 @@ main,
 
   .office main {
     padding: 0;
+  }
+
+  a {
+    color: inherit;
   }
 
   .office :is(.sidebar, .skip-link, .actions, .filters, .pager, .screen-only) {

@@ -56,6 +56,14 @@ tbody tr:has(:checked) {
   background: color-mix(in srgb, var(--primary) 8%, var(--card));
 }
 
+.toolbar + table th {
+  white-space: normal;
+}
+
+.wide-column {
+  width: 26%;
+}
+
 .select-cell {
   width: 32px;
   padding-right: 0;
@@ -93,15 +101,12 @@ tbody tr:has(:checked) {
 }
 
 .audit-table td {
+  padding-block: 8px;
   vertical-align: top;
 }
 
 .audit-table th:first-child {
   width: 170px;
-}
-
-.audit-table th:nth-child(2) {
-  width: 24%;
 }
 
 .audit-table ul {

@@ -17,8 +17,10 @@
   {{end}}
   {{template "filterField" ((.Filter.Field "action").WithLabel "audit.action").WithOptions .Actions}}
   {{template "filterField" ((.Filter.Field "userId").WithLabel "audit.user").WithOptions .Users}}
-  {{template "dayRangeFields" .Filter}}
-  <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  <div class="filters">
+    {{template "dayRangeFields" .Filter}}
+    <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  </div>
 </form>
 {{if .Rows}}
 <section class="card table-card">
@@ -26,7 +28,7 @@
     <thead>
       <tr>
         <th>{{t "audit.timeAndUser"}}</th>
-        <th>{{t "audit.record"}}</th>
+        <th class="wide-column">{{t "audit.record"}}</th>
         <th>{{t "audit.change"}}</th>
       </tr>
     </thead>

@@ -11,10 +11,12 @@
 <form class="filters" role="search">
   {{template "textField" (.Filter.Field "search").WithLabel "machines.search"}}
   {{template "textField" (.Filter.Field "venue").WithLabel "machines.venueSearch"}}
-  {{template "filterField" (.Filter.Field "kind").WithOptions .Kinds}}
-  {{template "filterField" ((.Filter.Field "location").WithLabel "machines.location").WithOptions .Locations}}
-  {{template "filterField" (.Filter.Field "status").WithOptions .Statuses}}
-  <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  <div class="filters">
+    {{template "filterField" (.Filter.Field "kind").WithOptions .Kinds}}
+    {{template "filterField" ((.Filter.Field "location").WithLabel "machines.location").WithOptions .Locations}}
+    {{template "filterField" (.Filter.Field "status").WithOptions .Statuses}}
+    <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  </div>
 </form>
 {{end}}
 {{if .Rows}}
@@ -24,7 +26,7 @@
     <thead>
       <tr>
         {{template "selectAllCell"}}
-        <th>{{t "field.code"}}</th>
+        <th class="wide-column">{{t "field.code"}}</th>
         <th>{{t "machines.location"}}</th>
         <th class="number">{{t "terms.managerSharePct"}}</th>
         <th class="number">{{t "terms.taxRatePct"}}</th>

@@ -5,7 +5,7 @@
 <form class="form" method="post">
   {{template "formHeader" .}}
   {{template "hiddenField" .Field "requestId"}}
-  <dl class="stats"><div class="card"><dt>{{t "field.residualDebtCents"}}</dt><dd>{{template "debt" $.Venue.ResidualDebtCents}}</dd></div></dl>
+  <dl class="stats">{{template "debtStat" $.Venue.ResidualDebtCents}}</dl>
   <section class="card field-grid">
     <div class="full-row">{{template "radioField" ((.Field "direction").WithLabel "debt.direction").WithOptions $.Directions}}</div>
     {{template "numberField" (.Field "amountCents").WithHint "debt.hint.amount"}}

@@ -17,7 +17,7 @@
 {{define "content"}}
 {{if not .Statement.PreviousURL}}
 <dl class="stats screen-only">
-  <div class="card"><dt>{{t "field.residualDebtCents"}}</dt><dd>{{template "debt" .ResidualDebtCents}}</dd></div>
+  {{template "debtStat" .ResidualDebtCents}}
   <div class="card"><dt>{{t "terms.managerSharePct"}}</dt><dd>{{formatPercent .ManagerSharePct}}</dd></div>
   <div class="card"><dt>{{t "terms.taxRatePct"}}</dt><dd>{{formatPercent .TaxRatePct}}</dd></div>
   <div class="card"><dt>{{t "venues.lastVisit"}}</dt><dd>{{with .LastVisitAt}}{{formatDate .}}{{else}}{{t "common.never"}}{{end}}</dd></div>

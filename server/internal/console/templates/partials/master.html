@@ -8,6 +8,14 @@
 {{- else}}<span class="badge success">{{t "status.active"}}</span>{{end -}}
 {{end}}
 
+{{/* The argument is a debt in cents. The parent is a <dl class="stats">. */}}
+{{define "debtStat"}}
+<div class="card">
+  {{if lt . 0}}<dt>{{t "venues.creditLabel"}}</dt><dd class="text-accent">{{formatMoney (negate .)}}</dd>
+  {{else}}<dt>{{t "field.residualDebtCents"}}</dt><dd>{{formatMoney .}}</dd>{{end}}
+</div>
+{{end}}
+
 {{define "machineStatus"}}<span class="badge {{if eq . "active"}}success{{else if eq . "outOfService"}}warning{{else}}secondary{{end}}">{{t (print "status." .)}}</span>{{end}}
 
 {{/* The argument is a machine's own percentage, or nil. */}}
@@ -41,4 +49,4 @@
 {{define "selectAllCell"}}<th class="select-cell screen-only"><input type="checkbox" aria-label="{{t "terms.tickPage"}}" data-select-all data-requires-script hidden></th>{{end}}
 
 {{/* The argument has a VisitID, a ReceiptNumber and a UserDisplayName. */}}
-{{define "visitReference"}}<small><a class="nowrap" href="{{buildPath "visits" .VisitID.String}}">{{.ReceiptNumber}}</a> · {{.UserDisplayName}}</small>{{end}}
+{{define "visitReference"}}<small><a class="nowrap" href="{{buildPath "visits" .VisitID.String}}">{{.ReceiptNumber}}</a> · <span class="inline-block">{{.UserDisplayName}}</span></small>{{end}}
