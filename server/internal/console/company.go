@@ -1,8 +1,6 @@
 package console
 
 import (
-	"net/http"
-
 	"tallyroute/server/internal/domain"
 	"tallyroute/server/internal/textform"
 )
@@ -13,7 +11,7 @@ func (h *handler) addCompanyRoutes(routes router) {
 }
 
 func showCompany(r *request) error {
-	return r.renderPage(http.StatusOK, "company", r.newForm(textform.FormatCompany(r.company.CompanyInput)))
+	return renderCompanyForm(r, r.newForm(textform.FormatCompany(r.company.CompanyInput)))
 }
 
 func (h *handler) updateCompany(r *request) error {
@@ -21,11 +19,12 @@ func (h *handler) updateCompany(r *request) error {
 	_, err := h.service.EditCompany(r, r.actor, func(stored domain.CompanyInput) (domain.CompanyInput, error) {
 		return mergeInput(submitted, textform.FormatCompany(stored), textform.ReadCompany)
 	})
-	if submitted.attachErrors(err) {
-		return r.renderPage(http.StatusUnprocessableEntity, "company", submitted)
-	}
 	if err != nil {
-		return err
+		return r.showRefusedForm(submitted, err, renderCompanyForm)
 	}
 	return r.redirectWithNotice(buildPath("company"), "common.saved")
+}
+
+func renderCompanyForm(r *request, f *form) error {
+	return r.renderPage(f.getStatus(), "company", f)
 }

@@ -31,12 +31,18 @@ func (h *handler) loadDeviceList(r *request, filter domain.DeviceFilter) (device
 	return deviceListView{newListView(r, page), h.service.GetCurrentTime()}, err
 }
 
+func (h *handler) getDevice(r *request) (domain.DeviceSummary, error) {
+	receiptSeries, err := r.parseIntegerParam("receiptSeries")
+	if err != nil {
+		return domain.DeviceSummary{}, err
+	}
+	return h.service.GetDevice(r, receiptSeries)
+}
+
 func (h *handler) newDeviceActivation() activation[domain.DeviceSummary] {
 	return activation[domain.DeviceSummary]{
 		messagePrefix: "devices",
-		getRecord: func(r *request) (domain.DeviceSummary, error) {
-			return h.service.GetDevice(r, r.Param("receiptSeries"))
-		},
+		getRecord:     h.getDevice,
 		getLink: func(device domain.DeviceSummary) (string, string) {
 			return device.FormatReceiptSeries() + " (" + device.UserDisplayName + ")", buildPath("users", "-", "devices")
 		},

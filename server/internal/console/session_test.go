@@ -111,6 +111,18 @@ func TestUnknownPathShowsNotFoundPage(t *testing.T) {
 	require.Equal(t, "Page not found", office.openPage("/console/unknown").getText("h1"))
 }
 
+func TestPagesOfUnknownRecordsAreNotFound(t *testing.T) {
+	t.Parallel()
+	server, office := openConsole(t)
+
+	for _, route := range server.Router.Routes() {
+		isRecordPage := strings.HasPrefix(route.Path, "/console") && route.Method == http.MethodGet && strings.Contains(route.Path, ":")
+		if isRecordPage {
+			require.Equal(t, http.StatusNotFound, office.openPage(route.Path).status, route.Path)
+		}
+	}
+}
+
 func (b *browser) disableRedirects() {
 	b.client.CheckRedirect = func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse }
 }

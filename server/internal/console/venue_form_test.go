@@ -49,6 +49,16 @@ func TestNewVenueCannotReuseAnID(t *testing.T) {
 	require.Equal(t, "This is already in use.", result.getFieldError("id"))
 }
 
+func TestNewVenueFormSubmittedTwiceSucceeds(t *testing.T) {
+	t.Parallel()
+	_, office := openConsole(t)
+	form := office.openPage("/console/venues/-/new")
+	values := fieldValues{"id": "V001", "name": "Bar Luna", "managerSharePct": "50", "taxRatePct": "20"}
+	form.submitForm("Save", values)
+
+	require.Equal(t, "Saved.", form.submitForm("Save", values).getText("[role=status]"))
+}
+
 func TestStaleVenueFormKeepsAnotherUsersChange(t *testing.T) {
 	t.Parallel()
 	server, staleForm := openVenueFormThenSetShare(t, 60)

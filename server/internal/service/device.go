@@ -7,8 +7,8 @@ import (
 	"tallyroute/server/internal/storage"
 )
 
-// GetDevice finds a device by its receipt series, without leading zeros, or returns CodeNotFound.
-func (s *Service) GetDevice(ctx context.Context, receiptSeries string) (domain.DeviceSummary, error) {
+// GetDevice finds a device by its receipt series, or returns CodeNotFound.
+func (s *Service) GetDevice(ctx context.Context, receiptSeries int64) (domain.DeviceSummary, error) {
 	return s.store.GetDeviceSummary(ctx, receiptSeries)
 }
 

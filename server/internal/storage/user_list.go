@@ -2,6 +2,7 @@ package storage
 
 import (
 	"context"
+	"strconv"
 
 	"gorm.io/gorm"
 
@@ -22,8 +23,9 @@ func (s *Store) ListUserSummaries(ctx context.Context, filter domain.UserFilter,
 }
 
 // GetDeviceSummary returns CodeNotFound for an unknown receiptSeries.
-func (s *Store) GetDeviceSummary(ctx context.Context, receiptSeries string) (domain.DeviceSummary, error) {
-	return takeRow[domain.DeviceSummary](s.selectDeviceSummaries(ctx).Where("receipt_series::text = ?", receiptSeries), "device", receiptSeries)
+func (s *Store) GetDeviceSummary(ctx context.Context, receiptSeries int64) (domain.DeviceSummary, error) {
+	query := s.selectDeviceSummaries(ctx).Where("receipt_series = ?::bigint", receiptSeries)
+	return takeRow[domain.DeviceSummary](query, "device", strconv.FormatInt(receiptSeries, 10))
 }
 
 // ListDevices returns one page of devices: those in use first, and among them the longest without a sync.
