@@ -17,6 +17,7 @@ type Change struct {
 }
 
 // FormatChanges lists what row sets, in the order of the schema's columns.
+// For a new record it omits empty text, and the field that is PlannedRow.Name.
 func (schema *Schema) FormatChanges(l *locale.Locale, row PlannedRow) ([]Change, error) {
 	fieldChanges, err := row.DiffFields()
 	if err != nil {
@@ -28,7 +29,7 @@ func (schema *Schema) FormatChanges(l *locale.Locale, row PlannedRow) ([]Change,
 	var changes []Change
 	for _, column := range schema.Columns {
 		index := slices.IndexFunc(fieldChanges, func(change domain.FieldChange) bool { return change.Field == column.Field })
-		if index < 0 || row.Outcome == OutcomeNew && fieldChanges[index].To == "" {
+		if index < 0 || row.Outcome == OutcomeNew && (fieldChanges[index].To == "" || column.isRowName) {
 			continue
 		}
 		change := Change{Label: column.GetLabel(l), To: column.formatValue(l, fieldChanges[index].To)}

@@ -32,6 +32,7 @@ type Column struct {
 	IsRequired bool // For a new record.
 
 	valueType valueType
+	isRowName bool
 	choices   []choice
 	// defaultText is a new record's value. If it is set, a blank cell counts as a missing column.
 	defaultText string

@@ -42,6 +42,11 @@ type PlannedRow struct {
 	before, after any // before is nil for a new record.
 }
 
+// IsWritable reports whether the plan has changes and no errors.
+func (plan *Plan) IsWritable() bool {
+	return plan.Errors.Count == 0 && plan.Counts.New+plan.Counts.Changed > 0
+}
+
 // CalculateFingerprint returns the same text for two plans of one file if they make the same changes.
 func (plan *Plan) CalculateFingerprint() (string, error) {
 	hash := sha256.New()

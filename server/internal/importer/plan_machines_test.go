@@ -60,6 +60,12 @@ func TestInvalidMachineNamesRowColumnAndCause(t *testing.T) {
 	}
 }
 
+func TestErrorsAreListedInFileOrder(t *testing.T) {
+	plan := planMachines(machineHeader + "\nM1,,flipper,1")
+
+	require.Equal(t, []string{"B2 brokenRule", "C2 choice"}, describeProblems(t, plan.Errors))
+}
+
 func TestMetersOfStoredMachineGetWarningIfTheyDiffer(t *testing.T) {
 	for meters, expectedWarnings := range map[string][]string{"1000,400": nil, "25000,9000": nil, "1500,400": {"B2 ignoredOpeningMeters"}} {
 		plan := planStoredMachine(t, "id,lastIn,lastOut\nM001,"+meters)

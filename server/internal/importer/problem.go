@@ -1,6 +1,8 @@
 package importer
 
 import (
+	"cmp"
+	"slices"
 	"strings"
 
 	"github.com/xuri/excelize/v2"
@@ -98,7 +100,12 @@ func (problems *Problems) addProblem(problem Problem) {
 	if problems.Count++; problems.Count <= maxListedProblemCount {
 		problem.Text = truncateText(problem.Text)
 		problems.Listed = append(problems.Listed, problem)
+		slices.SortStableFunc(problems.Listed, compareLocations)
 	}
+}
+
+func compareLocations(first, second Problem) int {
+	return cmp.Or(first.RowNumber-second.RowNumber, len(first.ColumnName)-len(second.ColumnName), cmp.Compare(first.ColumnName, second.ColumnName))
 }
 
 func newSourceColumn(columnNumber int, header string) SourceColumn {

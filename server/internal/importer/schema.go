@@ -34,7 +34,7 @@ var (
 // Venues is the Schema of domain.VenueInput, with the id and the opening debt.
 var Venues = newSchema(domain.EntityVenue, "venues", []*Column{
 	{Field: idField, valueType: typeCode, IsRequired: true, aliases: listFieldNames("venueId")},
-	{Field: "name", valueType: typeText, IsRequired: true},
+	{Field: "name", valueType: typeText, IsRequired: true, isRowName: true},
 	{Field: "town", valueType: typeText},
 	{Field: "managerName", valueType: typeText},
 	{Field: "managerSharePct", valueType: typePercent, IsRequired: true, similarHeaders: similarShareHeaders},
@@ -60,7 +60,7 @@ var Venues = newSchema(domain.EntityVenue, "venues", []*Column{
 var Machines = newSchema(domain.EntityMachine, "machines", []*Column{
 	{Field: idField, valueType: typeCode, IsRequired: true, aliases: []string{"machineId", "id apparecchio"}},
 	{Field: "venueId", valueType: typeCode, similarHeaders: []string{"venue", "locale", "venue code", "codice locale"}},
-	{Field: "code", valueType: typeCode, IsRequired: true},
+	{Field: "code", valueType: typeCode, IsRequired: true, isRowName: true},
 	{Field: "kind", valueType: typeChoice, choices: buildChoices("kind", domain.MachineKinds), IsRequired: true},
 	{Field: "serial", valueType: typeCode},
 	{Field: "meterMultiplier", valueType: typeMultiplier, IsRequired: true, similarHeaders: []string{"multiplier", "moltiplicatore", "valore scatto"}},

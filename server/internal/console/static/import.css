@@ -6,6 +6,10 @@ code {
     monospace;
 }
 
+.badge + small {
+  margin-top: 4px;
+}
+
 .import-steps {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(360px, 100%), 1fr));

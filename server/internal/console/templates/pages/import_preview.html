@@ -2,10 +2,13 @@
 
 {{define "head"}}<link rel="stylesheet" href="/console/static/import.css">{{end}}
 
-{{define "subtitle"}}<span class="import-file-name">{{.FileName}}{{with .Plan.SheetName}} · {{t "import.sheet" "Name" .}}{{end}}</span>{{end}}
+{{define "subtitle"}}
+<span class="import-file-name">{{.FileName}}{{with .Plan.SheetName}} · {{t "import.sheet" "Name" .}}{{end}}</span>
+{{if .Plan.IsWritable}}<span class="badge">{{t "import.notConfirmed"}}</span>{{end}}
+{{end}}
 
 {{define "actions"}}
-{{if and (not .Plan.Errors.Count) (or .Plan.Counts.New .Plan.Counts.Changed)}}
+{{if .Plan.IsWritable}}
 <a class="button" href="{{buildPath "import" .Plan.Schema.Name}}">{{t "common.cancel"}}</a>
 <form method="post">
   <input type="hidden" name="fingerprint" value="{{.Fingerprint}}">
@@ -17,7 +20,7 @@
 {{end}}
 
 {{define "content"}}
-{{if .IsRefreshed}}<p class="banner warning" role="alert">{{template "icon" "alert"}}{{t "import.refreshed"}}</p>{{end}}
+{{if and .IsRefreshed .Plan.IsWritable}}<p class="banner warning" role="alert">{{template "icon" "alert"}}{{t "import.refreshed"}}</p>{{end}}
 {{if .Plan.Errors.Count}}
 <p class="banner danger" role="alert">{{template "icon" "alert"}}{{t "import.refused"}}</p>
 <section class="card table-card" id="errors">
@@ -26,7 +29,7 @@
 </section>
 {{template "importNotes" .Plan}}
 {{else}}
-{{if not (or .Plan.Counts.New .Plan.Counts.Changed)}}<p class="banner" role="status">{{template "icon" "check"}}{{t "import.nothingToDo"}}</p>{{end}}
+{{if not .Plan.IsWritable}}<p class="banner" role="status">{{template "icon" "check"}}{{t "import.nothingToDo"}}</p>{{end}}
 <nav class="import-outcomes" aria-label="{{t "import.outcome"}}">
   {{range .Outcomes}}
   <a class="card" href="?outcome={{.Outcome}}" {{if eq (print .Outcome) (index $.Filter.Values "outcome")}}aria-current="true"{{end}}>

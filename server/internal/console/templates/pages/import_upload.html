@@ -52,7 +52,8 @@
       <tr>
         <td class="nowrap"><strong>{{.GetLabel getLocale}}</strong>{{if .IsRequired}} <span class="badge">{{t "import.required"}}</span>{{end}}</td>
         <td class="text-secondary"><code>{{.Field}}</code></td>
-        <td>{{range .ListChoiceLabels getLocale}}<span class="badge secondary">{{.}}</span> {{end}}{{t (print "import.hint." $name "." .Field)}}</td>
+        {{$hint := t (print "import.hint." $name "." .Field)}}
+        <td>{{with .ListChoiceLabels getLocale}}{{range .}}<span class="badge secondary">{{.}}</span> {{end}}<small>{{$hint}}</small>{{else}}{{$hint}}{{end}}</td>
       </tr>
       {{end}}
     </tbody>
