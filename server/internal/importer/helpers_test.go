@@ -127,13 +127,14 @@ func encodeWorkbook(t testing.TB, workbook *excelize.File) []byte {
 }
 
 // encodeRowsXML returns a workbook whose calculation is pending, with the header "id, openingDebt" above rowsXML.
+// The name of its worksheet part differs in case from the reference to it, as some programs write it.
 func encodeRowsXML(t testing.TB, rowsXML string) []byte {
 	t.Helper()
 	const headerXML = `<row><c t="str"><v>id</v></c><c t="str"><v>openingDebt</v></c></row>`
 	return encodeZip(t, map[string]string{
 		"xl/workbook.xml":            `<workbook><sheets><sheet name="Data" id="r1"/></sheets><calcPr fullCalcOnLoad="1"/></workbook>`,
 		"xl/_rels/workbook.xml.rels": `<Relationships><Relationship Id="r1" Type="types/worksheet" Target="/xl/data.xml"/></Relationships>`,
-		"xl/data.xml":                `<worksheet><sheetData>` + headerXML + rowsXML + `</sheetData></worksheet>`,
+		"xl/Data.xml":                `<worksheet><sheetData>` + headerXML + rowsXML + `</sheetData></worksheet>`,
 	})
 }
 

@@ -18,26 +18,33 @@ var escapePattern = regexp.MustCompile(`_x[0-9A-Fa-f]{4}_`)
 
 // archive is the zip container of an XLSX file.
 type archive struct {
-	files          *zip.Reader
-	remainingBytes int64
+	files          map[string]*zip.File // by path in lower case, since part names are case-insensitive
+	remainingBytes uint64
+}
+
+func newArchive(reader *zip.Reader) archive {
+	files := make(map[string]*zip.File, len(reader.File))
+	for _, file := range reader.File {
+		files[strings.ToLower(strings.ReplaceAll(file.Name, `\`, "/"))] = file
+	}
+	return archive{files: files, remainingBytes: maxUncompressedBytes}
 }
 
 // readPart passes one part to read. archive/zip fails on a part that exceeds its declared size.
-func (a *archive) readPart(path string, read func(part io.Reader) error) (err error) {
-	file, err := a.files.Open(path)
-	if err != nil {
-		return err
+func (a *archive) readPart(path string, read func(part io.Reader) error) error {
+	file, exists := a.files[strings.ToLower(path)]
+	if !exists {
+		return errCorrupt
 	}
-	defer func() { err = errors.Join(err, file.Close()) }()
-	info, err := file.Stat()
-	if err != nil {
-		return err
-	}
-	if info.Size() < 0 || info.Size() > a.remainingBytes {
+	if file.UncompressedSize64 > a.remainingBytes {
 		return &Error{Cause: CauseContentTooLarge}
 	}
-	a.remainingBytes -= info.Size()
-	return read(file)
+	a.remainingBytes -= file.UncompressedSize64
+	part, err := file.Open()
+	if err != nil {
+		return err
+	}
+	return errors.Join(read(part), part.Close())
 }
 
 func (a *archive) decodePart(path string, target any) error {

@@ -5,7 +5,6 @@ import (
 	"bytes"
 	"encoding/xml"
 	"errors"
-	"io/fs"
 	"maps"
 	"path"
 	"slices"
@@ -54,10 +53,10 @@ func readXLSX(content []byte, limits *quota) ([]Sheet, error) {
 	if err != nil {
 		return nil, errCorrupt
 	}
-	if _, err := fs.Stat(files, workbookPath); err != nil {
+	book := workbook{archive: newArchive(files)}
+	if book.files[workbookPath] == nil {
 		return nil, &Error{Cause: CauseUnsupportedFormat}
 	}
-	book := workbook{archive: archive{files: files, remainingBytes: maxUncompressedBytes}}
 	sheets, err := book.readSheets(limits)
 	if refusal, isRefusal := errors.AsType[*Error](err); isRefusal {
 		return nil, refusal
