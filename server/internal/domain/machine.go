@@ -63,15 +63,14 @@ type MachineInput struct {
 type Machine struct {
 	ID string `json:"id"`
 	MachineInput
-	OpeningIn          *int64            `json:"-"`
-	OpeningOut         *int64            `json:"-"`
-	LastReadAt         *time.Time        `json:"lastReadAt"`
-	OpenBreakdowns     []OpenBreakdown   `json:"openBreakdowns" gorm:"serializer:json"`
-	PendingMovements   []PendingMovement `json:"pendingMovements" gorm:"serializer:json"`
-	MedianDailyInCents *int64            `json:"medianDailyInCents"`
-	MedianPayoutPct    *float64          `json:"medianPayoutPct"`
-	SearchText         string            `json:"-"`
-	UpdatedAt          time.Time         `json:"updatedAt" gorm:"->"`
+	MachineMedians
+	OpeningIn        *int64            `json:"-"`
+	OpeningOut       *int64            `json:"-"`
+	LastReadAt       *time.Time        `json:"lastReadAt"`
+	OpenBreakdowns   []OpenBreakdown   `json:"openBreakdowns" gorm:"serializer:json"`
+	PendingMovements []PendingMovement `json:"pendingMovements" gorm:"serializer:json"`
+	SearchText       string            `json:"-"`
+	UpdatedAt        time.Time         `json:"updatedAt" gorm:"->"`
 }
 
 // OpenBreakdown is a fault that no visit has marked fixed.

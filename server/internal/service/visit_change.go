@@ -103,10 +103,15 @@ func (c *visitChange) loadMeterWindows(ctx context.Context) (map[string]domain.M
 }
 
 func (c *visitChange) updateMachines(ctx context.Context, windows map[string]domain.MeterWindow, hasMovements bool) error {
+	medians, err := c.tx.CalculateMachineMedians(ctx, listKeys(windows))
+	if err != nil {
+		return err
+	}
 	machines := maps.Clone(c.machines)
 	for machineID, window := range windows {
 		machine := machines[machineID]
 		machine.UpdateLastReadings(window)
+		machine.MachineMedians = medians[machineID]
 		machines[machineID] = machine
 	}
 	if len(c.getPreviousRecords().Breakdowns)+len(c.current.Breakdowns) > 0 {

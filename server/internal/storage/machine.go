@@ -65,10 +65,11 @@ func (s *Store) UpdateDerivedMachineColumns(ctx context.Context, machines map[st
 	}
 	return s.db.WithContext(ctx).Exec(`
 		UPDATE machines
-		SET (venue_id, status, last_in, last_out, last_read_at, open_breakdowns, pending_movements) = (
+		SET (venue_id, status, last_in, last_out, last_read_at, open_breakdowns, pending_movements,
+		     median_daily_in_cents, median_payout_pct) = (
 			SELECT * FROM jsonb_to_record(?::jsonb -> machines.id) AS (
 				"venueId" text, status text, "lastIn" bigint, "lastOut" bigint, "lastReadAt" timestamptz,
-				"openBreakdowns" jsonb, "pendingMovements" jsonb))
+				"openBreakdowns" jsonb, "pendingMovements" jsonb, "medianDailyInCents" bigint, "medianPayoutPct" double precision))
 		WHERE id IN ?`, string(encoded), slices.Collect(maps.Keys(machines))).Error
 }
 
