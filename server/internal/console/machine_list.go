@@ -13,10 +13,12 @@ type machineListView struct {
 	Kinds     []option
 	Statuses  []option
 	Locations []option
+	LabelsURL string
 }
 
 func (h *handler) addMachineRoutes(routes router) {
 	routes.get("/machines", h.listMachines)
+	routes.get("/machines/-/labels", h.showMachineLabels)
 	routes.get("/machines/-/new", h.showNewMachineForm)
 	routes.post("/machines/-/new", h.createMachine)
 	routes.get("/machines/:id", h.showMachine)
@@ -40,6 +42,7 @@ func (h *handler) listMachines(r *request) error {
 		Kinds:     buildOptions(r.locale, "kind", domain.MachineKinds),
 		Statuses:  buildOptions(r.locale, "status", domain.MachineStatuses),
 		Locations: buildOptions(r.locale, "machines.location", domain.MachineLocations),
+		LabelsURL: buildLabelsURL(r),
 	})
 }
 

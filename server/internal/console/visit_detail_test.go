@@ -133,3 +133,15 @@ func TestReplacedRevisionShowsWhyItWasRejected(t *testing.T) {
 
 	require.Contains(t, office.openVisit(visit).getText("#revisions li:last-child"), "Rejected: Check the meters")
 }
+
+func TestVisitShowsTheArithmeticOfAMeterReset(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 310, func(reading *domain.Reading) {
+		reading.MeterReset = &domain.MeterReset{FinalIn: 1200, FinalOut: 450, InitialIn: 10}
+	}).Submit()
+
+	detail := office.openPage("/console/visits/" + visit.ID.String())
+
+	require.Contains(t, detail.getText("main"), "In: (1,200 − 1,000) + (310 − 10) = 500")
+}

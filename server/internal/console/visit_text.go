@@ -1,6 +1,7 @@
 package console
 
 import (
+	"fmt"
 	"slices"
 	"strings"
 
@@ -64,6 +65,10 @@ func (f visitFormatter) DescribeReading(reading domain.Reading) string {
 	texts := []string{formatPointee(reading.MeterReset, f.describeMeterReset)}
 	if reading.PrevIn == nil {
 		texts = append(texts, l.Translate("visits.baseline"))
+	} else if reset := reading.MeterReset; reset != nil {
+		texts = append(texts,
+			f.formatResetSum("machines.in", *reading.PrevIn, reset.FinalIn, reset.InitialIn, reading.In),
+			f.formatResetSum("machines.out", *reading.PrevOut, reset.FinalOut, reset.InitialOut, reading.Out))
 	}
 	if reading.Rollover {
 		texts = append(texts, l.Translate("flag.rollover"))
@@ -80,6 +85,14 @@ func (f visitFormatter) DescribeReading(reading domain.Reading) string {
 func (f visitFormatter) describeMeterReset(reset domain.MeterReset) string {
 	return f.locale.Translate("visits.meterReset",
 		"Final", f.formatMeterPair(reset.FinalIn, reset.FinalOut), "Initial", f.formatMeterPair(reset.InitialIn, reset.InitialOut))
+}
+
+// formatResetSum writes out the units of the old meter plus those of the new one.
+func (f visitFormatter) formatResetSum(labelID string, previous, final, initial, current int64) string {
+	formatNumber := f.locale.FormatNumber
+	return fmt.Sprintf("%s: (%s − %s) + (%s − %s) = %s", f.locale.Translate(labelID),
+		formatNumber(final), formatNumber(previous), formatNumber(current), formatNumber(initial),
+		formatNumber(final-previous+current-initial))
 }
 
 func (f visitFormatter) formatMeterPair(in, out int64) string {

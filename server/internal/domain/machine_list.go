@@ -32,6 +32,8 @@ var MachineLocations = []MachineLocation{LocationVenue, LocationWarehouse}
 
 // MachineFilter narrows the machine list. A zero field matches every machine.
 type MachineFilter struct {
+	ID          string
+	VenueID     string
 	Search      string
 	VenueSearch string
 	Kind        MachineKind

@@ -28,6 +28,12 @@ func (s *Store) selectMachineSummaries(ctx context.Context) *gorm.DB {
 
 func (s *Store) applyMachineFilter(query *gorm.DB, filter domain.MachineFilter) *gorm.DB {
 	query = applySearch(query, "machines.search_text", filter.Search)
+	if filter.ID != "" {
+		query = query.Where("machines.id = ?", filter.ID)
+	}
+	if filter.VenueID != "" {
+		query = query.Where("machines.venue_id = ?", filter.VenueID)
+	}
 	if filter.VenueSearch != "" {
 		venueIDs := applySearch(s.db.Table("venues").Select("venues.id"), "venues.search_text", filter.VenueSearch)
 		query = query.Where("machines.venue_id IN (?)", venueIDs)

@@ -9,6 +9,7 @@
 {{define "actions"}}
 {{if eq .Status "removed"}}<a class="button" href="{{buildPath "machines" .ID "reactivate"}}">{{t "common.reactivate"}}</a>
 {{else}}<a class="button" href="{{buildPath "machines" .ID "deactivate"}}">{{t "common.deactivate"}}</a>{{end}}
+<a class="button" href="/console/machines/-/labels?id={{.ID}}">{{t "labels.single"}}</a>
 <a class="button" href="{{buildPath "machines" .ID "meters"}}">{{t "machines.meters.action"}}</a>
 <a class="button" href="{{buildPath "machines" .ID "move"}}">{{t "machines.move.action"}}</a>
 <a class="button primary" href="{{buildPath "machines" .ID "edit"}}">{{t "common.edit"}}</a>

@@ -1,6 +1,7 @@
 {{define "title"}}{{t "nav.machines"}}{{end}}
 
 {{define "actions"}}
+{{if .Rows}}<a class="button" href="{{.LabelsURL}}">{{template "icon" "print"}}{{t "labels.title"}}</a>{{end}}
 <a class="button" href="/console/import/machines">{{template "icon" "import"}}{{t "machines.import"}}</a>
 <a class="button" href="/console/machines/-/new?kind=changeMachine">{{template "icon" "add"}}{{t "machines.newChangeMachine"}}</a>
 <a class="button primary" href="/console/machines/-/new">{{template "icon" "add"}}{{t "machines.new"}}</a>
@@ -57,7 +58,7 @@
   <span class="tile">{{template "icon" "machines"}}</span>
   <h2>{{t "machines.empty.title"}}</h2>
   <p>{{t "machines.empty.message"}}</p>
-  <div class="actions">{{template "actions"}}</div>
+  <div class="actions">{{template "actions" .}}</div>
 </section>
 {{end}}
 {{end}}

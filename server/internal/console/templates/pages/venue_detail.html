@@ -47,7 +47,10 @@
 <section class="card table-card" id="machines">
   <header>
     <h2>{{t "nav.machines"}}{{with .Machines}} <span class="badge secondary">{{len .}}</span>{{end}}</h2>
-    <a href="/console/machines/-/new?venueId={{.ID}}">{{t "venues.addMachine"}}</a>
+    <div class="actions">
+      {{if .Machines}}<a class="button small" href="/console/machines/-/labels?venueId={{.ID}}">{{t "labels.title"}}</a>{{end}}
+      <a class="button small" href="/console/machines/-/new?venueId={{.ID}}">{{t "venues.addMachine"}}</a>
+    </div>
   </header>
   {{if .Machines}}
   <div class="scroll-region">
