@@ -46,6 +46,7 @@ function createFormatter(language: Language, currency: string) {
 
   return {
     groupSeparator,
+    currency,
     currencySymbol: currencyFormat.format(0).replace(/[\d\s.,]/g, ''),
     formatMoney,
     /** Also marks a positive amount with a sign. */

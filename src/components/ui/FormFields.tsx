@@ -55,20 +55,23 @@ export function FormAmountField<Values extends FieldValues, Output>({
   size = 'regular',
   ...props
 }: FormTextFieldProps<Values, Output> & { size?: 'regular' | 'large' }) {
+  const inputProps = useAmountInputProps(size);
+  return <FormTextField {...inputProps} {...props} style={[inputProps.style, props.style]} />;
+}
+
+/** The props that make a TextField an amount field. */
+export function useAmountInputProps(size: 'regular' | 'large') {
   const { currencySymbol, formatAmountInput } = useFormatter();
-  return (
-    <FormTextField
-      inputMode="decimal"
-      placeholder={formatAmountInput(0)}
-      leading={
-        <AppText variant={size === 'large' ? 'figure' : 'row'} tone="secondary">
-          {currencySymbol}
-        </AppText>
-      }
-      {...props}
-      style={[styles.amount, size === 'large' && styles.largeAmount, props.style]}
-    />
-  );
+  return {
+    inputMode: 'decimal' as const,
+    placeholder: formatAmountInput(0),
+    leading: (
+      <AppText variant={size === 'large' ? 'figure' : 'row'} tone="secondary">
+        {currencySymbol}
+      </AppText>
+    ),
+    style: [styles.amount, size === 'large' && styles.largeAmount],
+  };
 }
 
 export function FormChipField<Values extends FieldValues, Output>({

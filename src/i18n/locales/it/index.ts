@@ -1,3 +1,4 @@
+export { cashCount } from './cashCount';
 export { common } from './common';
 export { entries } from './entries';
 export { errors } from './errors';
