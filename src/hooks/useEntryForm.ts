@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
@@ -46,6 +46,13 @@ export function useEntryForm<Type extends EntryRecordType, Values extends FieldV
   const formKey = `${entryKind}/${recordId ?? fixedBreakdownId ?? 'new'}`;
   const { form, hasUnsavedInput, discardDraft } = useDraftForm({ visitId, formKey, schema, savedValues });
   const leaveGuard = useLeaveGuard(hasUnsavedInput, discardDraft);
+
+  // One field's value can decide whether another is required, and the form revalidates only the changed one.
+  const { subscribe, trigger } = form;
+  const { isSubmitted } = form.formState;
+  useEffect(() => {
+    if (isSubmitted) return subscribe({ formState: { values: true }, callback: () => void trigger() });
+  }, [isSubmitted, subscribe, trigger]);
 
   function storeRecord(input: Omit<RecordOf<Type>, 'id'>): void {
     const record = { ...input, id } as RecordOf<Type>;

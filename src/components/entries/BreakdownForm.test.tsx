@@ -93,6 +93,15 @@ describe('marking an earlier breakdown fixed', () => {
     expect(screen.queryByRole('button', { name: EARLIER_BREAKDOWN_ROW })).toBeNull();
   });
 
+  test('clears the error of a missing description', async () => {
+    await renderEntryForm('Breakdown', { machines: [buildBrokenMachine()] });
+    await pressButton('Save');
+
+    await selectOption(/^Mark as fixed/);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('submits its id', async () => {
     const { runtime, visitId } = await renderEntryForm('Breakdown', { machines: [buildBrokenMachine()] });
 

@@ -32,7 +32,7 @@ export function FormMachineField<Values extends FieldValues, Output>({
     <PickerField
       ref={ref}
       label={t(isOptional ? 'machine.picker.optionalLabel' : 'machine.picker.label')}
-      error={isOptional ? undefined : error}
+      error={error}
       placeholder={t('machine.picker.placeholder')}
       placeholderIcon="dice-outline"
       selection={machine ? getMachineRowContent(t, machine) : null}
