@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ICONS_BY_ENTRY_KIND } from './entryIcons';
 import { ENTRY_KINDS, type EntryKind } from '../../domain/visit/records';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
@@ -11,13 +12,14 @@ import { Touchable } from '../ui/Touchable';
 /** One button for each entry form. The row wraps when large text makes it too wide. */
 export function EntryActionRow({ onSelect }: { onSelect: (entryKind: EntryKind) => void }) {
   const { t } = useTranslation();
+  const tileSize = useCompactLayout() ? 'regular' : 'button';
   return (
     <View style={styles.row}>
       {ENTRY_KINDS.map((entryKind) => {
         const label = t(`entries.kind.${entryKind}`);
         return (
           <Touchable key={entryKind} label={label} onPress={() => onSelect(entryKind)} style={styles.action}>
-            <IconTile icon={ICONS_BY_ENTRY_KIND[entryKind]} size="button" />
+            <IconTile icon={ICONS_BY_ENTRY_KIND[entryKind]} size={tileSize} />
             <AppText variant="badge" align="center">
               {label.replace('/', ' /\n')}
             </AppText>
@@ -29,6 +31,12 @@ export function EntryActionRow({ onSelect }: { onSelect: (entryKind: EntryKind) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.md },
-  action: { flexGrow: 1, minWidth: '19%', alignItems: 'center', gap: spacing.xs, paddingHorizontal: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    columnGap: 2,
+    marginHorizontal: -spacing.xs,
+  },
+  action: { flexGrow: 1, minWidth: '16.5%', alignItems: 'center', gap: spacing.xs },
 });

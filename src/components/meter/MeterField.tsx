@@ -7,7 +7,7 @@ import { joinCaption } from '../../domain/text';
 import type { Machine } from '../../domain/types';
 import type { MeterFieldResult, MeterFormValues } from '../../domain/visit/meterForm';
 import { useFormatter } from '../../hooks/useFormatter';
-import { typography } from '../../theme';
+import { spacing, typography } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
 import { TextField } from '../ui/TextField';
@@ -60,7 +60,7 @@ export function MeterField({ form, machine, meterName, result, ...inputProps }: 
   const error = getError();
   return (
     <View style={styles.field}>
-      <Row spread>
+      <Row spread style={styles.labels}>
         <AppText variant="lineStrong">{t(`meter.${meterName}`)}</AppText>
         {previous !== null && (
           <AppText variant="caption" tone="secondary">
@@ -91,6 +91,7 @@ export function MeterField({ form, machine, meterName, result, ...inputProps }: 
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  labels: { columnGap: spacing.xs },
   input: {
     minHeight: 58,
     paddingHorizontal: 0,

@@ -9,7 +9,7 @@ import { evaluateMeterField, type MeterFormValues } from '../../domain/visit/met
 import { spacing } from '../../theme';
 
 /** The width of one digit in a meter field, with its part of the group separators. */
-const DIGIT_WIDTH = 17;
+const DIGIT_WIDTH = 18;
 
 interface MeterFieldsProps {
   form: MeterForm;

@@ -8,6 +8,9 @@ import type { Tone } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
+/** A longer net takes a smaller font, so that it fits a narrow phone. */
+const MAX_DISPLAY_LENGTH = 13;
+
 interface NetCardProps {
   machine: Machine;
   inResult: MeterFieldResult;
@@ -48,7 +51,12 @@ export function NetCard({ machine, inResult, outResult }: NetCardProps) {
         <AppText variant="label" tone={tone} align="center">
           {label}
         </AppText>
-        <AppText variant="display" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant={value.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {value}
         </AppText>
         <AppText variant="caption" tone="secondary" align="center">

@@ -11,6 +11,8 @@ import { spacing, type Tone } from '../../theme';
 
 /** A longer value at the end of the row would leave the subtitle too narrow. */
 const MAX_TRAILING_VALUE_LENGTH = 11;
+/** The characters of a title and a badge that fit one line on a narrow phone. */
+const MAX_COMPACT_TITLE_LINE_LENGTH = 20;
 
 export interface ListRowContent {
   title: string;
@@ -71,7 +73,9 @@ function ListRowCells({
   isSelected,
 }: ListRowProps) {
   const isCompact = useCompactLayout();
-  const isBadgeBelow = isCompact || Boolean(trailing || value);
+  const isBadgeBelow =
+    Boolean(trailing || value) ||
+    (isCompact && title.length + (badge?.label.length ?? 0) > MAX_COMPACT_TITLE_LINE_LENGTH);
   const isValueBesideTitle = isCompact || (value?.text.length ?? 0) > MAX_TRAILING_VALUE_LENGTH;
   const valueText = value && (
     <AppText variant="lineStrong" tone={value.tone} align="right">
@@ -86,6 +90,7 @@ function ListRowCells({
         <Row spread style={styles.titleLine}>
           <AppText variant="row">{title}</AppText>
           {isValueBesideTitle && valueText}
+          {badge && !isBadgeBelow && isCompact && <Badge {...badge} />}
         </Row>
         {subtitle ? (
           <Row style={styles.subtitleLine}>
@@ -97,7 +102,7 @@ function ListRowCells({
         ) : null}
         {badge && isBadgeBelow && <Badge {...badge} />}
       </View>
-      {badge && !isBadgeBelow && <Badge {...badge} />}
+      {badge && !isBadgeBelow && !isCompact && <Badge {...badge} />}
       {!isValueBesideTitle && valueText}
       {trailing}
       {isSelected !== undefined && (

@@ -10,6 +10,9 @@ import { useAction } from '../../hooks/useAction';
 import { useStyles } from '../../hooks/useTheme';
 import { type Colors, spacing } from '../../theme';
 
+/** A longer title takes a smaller font, so that it fits a narrow phone's header. */
+const MAX_HEADING_LENGTH = 32;
+
 interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -88,7 +91,11 @@ function HeaderScreen({
       <View style={[styles.header, styles.stackHeader]}>
         {leading}
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={title.length > MAX_HEADING_LENGTH ? 'lineStrong' : 'heading'}
+            numberOfLines={3}
+          >
             {title}
           </AppText>
           {subtitle ? (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DebtStat } from './DebtStat';
 import type { Venue } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card, Divider } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -27,7 +28,7 @@ export function VenueTermsCard({ venue, debtCents }: { venue: Venue; debtCents: 
         </View>
       </Row>
       <Divider />
-      <Row spread>
+      <Row spread style={styles.terms}>
         <Stat label={t('venues.detail.share')} value={formatPercent(venue.managerSharePct)} />
         <Stat label={t('venues.detail.tax')} value={formatPercent(venue.taxRatePct)} />
         <DebtStat debtCents={debtCents} />
@@ -43,4 +44,5 @@ export function VenueTermsCard({ venue, debtCents }: { venue: Venue; debtCents: 
 
 const styles = StyleSheet.create({
   manager: { flex: 1 },
+  terms: { rowGap: spacing.sm },
 });

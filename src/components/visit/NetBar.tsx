@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useTheme';
 import { type Colors, radius, spacing } from '../../theme';
@@ -9,30 +10,44 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 
+/** A longer net takes a smaller font, so that it stays beside the button. */
+const MAX_FIGURE_LENGTHS = { compact: 11, regular: 14 };
+
 export function NetBar({ netCents, onClose }: { netCents: number; onClose: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const net = useFormatter().formatMoney(netCents);
+  const maxFigureLength = MAX_FIGURE_LENGTHS[useCompactLayout() ? 'compact' : 'regular'];
 
   return (
     <Row spread style={[styles.bar, { marginBottom: insets.bottom + spacing.md }]}>
-      <View accessible aria-label={`${t('visit.netSoFar')} ${net}`}>
+      <View accessible aria-label={`${t('visit.netSoFar')} ${net}`} style={styles.net}>
         <AppText variant="badge" tone="onPrimary">
           {t('visit.netSoFar')}
         </AppText>
-        <AppText variant="figure" tone="onPrimary">
+        <AppText variant={net.length > maxFigureLength ? 'row' : 'figure'} tone="onPrimary">
           {net}
         </AppText>
       </View>
-      <Button label={t('visit.close')} variant="inverse" size="medium" onPress={onClose} />
+      <Button
+        label={t('visit.close')}
+        variant="inverse"
+        size="medium"
+        onPress={onClose}
+        style={styles.button}
+      />
     </Row>
   );
 }
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
+    // The button grows only once large text has wrapped it onto its own line.
+    net: { flexGrow: 1000 },
+    button: { flexGrow: 1 },
     bar: {
+      rowGap: spacing.sm,
       marginHorizontal: spacing.lg,
       padding: spacing.md,
       paddingLeft: spacing.lg,

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { VisitMachine } from '../../domain/visit/machines';
+import { sizes, spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+
+/** The part of a button shows that the list scrolls, and Cancel stays in view. */
+const VISIBLE_BUTTON_COUNT = 3.5;
 
 interface UnreadMachinesDialogProps {
   machines: VisitMachine[];
@@ -20,16 +25,28 @@ export function UnreadMachinesDialog({ machines, onSelect, onDismiss }: UnreadMa
       message={t('visit.blocked.message')}
       onDismiss={onDismiss}
     >
-      {machines.map(({ machine }, index) => (
-        <Button
-          key={machine.id}
-          label={t('visit.blocked.read', { code: machine.code })}
-          size="medium"
-          variant={index === 0 ? 'primary' : 'secondary'}
-          onPress={() => onSelect(machine.id)}
-        />
-      ))}
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        style={styles.list}
+        contentContainerStyle={styles.buttons}
+      >
+        {machines.map(({ machine }, index) => (
+          <Button
+            key={machine.id}
+            label={t('visit.blocked.read', { code: machine.code })}
+            size="medium"
+            variant={index === 0 ? 'primary' : 'secondary'}
+            onPress={() => onSelect(machine.id)}
+          />
+        ))}
+      </ScrollView>
       <Button label={t('common.cancel')} size="medium" variant="link" onPress={onDismiss} />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { maxHeight: VISIBLE_BUTTON_COUNT * (sizes.touchTarget + spacing.sm) },
+  buttons: { gap: spacing.sm },
+});

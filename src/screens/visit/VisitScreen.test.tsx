@@ -47,3 +47,11 @@ test('discarding the visit returns to a venue with no open visit', async () => {
 
   expect(screen.getByRole('button', { name: 'Start visit' })).toBeVisible();
 });
+
+test('a visit to a venue with no machines says what to do', async () => {
+  const { device } = await createOfflinePhone({ machines: [] });
+
+  await renderVisitScreen(device);
+
+  expect(screen.getByText(/^Install one with Movement/)).toBeVisible();
+});

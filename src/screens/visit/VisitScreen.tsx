@@ -1,9 +1,11 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
 import { EntrySection } from '../../components/entries/EntrySection';
 import { Banner } from '../../components/ui/Banner';
 import { CardFlatList } from '../../components/ui/CardFlatList';
 import { DeleteButton } from '../../components/ui/DeleteButton';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { StackScreen } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -15,6 +17,7 @@ import { UnreadMachinesDialog } from '../../components/visit/UnreadMachinesDialo
 import { VisitMachineRow } from '../../components/visit/VisitMachineRow';
 import { joinCaption } from '../../domain/text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
 import { useVisit } from '../../hooks/useVisit';
 import type { RootScreenProps } from '../../navigation/types';
 import type { VisitDetail } from '../../services/visit/loading';
@@ -33,12 +36,15 @@ export function VisitScreen({ route }: RootScreenProps<'Visit'>) {
 function VisitContent({ detail }: { detail: VisitDetail }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const today = useToday();
   const actions = useVisit(detail);
   const { visit, machines, progress } = detail;
   const areEntriesFirst = machines.length > MAX_MACHINES_ABOVE_ENTRIES;
   const progressLabel = describeProgress(t, progress);
   const subtitle = joinCaption(
-    t('visit.started', { time: formatDate(visit.startedAt, 'time') }),
+    isSameDay(visit.startedAt, today)
+      ? t('visit.started', { time: formatDate(visit.startedAt, 'time') })
+      : formatDate(visit.startedAt, 'dateTime'),
     visit.position && t('visit.locationRecorded'),
   );
 
@@ -77,6 +83,13 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
         renderRow={(item) => (
           <VisitMachineRow item={item} onPress={() => actions.openMeterEntry(item.machine.id)} />
         )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="dice-outline"
+            title={t('venues.detail.noMachines')}
+            message={t('visit.noMachinesHint')}
+          />
+        }
         footer={
           <>
             {!areEntriesFirst && <EntrySection visit={visit} />}

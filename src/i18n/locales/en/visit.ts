@@ -4,6 +4,7 @@ export const visit = {
   progress_one: '{{readCount}} of {{count}} machine read',
   progress_other: '{{readCount}} of {{count}} machines read',
   noReadingsNeeded: 'No readings needed',
+  noMachinesHint: 'Install one with Movement, or close the visit to take a payment.',
   pending: 'Pending',
   read: 'Done',
   checkReading: 'Check reading',
@@ -11,7 +12,7 @@ export const visit = {
   firstReading: 'First reading',
   openingReading: 'Opening reading',
   closingReading: 'Closing reading',
-  deltas: 'In +{{inDelta}} · Out +{{outDelta}}',
+  deltas: 'In +{{inDelta}} · Out\u00a0+{{outDelta}}',
   netSoFar: 'Net so far',
   close: 'Close visit',
   blocked: {

@@ -6,6 +6,7 @@ export const visit: typeof english = {
   progress_one: '{{readCount}} di {{count}} apparecchio letto',
   progress_other: '{{readCount}} di {{count}} apparecchi letti',
   noReadingsNeeded: 'Nessuna lettura richiesta',
+  noMachinesHint: 'Installane uno con Movimento, oppure chiudi la visita per incassare un pagamento.',
   pending: 'Da leggere',
   read: 'Letto',
   checkReading: 'Da ricontrollare',
@@ -13,7 +14,7 @@ export const visit: typeof english = {
   firstReading: 'Prima lettura',
   openingReading: 'Lettura iniziale',
   closingReading: 'Lettura finale',
-  deltas: 'In +{{inDelta}} · Out +{{outDelta}}',
+  deltas: 'In +{{inDelta}} · Out\u00a0+{{outDelta}}',
   netSoFar: 'Netto finora',
   close: 'Chiudi visita',
   blocked: {
