@@ -72,8 +72,8 @@ describeBothServers((createFixture) => {
       expenseFormSchema.parse({ category: 'fuel', amount: '40', note: '', photoId }),
     );
 
-    const expectedBase64 = await runtime.adapters.photoFiles.readBase64(photoId);
-    expect(Buffer.from(await office.getPhoto(photoId)).toString('base64')).toBe(expectedBase64);
+    const expectedBytes = await runtime.adapters.photoFiles.getUploadPart(photoId).arrayBuffer();
+    expect(Buffer.from(await office.getPhoto(photoId))).toEqual(Buffer.from(expectedBytes));
   });
 
   test('a machine is out of service until a later visit marks its breakdown fixed', async () => {
