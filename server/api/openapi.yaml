@@ -108,16 +108,40 @@ paths:
   /visits/changes:
     get:
       operationId: getVisitChanges
-      summary: Get the state of the caller's visits and movements
+      summary: Get the state of the caller's visits, movements and day reports
       security: [{ collectorToken: [] }]
       parameters:
         - $ref: '#/components/parameters/Since'
       responses:
         '200':
-          description: Without `since`, everything that arrived or changed in the last 90 days.
+          description: Without `since`, every day report, and the rest that arrived or changed in the last 90 days.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/VisitChanges' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /day-reports:
+    post:
+      operationId: submitDayReport
+      summary: Store a collector's hand-over
+      description: Idempotent on `id`. The report's visits need not have arrived.
+      security: [{ collectorToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DayReport' }
+      responses:
+        '200':
+          description: The report was already stored with equal content.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DayReportStatus' }
+        '201':
+          description: The report was stored.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DayReportStatus' }
         default: { $ref: '#/components/responses/Problem' }
 
   /photos/{id}:
@@ -363,6 +387,56 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/MovementStatus' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /office/day-reports:
+    get:
+      operationId: listDayReports
+      summary: List day reports, newest first
+      parameters:
+        - { name: userId, in: query, schema: { type: string, format: uuid } }
+        - { name: state, in: query, schema: { $ref: '#/components/schemas/DayReportState' } }
+        - { name: page, in: query, schema: { type: integer, minimum: 1, maximum: 1000000, default: 1 } }
+      responses:
+        '200':
+          description: At most 50 reports.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DayReportPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /office/day-reports/{id}:
+    get:
+      operationId: getDayReport
+      summary: Get a day report, compared with the server's record of its visits
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: The report.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DayReportDetail' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /office/day-reports/{id}/confirm:
+    post:
+      operationId: confirmDayReport
+      summary: Record what the office received
+      description: A later request corrects the confirmation. An equal one changes nothing.
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ConfirmationInput' }
+      responses:
+        '200':
+          description: The confirmed report.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DayReportDetail' }
         default: { $ref: '#/components/responses/Problem' }
 
 components:
@@ -929,10 +1003,11 @@ components:
     VisitChanges:
       type: object
       x-go-type: domain.VisitChanges
-      required: [visits, movements, nextSince]
+      required: [visits, movements, dayReports, nextSince]
       properties:
         visits: { type: array, items: { $ref: '#/components/schemas/VisitStatus' } }
         movements: { type: array, items: { $ref: '#/components/schemas/MovementStatus' } }
+        dayReports: { type: array, items: { $ref: '#/components/schemas/DayReportStatus' } }
         nextSince: { type: string }
 
     Flag:
@@ -1032,3 +1107,126 @@ components:
         keepCashEntries:
           type: boolean
           description: Whether the visit's payments, advances, refills and loans stay in the ledger.
+
+    CashFlows:
+      type: object
+      x-go-type: domain.CashFlows
+      description: >
+        Payments from venues by method, then what the collector paid out.
+        A value is negative only where it reverses part of an earlier day report.
+      required:
+        [
+          cashCents,
+          repaymentCents,
+          chequeCents,
+          transferCents,
+          cashToVenuesCents,
+          nonCashToVenuesCents,
+          loansCents,
+          operatorRefillsCents,
+          expensesCents,
+        ]
+      properties:
+        cashCents: { $ref: '#/components/schemas/SignedCents' }
+        repaymentCents: { $ref: '#/components/schemas/SignedCents' }
+        chequeCents: { $ref: '#/components/schemas/SignedCents' }
+        transferCents: { $ref: '#/components/schemas/SignedCents' }
+        cashToVenuesCents: { $ref: '#/components/schemas/SignedCents' }
+        nonCashToVenuesCents: { $ref: '#/components/schemas/SignedCents' }
+        loansCents: { $ref: '#/components/schemas/SignedCents' }
+        operatorRefillsCents: { $ref: '#/components/schemas/SignedCents' }
+        expensesCents: { $ref: '#/components/schemas/SignedCents' }
+
+    DayReportEntry:
+      type: object
+      x-go-type: domain.DayReportEntry
+      description: The part of one visit's cash flows that no earlier day report covers.
+      required: [visitId, revision, receiptNumber, venueName, isCorrection, flows]
+      properties:
+        visitId: { type: string, format: uuid }
+        revision: { type: integer, minimum: 1 }
+        receiptNumber: { $ref: '#/components/schemas/ShortText' }
+        venueName: { $ref: '#/components/schemas/ShortText' }
+        isCorrection: { type: boolean, description: Whether an earlier day report also has the visit. }
+        flows: { $ref: '#/components/schemas/CashFlows' }
+
+    DayReport:
+      type: object
+      x-go-type: domain.DayReport
+      required:
+        [id, userId, handedOverAt, openingFloatCents, entries, totals, cashInHandCents, countedCashCents]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        handedOverAt: { type: string, format: date-time }
+        openingFloatCents: { $ref: '#/components/schemas/AmountCents' }
+        entries: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/DayReportEntry' } }
+        totals: { $ref: '#/components/schemas/CashFlows' }
+        cashInHandCents: { $ref: '#/components/schemas/SignedCents' }
+        countedCashCents: { $ref: '#/components/schemas/AmountCents' }
+        note: { $ref: '#/components/schemas/Note' }
+
+    DayReportState: { type: string, enum: [unconfirmed, confirmed], x-go-type: domain.DayReportState }
+
+    ConfirmationInput:
+      type: object
+      x-go-type: domain.ConfirmationInput
+      required: [receivedCashCents, receivedChequeCents]
+      properties:
+        receivedCashCents: { $ref: '#/components/schemas/AmountCents' }
+        receivedChequeCents: { $ref: '#/components/schemas/AmountCents' }
+        note: { $ref: '#/components/schemas/Note' }
+
+    NullableConfirmation:
+      type: object
+      nullable: true
+      x-go-type: domain.Confirmation
+      required: [receivedCashCents, receivedChequeCents, note, confirmedAt, confirmedByName]
+      properties:
+        receivedCashCents: { $ref: '#/components/schemas/AmountCents' }
+        receivedChequeCents: { $ref: '#/components/schemas/AmountCents' }
+        note: { type: string }
+        confirmedAt: { type: string, format: date-time }
+        confirmedByName: { type: string }
+
+    DayReportStatus:
+      type: object
+      x-go-type: domain.DayReportStatus
+      required: [id, confirmation]
+      properties:
+        id: { type: string, format: uuid }
+        confirmation: { $ref: '#/components/schemas/NullableConfirmation' }
+
+    EntryCheck:
+      type: object
+      x-go-type: domain.EntryCheck
+      description: '`officeFlows` is the stored visit, less its entries in other day reports.'
+      required: [visitId, result, officeFlows]
+      properties:
+        visitId: { type: string, format: uuid }
+        result: { type: string, enum: [matched, missing, different] }
+        officeFlows: { $ref: '#/components/schemas/CashFlows' }
+
+    DayReportDetail:
+      x-go-type: domain.DayReportDetail
+      allOf:
+        - $ref: '#/components/schemas/DayReport'
+        - type: object
+          required: [userDisplayName, receivedAt, confirmation, checks, officeTotals, officeCashInHandCents]
+          properties:
+            userDisplayName: { type: string }
+            receivedAt: { type: string, format: date-time }
+            confirmation: { $ref: '#/components/schemas/NullableConfirmation' }
+            checks:
+              type: array
+              description: One for each entry, in the same order.
+              items: { $ref: '#/components/schemas/EntryCheck' }
+            officeTotals: { $ref: '#/components/schemas/CashFlows' }
+            officeCashInHandCents: { type: integer, format: int64 }
+
+    DayReportPage:
+      type: object
+      required: [dayReports, hasNext]
+      properties:
+        dayReports: { type: array, items: { $ref: '#/components/schemas/DayReportDetail' } }
+        hasNext: { type: boolean }

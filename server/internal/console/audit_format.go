@@ -73,6 +73,8 @@ func (f auditFormatter) buildRecordPath() string {
 		return buildPath("visits", f.entry.EntityID)
 	case domain.EntityFailure:
 		return buildPath("visits", "-", "failed", f.entry.EntityID)
+	case domain.EntityDayReport:
+		return buildPath("day-reports", f.entry.EntityID)
 	case domain.EntityUser:
 		return buildPath("users", f.entry.EntityID)
 	case domain.EntityDevice:

@@ -23,6 +23,7 @@ var staticFiles embed.FS
 var sections = []section{
 	{"overview", "/console/overview"},
 	{"visits", "/console/visits"},
+	{"dayReports", "/console/day-reports"},
 	{"venues", "/console/venues"},
 	{"machines", "/console/machines"},
 	{"movements", "/console/movements"},
@@ -56,6 +57,7 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 	office.get("", func(r *request) error { return r.redirect("/console/overview") })
 	h.addOverviewRoutes(office)
 	h.addVisitRoutes(office)
+	h.addDayReportRoutes(office)
 	h.addVenueRoutes(office)
 	h.addMachineRoutes(office)
 	h.addMovementRoutes(office)

@@ -29,6 +29,7 @@ func (f attentionFormatter) listItems(attention domain.Attention) []attentionIte
 	return slices.Concat(
 		summarizeList(f.locale, attention.FailedSubmissions, failedSubmissionsPath, f.describeFailure),
 		summarizeList(f.locale, attention.FlaggedVisits, buildPath("visits")+"?flagged=true", describeFlags),
+		summarizeList(f.locale, attention.UnconfirmedDayReports, buildPath("day-reports")+"?state=unconfirmed", f.describeDayReport),
 		summarizeList(f.locale, attention.PendingMovements, buildPath("movements"), f.describeMovement),
 		summarizeList(f.locale, attention.OpenBreakdowns, buildPath("breakdowns"), f.describeBreakdown),
 		summarizeList(f.locale, attention.DueVenues, buildPath("venues")+"?status=due", f.describeDueVenue),
@@ -75,6 +76,15 @@ func (f attentionFormatter) describeMainFlag(attention domain.Attention) attenti
 	return attentionItem{
 		Icon: "flag", Tone: flag.GetTone(), ActionID: "attention.review", Path: buildPath("visits", visit.ID.String()),
 		Title: visit.VenueName + ": " + flag.Title, Detail: joinTexts(receipts, flag.AmountText),
+	}
+}
+
+func (f attentionFormatter) describeDayReport(report domain.StoredDayReport) attentionItem {
+	difference := describeDifference(f.locale, report.GetCountDifferenceCents())
+	return attentionItem{
+		Icon: "dayReports", Tone: difference.Tone, ActionID: "attention.confirm", Path: buildPath("day-reports", report.ID.String()),
+		Title:  f.locale.Translate("attention.dayReport", "Name", report.UserDisplayName, "Amount", f.locale.FormatMoney(report.CountedCashCents)),
+		Detail: joinTexts(f.locale.FormatRecentTime(report.HandedOverAt, f.now), difference.Text),
 	}
 }
 

@@ -85,6 +85,7 @@ func buildTemplateFuncs(l *locale.Locale) template.FuncMap {
 		"formatMeter":    func(value int64) string { return l.FormatNumber(value) }, // also takes a *int64
 		"countDays":      l.CountDays,
 		"getLocale":      func() *locale.Locale { return l },
+		"describeCash":   func(cents int64) cashDifference { return describeDifference(l, cents) },
 		"buildPath":      buildPath,
 		"negate":         func(cents int64) int64 { return -cents },
 	}

@@ -48,7 +48,7 @@ func readDebtAdjustment(reader *textform.Reader) domain.DebtAdjustment {
 		addMissingSelection(&reader.Validator, "direction")
 	}
 	amountCents := reader.ReadCents("amountCents")
-	reader.CheckPositiveAmount("amountCents", amountCents)
+	reader.CheckAmount("amountCents", amountCents, 1)
 	if direction == debtDecrease {
 		amountCents = -amountCents
 	}

@@ -3,8 +3,6 @@ package console
 import (
 	"net/http"
 
-	"github.com/google/uuid"
-
 	"tallyroute/server/internal/domain"
 	"tallyroute/server/internal/textform"
 )
@@ -66,24 +64,16 @@ func (h *handler) listVisits(r *request) error {
 func parseVisitFilter(r *request) (filter domain.VisitFilter, err error) {
 	values := r.parseForm().Values
 	filter = domain.VisitFilter{
-		VenueID: values["venueId"], State: domain.VisitState(values["state"]),
+		VenueID: values["venueId"], UserID: r.parseCollectorFilter(), State: domain.VisitState(values["state"]),
 		Flagged: values["flagged"] == textform.TextTrue, Search: values["search"],
-	}
-	if values["userId"] != "" {
-		userID, _ := uuid.Parse(values["userId"]) // A malformed id matches no visit, like an unknown one.
-		filter.UserID = &userID
 	}
 	filter.From, filter.To, err = domain.ParseDayRange(values["from"], values["to"], r.locale.Location)
 	return filter, err
 }
 
-func (h *handler) loadVisitFilterNames(r *request, view *visitListView) error {
-	collectors, err := h.service.ListCollectors(r)
-	if err != nil {
+func (h *handler) loadVisitFilterNames(r *request, view *visitListView) (err error) {
+	if view.Collectors, err = h.listCollectorOptions(r); err != nil {
 		return err
-	}
-	for _, collector := range collectors {
-		view.Collectors = append(view.Collectors, option{Value: collector.ID.String(), Label: collector.DisplayName})
 	}
 	if venueID := view.Filter.Values["venueId"]; venueID != "" {
 		venue, err := h.service.GetVenue(r, venueID)

@@ -30,28 +30,30 @@ const (
 	ActionDismiss       AuditAction = "dismiss"
 	ActionApply         AuditAction = "apply"
 	ActionCancel        AuditAction = "cancel"
+	ActionConfirm       AuditAction = "confirm"
 	ActionResetPassword AuditAction = "resetPassword"
 	ActionRevoke        AuditAction = "revoke"
 	ActionRestore       AuditAction = "restore"
 
-	EntityCompany  AuditEntity = "company"
-	EntityUser     AuditEntity = "user"
-	EntityDevice   AuditEntity = "device"
-	EntityVenue    AuditEntity = "venue"
-	EntityMachine  AuditEntity = "machine"
-	EntityVisit    AuditEntity = "visit"
-	EntityFailure  AuditEntity = "failedSubmission"
-	EntityMovement AuditEntity = "movement"
+	EntityCompany   AuditEntity = "company"
+	EntityUser      AuditEntity = "user"
+	EntityDevice    AuditEntity = "device"
+	EntityVenue     AuditEntity = "venue"
+	EntityMachine   AuditEntity = "machine"
+	EntityVisit     AuditEntity = "visit"
+	EntityFailure   AuditEntity = "failedSubmission"
+	EntityMovement  AuditEntity = "movement"
+	EntityDayReport AuditEntity = "dayReport"
 )
 
 // Every AuditAction and AuditEntity.
 var (
 	AuditActions = []AuditAction{
 		ActionCreate, ActionUpdate, ActionChangeTerms, ActionAdjustDebt, ActionCorrectMeters, ActionReject, ActionVoid,
-		ActionReviewFlag, ActionDismiss, ActionApply, ActionCancel, ActionResetPassword, ActionRevoke, ActionRestore,
+		ActionReviewFlag, ActionDismiss, ActionApply, ActionCancel, ActionConfirm, ActionResetPassword, ActionRevoke, ActionRestore,
 	}
 	AuditEntities = []AuditEntity{
-		EntityVenue, EntityMachine, EntityVisit, EntityFailure, EntityMovement, EntityUser, EntityDevice, EntityCompany,
+		EntityVenue, EntityMachine, EntityVisit, EntityFailure, EntityMovement, EntityDayReport, EntityUser, EntityDevice, EntityCompany,
 	}
 )
 

@@ -29,11 +29,12 @@ type PeriodNet struct {
 
 // Attention holds what waits for the office now, whatever the period. Names covers the visits' flags.
 type Attention struct {
-	FlaggedVisits     Page[VisitSummary]
-	FailedSubmissions Page[FailedSubmissionRow]
-	PendingMovements  Page[MovementSummary]
-	OpenBreakdowns    Page[BreakdownSummary]
-	DueVenues         Page[VenueSummary]
-	UnsyncedDevices   Page[DeviceSummary]
-	Names             DisplayNames
+	FlaggedVisits         Page[VisitSummary]
+	FailedSubmissions     Page[FailedSubmissionRow]
+	UnconfirmedDayReports Page[StoredDayReport]
+	PendingMovements      Page[MovementSummary]
+	OpenBreakdowns        Page[BreakdownSummary]
+	DueVenues             Page[VenueSummary]
+	UnsyncedDevices       Page[DeviceSummary]
+	Names                 DisplayNames
 }

@@ -126,11 +126,11 @@ func (v *Validator) CheckPercent(field string, value float64) {
 	v.CheckDecimal(field, value, 0, 100, percentDecimals)
 }
 
-// CheckPositiveAmount requires 1 to MaxAmountCents cents. The error's bounds are in currency units.
-func (v *Validator) CheckPositiveAmount(field string, cents int64) {
-	if cents < 1 || cents > MaxAmountCents {
-		v.Addf(FieldError{Field: field, Rule: RuleRange, Min: 0.01, Max: MaxAmountCents / 100.0},
-			"=%d is outside 1..%d", cents, MaxAmountCents)
+// CheckAmount requires minCents <= cents <= MaxAmountCents. The error's bounds are in currency units.
+func (v *Validator) CheckAmount(field string, cents, minCents int64) {
+	if cents < minCents || cents > MaxAmountCents {
+		v.Addf(FieldError{Field: field, Rule: RuleRange, Min: float64(minCents) / 100, Max: MaxAmountCents / 100.0},
+			"=%d is outside %d..%d", cents, minCents, MaxAmountCents)
 	}
 }
 

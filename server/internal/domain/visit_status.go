@@ -48,9 +48,10 @@ type MovementStatus struct {
 	State MovementState `json:"state"`
 }
 
-// VisitChanges lists a collector's visits and movements that changed since a cursor.
+// VisitChanges lists a collector's visits, movements and day reports that changed since a cursor.
 type VisitChanges struct {
-	Visits    []VisitStatus    `json:"visits"`
-	Movements []MovementStatus `json:"movements"`
-	NextSince time.Time        `json:"nextSince"`
+	Visits     []VisitStatus     `json:"visits"`
+	Movements  []MovementStatus  `json:"movements"`
+	DayReports []DayReportStatus `json:"dayReports"`
+	NextSince  time.Time         `json:"nextSince"`
 }

@@ -22,6 +22,7 @@ var (
 		"GET /master":         domain.Roles,
 		"GET /photos/:id":     domain.Roles,
 		"POST /visits":        {domain.RoleCollector},
+		"POST /day-reports":   {domain.RoleCollector},
 		"GET /visits/changes": {domain.RoleCollector},
 	}
 )

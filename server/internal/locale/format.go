@@ -53,6 +53,11 @@ func (l *Locale) FormatDecimalInput(value float64) string {
 	return strings.Replace(decimal.NewFromFloat(value).String(), ".", conventions[l.Language].decimalSeparator, 1)
 }
 
+// FormatAmountInput returns cents as the text of an amount field, such as "1234.50".
+func (l *Locale) FormatAmountInput(cents int64) string {
+	return strings.Replace(decimal.New(cents, -2).StringFixed(2), ".", l.GetDecimalSeparator(), 1)
+}
+
 // GetDecimalSeparator returns "." or ",".
 func (l *Locale) GetDecimalSeparator() string {
 	return conventions[l.Language].decimalSeparator

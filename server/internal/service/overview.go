@@ -40,6 +40,9 @@ func (s *Service) loadAttention(ctx context.Context, tx *storage.Store) (attenti
 	if attention.FailedSubmissions, err = tx.ListFailedSubmissions(ctx, domain.FailedSubmissionFilter{}, page); err != nil {
 		return attention, err
 	}
+	if attention.UnconfirmedDayReports, err = tx.ListDayReports(ctx, domain.DayReportFilter{State: domain.DayReportUnconfirmed}, page); err != nil {
+		return attention, err
+	}
 	if attention.PendingMovements, err = tx.ListMovements(ctx, domain.MovementPending, page); err != nil {
 		return attention, err
 	}

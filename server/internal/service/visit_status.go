@@ -13,9 +13,10 @@ import (
 // defaultChangesPeriod is how far back GetVisitChanges reaches without a cursor.
 const defaultChangesPeriod = 90 * 24 * time.Hour
 
-// GetVisitChanges returns the actor's visits and movements updated at or after since.
-// The zero time selects the last 90 days.
+// GetVisitChanges returns the actor's visits, movements and day reports updated at or after since.
+// The zero time selects every day report, and the last 90 days of the rest.
 func (s *Service) GetVisitChanges(ctx context.Context, actor domain.Actor, since time.Time) (domain.VisitChanges, error) {
+	dayReportsSince := since
 	if since.IsZero() {
 		since = s.now().Add(-defaultChangesPeriod)
 	}
@@ -30,6 +31,9 @@ func (s *Service) GetVisitChanges(ctx context.Context, actor domain.Actor, since
 			return err
 		}
 		if changes.Movements, err = tx.ListMovementStatusesUpdatedSince(ctx, actor.UserID, since); err != nil {
+			return err
+		}
+		if changes.DayReports, err = tx.ListDayReportStatusesUpdatedSince(ctx, actor.UserID, dayReportsSince); err != nil {
 			return err
 		}
 		return attachPreviousReadings(ctx, tx, changes.Visits)

@@ -20,6 +20,7 @@ func (s *Store) ListAuditSummaries(ctx context.Context, filter domain.AuditFilte
 			WHEN 'visit' THEN (SELECT receipt_number FROM visits WHERE id = entity_id::uuid)
 			WHEN 'failedSubmission' THEN (SELECT receipt_number FROM failed_submissions WHERE id = entity_id::bigint)
 			WHEN 'movement' THEN (SELECT code FROM machines WHERE id = (SELECT machine_id FROM movements WHERE id = entity_id::uuid))
+			WHEN 'dayReport' THEN (SELECT display_name FROM users WHERE id = (SELECT user_id FROM day_reports WHERE id = entity_id::uuid))
 			WHEN 'company' THEN (SELECT name FROM companies)
 		END AS record_name,
 		CASE entity WHEN 'movement' THEN (SELECT machine_id FROM movements WHERE id = entity_id::uuid) END AS machine_id`)

@@ -1,0 +1,93 @@
+package console
+
+import (
+	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/locale"
+	"tallyroute/server/internal/textform"
+)
+
+type dayReportView struct {
+	domain.DayReportDetail
+	Lines []comparisonLine
+	Form  *form
+}
+
+// comparisonLine is labelled with the message "cashFlow.<Name>". A deduction is negative.
+type comparisonLine struct {
+	Name                        string
+	CollectorCents, OfficeCents int64
+}
+
+// GetDifferenceCents is positive when the report has more than the office's records.
+func (line comparisonLine) GetDifferenceCents() int64 {
+	return line.CollectorCents - line.OfficeCents
+}
+
+func (h *handler) getDayReport(r *request) (domain.DayReportDetail, error) {
+	id, err := r.parseUUIDParam("id")
+	if err != nil {
+		return domain.DayReportDetail{}, err
+	}
+	return h.service.GetDayReport(r, id)
+}
+
+func showDayReport(r *request, report domain.DayReportDetail) error {
+	return renderDayReport(r, report, r.newForm(formatConfirmation(r.locale, report.StoredDayReport)))
+}
+
+func (h *handler) confirmDayReport(r *request, report domain.DayReportDetail) error {
+	submitted := r.parseForm()
+	err := h.service.EditConfirmation(r, r.actor, report.ID, func(stored domain.StoredDayReport) (domain.ConfirmationInput, error) {
+		// A repeated submit is no conflict, although its "300" is now stored as "300.00".
+		if input, err := readInput(submitted, readConfirmation); err == nil && stored.IsConfirmedAs(input) {
+			return input, nil
+		}
+		return mergeInput(submitted, formatConfirmation(r.locale, stored), readConfirmation)
+	})
+	if err != nil {
+		return r.showRefusedForm(submitted, err, func(r *request, f *form) error { return renderDayReport(r, report, f) })
+	}
+	return r.redirectWithNotice(buildPath("day-reports", report.ID.String()), "dayReports.confirm.done")
+}
+
+func renderDayReport(r *request, report domain.DayReportDetail, f *form) error {
+	return r.renderPage(f.getStatus(), "day_report_detail", dayReportView{report, buildComparisonLines(report), f})
+}
+
+func buildComparisonLines(report domain.DayReportDetail) []comparisonLine {
+	collector, office := report.Totals, report.OfficeTotals
+	return []comparisonLine{
+		{"openingFloat", report.OpeningFloatCents, report.OpeningFloatCents},
+		{"cash", collector.CashCents, office.CashCents},
+		{"repayments", collector.RepaymentCents, office.RepaymentCents},
+		{"cashToVenues", -collector.CashToVenuesCents, -office.CashToVenuesCents},
+		{"loans", -collector.LoansCents, -office.LoansCents},
+		{"operatorRefills", -collector.OperatorRefillsCents, -office.OperatorRefillsCents},
+		{"expenses", -collector.ExpensesCents, -office.ExpensesCents},
+		{"cashInHand", report.CashInHandCents, report.OfficeCashInHandCents},
+		{"cheques", collector.ChequeCents, office.ChequeCents},
+		{"transfers", collector.TransferCents, office.TransferCents},
+		{"nonCashToVenues", -collector.NonCashToVenuesCents, -office.NonCashToVenuesCents},
+	}
+}
+
+// formatConfirmation leaves empty what the office has yet to count, so that nothing is confirmed by default.
+func formatConfirmation(l *locale.Locale, report domain.StoredDayReport) textform.Values {
+	values := textform.Values{"receivedCashCents": "", "receivedChequeCents": "", "note": ""}
+	if confirmation := report.Confirmation; confirmation != nil {
+		values["receivedCashCents"] = l.FormatAmountInput(confirmation.ReceivedCashCents)
+		values["receivedChequeCents"] = l.FormatAmountInput(confirmation.ReceivedChequeCents)
+		values["note"] = confirmation.Note
+	} else if report.Totals.ChequeCents == 0 {
+		values["receivedChequeCents"] = l.FormatAmountInput(0)
+	}
+	return values
+}
+
+func readConfirmation(reader *textform.Reader) domain.ConfirmationInput {
+	return domain.ConfirmationInput{
+		ReceivedCashCents:   reader.ReadCents("receivedCashCents"),
+		ReceivedChequeCents: reader.ReadCents("receivedChequeCents"),
+		Note:                reader.ReadText("note"),
+	}
+}

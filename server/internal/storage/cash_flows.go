@@ -1,0 +1,62 @@
+package storage
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tallyroute/server/internal/domain"
+)
+
+type cashFlowsByVisit = map[domain.UserVisitKey]domain.CashFlows
+
+// GetVisitCashFlows covers every visit that has an entry in one of the reports.
+func (s *Store) GetVisitCashFlows(ctx context.Context, dayReportIDs []uuid.UUID) (flows domain.VisitCashFlows, err error) {
+	db := s.db.WithContext(ctx)
+	visitIDs := db.Table("day_report_entries").Select("visit_id").Where("day_report_id IN ?", dayReportIDs)
+	if flows.Reported, err = sumReportedFlows(db, visitIDs); err != nil {
+		return flows, err
+	}
+	flows.Stored, err = sumStoredFlows(db, visitIDs)
+	return flows, err
+}
+
+func sumReportedFlows(db, visitIDs *gorm.DB) (cashFlowsByVisit, error) {
+	var entries []dayReportEntryRow
+	err := db.Table("day_report_entries").Where("visit_id IN (?)", visitIDs).Find(&entries).Error
+	sums := cashFlowsByVisit{}
+	for _, entry := range entries {
+		sums[entry.UserVisitKey] = sums[entry.UserVisitKey].Add(entry.Flows)
+	}
+	return sums, err
+}
+
+func sumStoredFlows(db, visitIDs *gorm.DB) (cashFlowsByVisit, error) {
+	flowsByVisitID := map[uuid.UUID]domain.CashFlows{}
+	if err := addRecordFlows[domain.Payment](db.Table("payments"), visitIDs, flowsByVisitID); err != nil {
+		return nil, err
+	}
+	if err := addRecordFlows[domain.CashOp](db.Table("cash_ops"), visitIDs, flowsByVisitID); err != nil {
+		return nil, err
+	}
+	var keys []domain.UserVisitKey
+	err := db.Table("visits").Select("user_id, id AS visit_id").Where("id IN (?)", visitIDs).Find(&keys).Error
+	sums := cashFlowsByVisit{}
+	for _, key := range keys {
+		sums[key] = flowsByVisitID[key.VisitID]
+	}
+	return sums, err
+}
+
+func addRecordFlows[Record interface{ GetCashFlows() domain.CashFlows }](table, visitIDs *gorm.DB, sums map[uuid.UUID]domain.CashFlows) error {
+	var rows []struct {
+		VisitID uuid.UUID
+		Record  Record `gorm:"embedded"`
+	}
+	err := table.Where("visit_id IN (?)", visitIDs).Find(&rows).Error
+	for _, row := range rows {
+		sums[row.VisitID] = sums[row.VisitID].Add(row.Record.GetCashFlows())
+	}
+	return err
+}
