@@ -18,6 +18,12 @@ export async function createCollectorClient(
     getVisitChanges: (since?: string) =>
       api.GET('/visits/changes', { params: { query: { since } } }).then(getResponseData),
 
+    /** Returns the report's status with the HTTP `status`. */
+    async submitDayReport(body: Schemas['DayReport']) {
+      const result = await api.POST('/day-reports', { body });
+      return { ...getResponseData(result), status: result.response.status };
+    },
+
     /** Returns the acknowledgement with the HTTP `status`. */
     async submitVisit(visit: VisitSubmission, photosById: Record<string, BlobPart> = {}) {
       const body = { visit: JSON.stringify(visit) };

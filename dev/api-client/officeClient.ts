@@ -30,6 +30,13 @@ export async function createOfficeClient(server: ServerConnection) {
       api.POST('/office/visits/{id}/reject', { params: { path: { id } }, body }).then(getResponseData),
     voidVisit: (id: string, body: Schemas['VoidRequest']) =>
       api.POST('/office/visits/{id}/void', { params: { path: { id } }, body }).then(getResponseData),
+    /** The fake server lacks this route. */
+    listDayReports: (query: operations['listDayReports']['parameters']['query'] = {}) =>
+      api.GET('/office/day-reports', { params: { query } }).then(getResponseData),
+    getDayReport: (id: string) =>
+      api.GET('/office/day-reports/{id}', { params: { path: { id } } }).then(getResponseData),
+    confirmDayReport: (id: string, body: Schemas['ConfirmationInput']) =>
+      api.POST('/office/day-reports/{id}/confirm', { params: { path: { id } }, body }).then(getResponseData),
     applyMovement: (id: string) =>
       api.POST('/office/movements/{id}/apply', { params: { path: { id } } }).then(getResponseData),
     cancelMovement: (id: string) =>

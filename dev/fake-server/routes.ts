@@ -1,4 +1,5 @@
 import { authorizeToken, createUser, logIn } from './accounts';
+import { confirmDayReport, getDayReportDetail, submitDayReport } from './dayReports';
 import { getMasterData, putCompany, putMachine, putVenue } from './masterData';
 import { ProblemError } from './problem';
 import type { ParsedRequest } from './request';
@@ -10,7 +11,7 @@ import type { Schemas } from '../../src/domain/types';
 
 type Route = `${'GET' | 'POST' | 'PUT'} ${keyof paths}`;
 
-const PATH_ID_PATTERN = /(?<=^\/photos\/|^\/office\/\w+\/)[^/]+/;
+const PATH_ID_PATTERN = /(?<=^\/photos\/|^\/office\/[\w-]+\/)[^/]+/;
 
 /** Throws a ProblemError for a request that the API refuses. */
 export function routeRequest(state: ServerState, request: ParsedRequest): Response {
@@ -34,6 +35,17 @@ export function routeRequest(state: ServerState, request: ParsedRequest): Respon
       return submitVisit(state, authorizeToken(state, token, 'collector'), request);
     case 'GET /visits/changes':
       return Response.json(getVisitChanges(state, authorizeToken(state, token, 'collector'), since));
+    case 'POST /day-reports':
+      return submitDayReport(state, authorizeToken(state, token, 'collector'), json as Schemas['DayReport']);
+    case 'POST /office/day-reports/{id}/confirm':
+      return Response.json(
+        confirmDayReport(
+          state,
+          authorizeToken(state, token, 'office'),
+          id,
+          json as Schemas['ConfirmationInput'],
+        ),
+      );
     case 'GET /photos/{id}':
       return getPhoto(state, authorizeToken(state, token), id);
     default:
@@ -58,6 +70,8 @@ function routeOfficeRequest(state: ServerState, route: Route, id: string, json: 
       return Response.json(reviewVisit(state, id, 'rejected', json as Schemas['RejectRequest']));
     case 'POST /office/visits/{id}/void':
       return Response.json(reviewVisit(state, id, 'voided', json as Schemas['VoidRequest']));
+    case 'GET /office/day-reports/{id}':
+      return Response.json(getDayReportDetail(state, id));
     case 'POST /office/movements/{id}/apply':
       return Response.json(decideMovement(state, id, 'applied'));
     case 'POST /office/movements/{id}/cancel':

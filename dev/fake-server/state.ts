@@ -19,6 +19,11 @@ export interface StoredMovement extends Pick<Schemas['MovementStatus'], 'id' | '
   updatedAt: string;
 }
 
+export interface StoredDayReport extends Pick<Schemas['DayReportDetail'], 'confirmation' | 'receivedAt'> {
+  submission: Schemas['DayReport'];
+  updatedAt: string;
+}
+
 /** The fake's database. Rows are replaced, never mutated, so that a backup can share them. */
 export interface ServerState {
   company: Company;
@@ -30,6 +35,7 @@ export interface ServerState {
   openingMeters: Map<string, Pick<Machine, 'lastIn' | 'lastOut'>>;
   visits: Map<string, StoredVisit>;
   movements: Map<string, StoredMovement>;
+  dayReports: Map<string, StoredDayReport>;
   photos: Map<string, { userId: string; content: ArrayBuffer }>;
   lastTimestampMs: number;
 }
@@ -48,6 +54,7 @@ export function createServerState(source?: ServerState): ServerState {
     openingMeters: new Map(source?.openingMeters),
     visits: new Map(source?.visits),
     movements: new Map(source?.movements),
+    dayReports: new Map(source?.dayReports),
     photos: new Map(source?.photos),
     lastTimestampMs: source?.lastTimestampMs ?? 0,
   };

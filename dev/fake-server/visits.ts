@@ -1,3 +1,4 @@
+import { listDayReportStatuses } from './dayReports';
 import { attachMovementStates, listStoredVisits, putMachine, refreshMasterRows } from './masterData';
 import { ProblemError } from './problem';
 import { createTimestamp, getRow, listRowsSince, type ServerState, type StoredVisit } from './state';
@@ -39,6 +40,7 @@ export function getVisitChanges(
     movements: listRowsSince(state.movements, since)
       .filter(({ userId }) => userId === user.id)
       .map((movement) => ({ id: movement.id, state: movement.state })),
+    dayReports: listDayReportStatuses(state, user, since),
     nextSince: createTimestamp(state),
   };
 }

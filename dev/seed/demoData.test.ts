@@ -85,3 +85,11 @@ test('a second load, into the fake server, gives the same debts and meters', asy
 
   expect(indexBalancesAndMeters(await fakeOffice.getMasterData())).toEqual(indexBalancesAndMeters(master));
 });
+
+test('two hand-overs await the office, and one of them is 20.00 short', async () => {
+  const { dayReports } = await office.listDayReports({ state: 'unconfirmed' });
+
+  const differences = dayReports.map((report) => report.countedCashCents - report.officeCashInHandCents);
+
+  expect(differences.sort((a, b) => a - b)).toEqual([-2_000, 0]);
+});

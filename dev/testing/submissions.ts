@@ -1,3 +1,5 @@
+import { calculateCashFlows } from '../../src/domain/dayReport/cashFlows';
+import { calculateDayReportFigures, type DayReportSubmission } from '../../src/domain/dayReport/dayReport';
 import { calculateTotals } from '../../src/domain/settlement';
 import type { Payment, Reading, VisitSubmission } from '../../src/domain/types';
 
@@ -57,4 +59,29 @@ export function attachTotals(draft: SubmissionDraft): VisitSubmission {
   const { amountDueCents, paidCents } = calculateTotals({ ...draft, newResidualDebtCents: 0 });
   const settled = { ...draft, newResidualDebtCents: amountDueCents - paidCents };
   return { ...settled, totals: calculateTotals(settled) };
+}
+
+/** A report that covers `visits` whole, with a count that equals the cash in hand. */
+export function buildTestDayReport(
+  userId: string,
+  visits: (VisitSubmission & { venueName?: string })[],
+  openingFloatCents = 0,
+): DayReportSubmission {
+  const entries = visits.map((visit) => ({
+    visitId: visit.id,
+    revision: visit.revision,
+    receiptNumber: visit.receiptNumber,
+    venueName: visit.venueName ?? 'Bar Centrale',
+    isCorrection: false,
+    flows: calculateCashFlows(visit),
+  }));
+  const figures = calculateDayReportFigures(entries, openingFloatCents);
+  const handedOverAt = new Date().toISOString();
+  return {
+    id: crypto.randomUUID(),
+    userId,
+    handedOverAt,
+    ...figures,
+    countedCashCents: figures.cashInHandCents,
+  };
 }

@@ -3,6 +3,7 @@ import createClient from 'openapi-fetch';
 import { executeRequest } from './request';
 import {
   createAcknowledgementSchema,
+  createDayReportStatusSchema,
   emptyBodySchema,
   loginResultSchema,
   masterDataSchema,
@@ -52,6 +53,13 @@ export function createApiClient(adapters: Adapters, { apiUrl, token, signal }: A
       executeRequest(
         (options) => client.GET('/visits/changes', { ...options, params: { query: { since } } }),
         visitChangesSchema,
+        context,
+      ),
+
+    submitDayReport: (body: Schemas['DayReport']) =>
+      executeRequest(
+        (options) => client.POST('/day-reports', { ...options, body }),
+        createDayReportStatusSchema(body.id),
         context,
       ),
 

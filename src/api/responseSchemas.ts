@@ -11,6 +11,10 @@ const visitStatus = identified.extend({
   missingPhotoIds: z.array(z.string()),
 });
 
+const dayReportStatus = identified.extend({
+  confirmation: z.object({ receivedCashCents: z.int() }).nullable(),
+});
+
 export const problemSchema = z.object({ status: z.int(), code: z.string(), detail: z.string() });
 
 export const emptyBodySchema = z.undefined();
@@ -32,6 +36,7 @@ export const masterDataSchema = z.object({
 export const visitChangesSchema = z.object({
   visits: z.array(visitStatus),
   movements: z.array(identified),
+  dayReports: z.array(dayReportStatus),
   nextSince: z.string(),
 });
 
@@ -45,4 +50,8 @@ export function createAcknowledgementSchema(visitId: string, revision: number) {
       refusedPhotoIds: z.array(z.string()),
     })
     .refine((status) => status.revision >= revision || status.state === 'voided');
+}
+
+export function createDayReportStatusSchema(dayReportId: string) {
+  return dayReportStatus.extend({ id: z.literal(dayReportId) });
 }

@@ -53,6 +53,8 @@ export const MIGRATIONS: readonly string[] = [
     missing_photo_count   INTEGER NOT NULL,
     has_photo_loss_notice INTEGER NOT NULL,
     is_archived           INTEGER NOT NULL,
+    cash_flows            TEXT,
+    reported_cash_flows   TEXT, -- not a copy: cash_flows as of the last day report that covered the visit
     data                  TEXT NOT NULL
   );
   CREATE UNIQUE INDEX visits_one_open ON visits (company_id, user_id, venue_id) WHERE state = 'open';
@@ -64,6 +66,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX visits_missing_photos ON visits (company_id, user_id, receipt_sequence) WHERE missing_photo_count > 0;
   CREATE INDEX visits_photo_loss ON visits (company_id, user_id, receipt_sequence) WHERE has_photo_loss_notice = 1;
   CREATE INDEX visits_unarchived ON visits (company_id, user_id, receipt_sequence) WHERE is_archived = 0;
+  CREATE INDEX visits_unreported ON visits (company_id, user_id, receipt_sequence) WHERE cash_flows IS NOT reported_cash_flows;
 
   -- The machines that a visit's latest closed revision refers to.
   CREATE TABLE visit_machines (
@@ -82,6 +85,21 @@ export const MIGRATIONS: readonly string[] = [
     photo_id TEXT NOT NULL,
     PRIMARY KEY (visit_id, photo_id)
   ) WITHOUT ROWID;
+
+  -- data is the submission, which never changes. sequence orders the reports whatever the clock did.
+  CREATE TABLE day_reports (
+    sequence       INTEGER PRIMARY KEY,
+    id             TEXT NOT NULL UNIQUE,
+    company_id     TEXT NOT NULL,
+    user_id        TEXT NOT NULL,
+    collector_name TEXT NOT NULL,
+    currency       TEXT NOT NULL,
+    state          TEXT NOT NULL CHECK (state IN ('unsent', 'sent', 'confirmed')),
+    confirmation   TEXT,
+    data           TEXT NOT NULL
+  );
+  CREATE INDEX day_reports_owner ON day_reports (company_id, user_id);
+  CREATE INDEX day_reports_unsent ON day_reports (sequence) WHERE state = 'unsent';
 
   CREATE TABLE drafts (
     visit_id TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,

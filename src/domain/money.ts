@@ -34,6 +34,12 @@ export function parseAmountCents(input: string): ParsedAmount {
   return cents > MAX_AMOUNT_CENTS ? { ok: false, errorCode: 'tooLarge' } : { ok: true, cents };
 }
 
+/** Null while the text is empty or invalid. */
+export function parseValidCents(text: string): number | null {
+  const result = parseAmountCents(text);
+  return result.ok ? result.cents : null;
+}
+
 /** Returns cents × percent / 100, rounded half away from zero. */
 export function applyPercent(cents: number, percent: number): number {
   const result = new Big(cents).times(percent).div(100).round(0, Big.roundHalfUp);

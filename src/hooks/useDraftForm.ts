@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
+import { useAutosavedForm } from './useAutosavedForm';
 import { useRuntime } from './useRuntime';
-import { useShowError } from './useShowError';
 import { discardDraft, type DraftKey, loadDraft, saveDraft } from '../services/visit/drafts';
 
 interface DraftFormOptions<Values extends FieldValues, Output> extends DraftKey {
@@ -21,24 +20,10 @@ export function useDraftForm<Values extends FieldValues, Output>({
   savedValues,
 }: DraftFormOptions<Values, Output>) {
   const runtime = useRuntime();
-  const showError = useShowError();
   const [draft] = useState(() => loadDraft<Values>(runtime, { visitId, formKey }));
-  const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
-    defaultValues: { ...savedValues, ...draft } as DefaultValues<Values>,
-  });
-
-  const { subscribe } = form;
-  useEffect(() => {
-    function storeValues({ values }: { values: Values }): void {
-      try {
-        saveDraft(runtime, { visitId, formKey }, values);
-      } catch (error) {
-        showError(error);
-      }
-    }
-    return subscribe({ formState: { values: true }, callback: storeValues });
-  }, [subscribe, runtime, visitId, formKey, showError]);
+  const form = useAutosavedForm(schema, { ...savedValues, ...draft }, (values) =>
+    saveDraft(runtime, { visitId, formKey }, values),
+  );
 
   const restoredUnsavedInput =
     draft !== null && JSON.stringify({ ...savedValues, ...draft }) !== JSON.stringify(savedValues);

@@ -7,14 +7,15 @@ import { useRuntime } from './useRuntime';
 import { returnToSignIn } from '../services/auth/session';
 import { signOut, switchUser } from '../services/auth/signIn';
 import { updateSettings } from '../services/settings';
-import { countPendingRecords, countUnfinishedVisits } from '../services/sync/overview';
+import { countPendingDayReports, countPendingVisits, countUnfinishedVisits } from '../services/sync/overview';
 import type { Settings } from '../store/settingsStore';
 
 export type SessionExit = 'switchUser' | 'signOut';
 
 export function useSettings() {
   const runtime = useRuntime();
-  const pendingCount = useQuery(countPendingRecords);
+  const pendingVisitCount = useQuery(countPendingVisits);
+  const pendingDayReportCount = useQuery(countPendingDayReports);
   const unfinishedCount = useQuery(countUnfinishedVisits);
   const [unconfirmedExit, setUnconfirmedExit] = useState<SessionExit | null>(null);
 
@@ -24,14 +25,14 @@ export function useSettings() {
   }).run;
 
   function requestExit(exit: SessionExit): void {
-    if (exit === 'switchUser' && pendingCount === 0) void confirmExit(exit);
+    if (exit === 'switchUser' && pendingVisitCount + pendingDayReportCount === 0) void confirmExit(exit);
     else setUnconfirmedExit(exit);
   }
 
   return {
     settings: useStore(runtime.settingsStore),
     changeSettings: useAction((changes: Partial<Settings>) => updateSettings(runtime, changes)).run,
-    unsentWork: { pendingCount, unfinishedCount },
+    unsentWork: { pendingVisitCount, pendingDayReportCount, unfinishedCount },
     leaveGuestMode: () => returnToSignIn(runtime, null),
     unconfirmedExit,
     requestExit,

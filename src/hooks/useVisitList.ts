@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useQuery } from './useQuery';
 import { useToday } from './useToday';
 import { sumBy } from '../domain/money';
+import { getCashInHandCents } from '../services/dayReport/handOver';
 import { type HistoryQuery, listEditableVisits, listHistoryDays } from '../services/visit/history';
 
 const PAGE_SIZE = 50;
@@ -19,6 +20,7 @@ export function useVisitList() {
 
   return {
     today,
+    cashInHandCents: useQuery(getCashInHandCents),
     editableVisits: useQuery(listEditableVisits),
     historyDays,
     selectedDay: query.day,

@@ -6,6 +6,9 @@ import { useAuthState } from '../hooks/useRuntime';
 import { useSyncScheduler } from '../hooks/useSyncScheduler';
 import { ColorSchemeContext } from '../hooks/useTheme';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { DayReportScreen } from '../screens/dayReport/DayReportScreen';
+import { HandOverListScreen } from '../screens/dayReport/HandOverListScreen';
+import { HandOverScreen } from '../screens/dayReport/HandOverScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { VenueDetailScreen } from '../screens/venues/VenueDetailScreen';
@@ -37,6 +40,9 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="DayReport" component={DayReportScreen} />
+          <Stack.Screen name="HandOver" component={HandOverScreen} />
+          <Stack.Screen name="HandOverList" component={HandOverListScreen} />
           <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
           <Stack.Screen name="Visit" component={VisitScreen} />
           <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />

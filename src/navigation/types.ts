@@ -14,6 +14,9 @@ export type RootParamList = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Privacy: undefined;
+  DayReport: undefined;
+  HandOver: { dayReportId: string };
+  HandOverList: undefined;
   VenueDetail: { venueId: string };
   Visit: { visitId: string };
   MeterEntry: { visitId: string; machineId: string };

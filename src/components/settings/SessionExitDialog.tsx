@@ -12,7 +12,8 @@ const APPEARANCES = {
 
 interface SessionExitDialogProps {
   exit: SessionExit;
-  pendingCount: number;
+  pendingVisitCount: number;
+  pendingDayReportCount: number;
   unfinishedCount: number;
   onConfirm: () => void;
   onCancel: () => void;
@@ -20,7 +21,8 @@ interface SessionExitDialogProps {
 
 export function SessionExitDialog({
   exit,
-  pendingCount,
+  pendingVisitCount,
+  pendingDayReportCount,
   unfinishedCount,
   onConfirm,
   onCancel,
@@ -35,11 +37,18 @@ export function SessionExitDialog({
       message={t(`settings.${exit}.consequence`)}
       onDismiss={onCancel}
     >
-      {pendingCount > 0 && (
+      {pendingVisitCount > 0 && (
         <Banner
           tone="warning"
           icon="cloud-upload"
-          message={t('settings.unsentVisits', { count: pendingCount })}
+          message={t('settings.unsentVisits', { count: pendingVisitCount })}
+        />
+      )}
+      {pendingDayReportCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="wallet"
+          message={t('dayReport.sync.unsent', { count: pendingDayReportCount })}
         />
       )}
       {unfinishedCount > 0 && (

@@ -15,11 +15,13 @@ import { SectionHeader } from '../ui/SectionHeader';
 interface HistoryListProps extends Pick<SectionListProps<HistoryItem>, 'onEndReached' | 'refreshControl'> {
   days: HistoryDay[];
   today: Date;
+  /** A control at the end of the first day's header. */
+  firstDayAction: ReactNode;
   /** Scrolls with the list, above its first day. */
   children: ReactNode;
 }
 
-export function HistoryList({ days, today, children, ...listProps }: HistoryListProps) {
+export function HistoryList({ days, today, firstDayAction, children, ...listProps }: HistoryListProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
 
@@ -34,11 +36,14 @@ export function HistoryList({ days, today, children, ...listProps }: HistoryList
     <SectionList
       sections={days.map(({ day, items }) => ({ key: day.toISOString(), day, data: items }))}
       keyExtractor={({ id }) => id}
-      renderSectionHeader={({ section }) => (
-        <View style={styles.dayHeader}>
-          <SectionHeader title={describeDay(section.day)} />
-        </View>
-      )}
+      renderSectionHeader={({ section }) => {
+        const action = section.day === days[0]?.day && firstDayAction;
+        return (
+          <View style={!action && styles.dayHeader}>
+            <SectionHeader title={describeDay(section.day)}>{action}</SectionHeader>
+          </View>
+        );
+      }}
       renderItem={({ item, index, section }) => (
         <CardSegment index={index} rowCount={section.data.length}>
           <HistoryRow {...item} />

@@ -25,7 +25,7 @@ export function SelectedDaySummary({ day, hasReceipts, onClear }: SelectedDaySum
         onPress={onClear}
       />
       {hasReceipts ? (
-        <DayTotalsCard day={day} period="selectedDay" />
+        <DayTotalsCard day={day} />
       ) : (
         <EmptyState
           icon="calendar-outline"

@@ -5,6 +5,7 @@ import { useSession } from '../../hooks/useRuntime';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useRootNavigation } from '../../navigation/types';
 import { getRouteSize } from '../../services/venues';
+import { DayReportLink } from '../dayReport/DayReportLink';
 import { SyncNowButton } from '../sync/SyncNowButton';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -40,6 +41,7 @@ export function VisitsEmptyState() {
         size="medium"
         onPress={() => navigation.navigate('Tabs', { screen: 'Venues' })}
       />
+      <DayReportLink />
     </EmptyState>
   );
 }

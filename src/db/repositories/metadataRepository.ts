@@ -1,4 +1,5 @@
 import type { Database } from '../../adapters/types';
+import type { HandOverFormValues } from '../../domain/dayReport/handOverForm';
 import type { Company } from '../../domain/types';
 import { selectDocument } from '../database';
 
@@ -17,6 +18,8 @@ interface Metadata {
   changesCursor: SyncCursor;
   /** One key for each user id. */
   [key: `lastSyncAt/${string}`]: string;
+  /** One key for each user id. */
+  [key: `handOverDraft/${string}`]: HandOverFormValues;
 }
 
 export function getMetadata<Key extends keyof Metadata>(db: Database, key: Key): Metadata[Key] | null {

@@ -1,4 +1,5 @@
 import type { Database } from '../../adapters/types';
+import { findVisitCashFlows } from '../../domain/dayReport/cashFlows';
 import type { Session } from '../../domain/types';
 import { listPhotoIds } from '../../domain/visit/closing';
 import type { Visit, VisitState } from '../../domain/visit/types';
@@ -6,6 +7,7 @@ import { selectDocument, selectDocuments } from '../database';
 import { indexVisitPhotos } from './photoRepository';
 
 export function saveVisit(db: Database, visit: Visit): void {
+  const cashFlows = findVisitCashFlows(visit);
   const row = {
     company_id: visit.companyId,
     user_id: visit.userId,
@@ -21,6 +23,7 @@ export function saveVisit(db: Database, visit: Visit): void {
     missing_photo_count: visit.missingPhotoIds.length,
     has_photo_loss_notice: Number(visit.hasPhotoLossNotice),
     is_archived: Number(visit.isArchived),
+    cash_flows: cashFlows && JSON.stringify(cashFlows),
     data: JSON.stringify(visit),
   };
   const columns = Object.keys(row);

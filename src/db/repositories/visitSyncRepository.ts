@@ -3,6 +3,7 @@ import type { Database, SqlValue } from '../../adapters/types';
 import type { Session } from '../../domain/types';
 import type { Visit, VisitState } from '../../domain/visit/types';
 import { selectCount, selectDocuments } from '../database';
+import { getOwnerParams, IS_OWN } from './ownership';
 
 export interface VisitSyncRow {
   id: string;
@@ -23,8 +24,6 @@ export interface OtherUserVisitCount {
   collectorName: string;
   visitCount: number;
 }
-
-const IS_OWN = 'company_id = ? AND user_id = ?';
 
 /** The unsent visits of every user. */
 export function listAllClosedVisits(db: Database): VisitSyncRow[] {
@@ -99,8 +98,4 @@ function selectSyncRows(db: Database, condition: string, params: SqlValue[]): Vi
      FROM visits WHERE ${condition} ORDER BY receipt_sequence`,
     params,
   );
-}
-
-function getOwnerParams({ company, user }: Session): SqlValue[] {
-  return [company.id, user.id];
 }

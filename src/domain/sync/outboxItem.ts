@@ -14,7 +14,7 @@ export type SyncErrorCode = z.infer<typeof syncErrorCodeSchema>;
 
 export const outboxItemSchema = z.object({
   id: z.string(),
-  entity: z.enum(['visit']),
+  entity: z.enum(['visit', 'dayReport']),
   recordId: z.string(),
   companyId: z.string(),
   userId: z.string(),

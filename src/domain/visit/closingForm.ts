@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { noteSchema } from '../fieldSchemas';
 import { MAX_REFERENCE_LENGTH } from '../limits';
-import { parseAmountCents } from '../money';
+import { parseAmountCents, parseValidCents } from '../money';
 import { calculateTotals } from '../settlement';
 import type { Totals } from '../types';
 import { buildSettlementInput, type ClosingInput } from './closing';
@@ -119,9 +119,4 @@ function validateAmounts(values: ClosingFormValues, context: z.RefinementCtx): v
 function parseEditedDebtCents({ editedDebt }: ClosingFormValues): number | null {
   const cents = editedDebt && parseValidCents(editedDebt.amount);
   return cents && editedDebt?.type === 'credit' ? -cents : cents;
-}
-
-function parseValidCents(text: string): number | null {
-  const result = parseAmountCents(text);
-  return result.ok ? result.cents : null;
 }

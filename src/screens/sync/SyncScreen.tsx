@@ -10,6 +10,7 @@ import { CardSegment } from '../../components/ui/Card';
 import { TabScreen } from '../../components/ui/Screen';
 import { SCREEN_CONTENT_STYLE } from '../../components/ui/ScreenBody';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useFormatter } from '../../hooks/useFormatter';
 import { type SyncEntry, type SyncSection, useSyncList } from '../../hooks/useSyncList';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -17,7 +18,16 @@ import { spacing } from '../../theme';
 
 export function SyncScreen() {
   const { t } = useTranslation();
-  const { pendingCount, rejectedCount, sections, otherUsers, openEntry, dismissLostPhotos } = useSyncList();
+  const {
+    pendingCount,
+    rejectedCount,
+    sections,
+    otherUsers,
+    otherUsersDayReports,
+    openEntry,
+    dismissLostPhotos,
+  } = useSyncList();
+  const { formatDate } = useFormatter();
   const { lastError } = useSyncStatus();
   const refreshControl = useSyncRefreshControl();
 
@@ -44,10 +54,21 @@ export function SyncScreen() {
                 message={t('sync.otherUser', { name: collectorName, count: visitCount })}
               />
             ))}
+            {otherUsersDayReports.map(({ id, collectorName, handedOverAt }) => (
+              <Banner
+                key={id}
+                tone="primary"
+                icon="people"
+                message={t('dayReport.sync.otherUser', {
+                  name: collectorName,
+                  date: formatDate(handedOverAt, 'day'),
+                })}
+              />
+            ))}
           </View>
         }
         sections={sections}
-        keyExtractor={({ visit }) => visit.id}
+        keyExtractor={(entry) => (entry.type === 'dayReport' ? entry.report.id : entry.visit.id)}
         renderSectionHeader={({ section }) => (
           <View style={styles.sectionHeader}>
             <SectionHeader title={t(`sync.section.${section.key}`)} />

@@ -71,8 +71,8 @@ test('sums the visits of today only', async () => {
 
   await renderApp(device);
 
-  expect(screen.getByLabelText('Closed today 2')).toBeVisible();
-  expect(screen.getByLabelText('Collected today €2,315.00')).toBeVisible();
+  expect(screen.getByLabelText('Closed 2')).toBeVisible();
+  expect(screen.getByLabelText('Collected €2,315.00')).toBeVisible();
 });
 
 test('the totals restart when the app is reopened on the next day', async () => {
@@ -83,7 +83,7 @@ test('the totals restart when the app is reopened on the next day', async () => 
   const clockOffsetMs = Date.parse('2027-01-13T07:00') - Date.now();
   await act(async () => device.conditions.setState({ isInForeground: true, clockOffsetMs }));
 
-  expect(screen.getByLabelText('Closed today 0')).toBeVisible();
+  expect(screen.getByLabelText('Closed 0')).toBeVisible();
 });
 
 test('a rejected visit opens for editing', async () => {

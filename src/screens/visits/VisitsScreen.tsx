@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DayReportLink } from '../../components/dayReport/DayReportLink';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { TabScreen } from '../../components/ui/Screen';
 import { DateFilterButton } from '../../components/visits/DateFilterButton';
@@ -15,7 +16,8 @@ import { useVisitList } from '../../hooks/useVisitList';
 export function VisitsScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { today, editableVisits, historyDays, selectedDay, selectDay, loadNextPage } = useVisitList();
+  const { today, cashInHandCents, editableVisits, historyDays, selectedDay, selectDay, loadNextPage } =
+    useVisitList();
   const refreshControl = useSyncRefreshControl();
   const hasHistory = historyDays.length > 0;
 
@@ -30,7 +32,8 @@ export function VisitsScreen() {
         {editableVisits.map((detail) => (
           <EditableVisitBanner key={detail.visit.id} detail={detail} today={today} />
         ))}
-        <DayTotalsCard day={today} period="today" />
+        <DayTotalsCard day={today} cashInHandCents={cashInHandCents} />
+        {!hasHistory && <DayReportLink />}
       </>
     );
   }
@@ -49,6 +52,7 @@ export function VisitsScreen() {
         key={selectedDay?.getTime()} // A new filter starts at the top of the list.
         days={historyDays}
         today={today}
+        firstDayAction={!selectedDay && <DayReportLink />}
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
       >

@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { markLostDayReports, storeDayReportStatuses } from './dayReports';
 import { findVisitItem } from './outbox';
 import { updateVisit } from './storedVisits';
 import { commitChanges, type SyncRun } from './syncRun';
@@ -40,15 +41,16 @@ async function fetchAllChanges(run: SyncRun): Promise<string[]> {
 
   commitChanges(run, () => {
     const hasChanges = storeChanges(run, { ...changes, visits }, adapters.getCurrentTime().toISOString());
-    return lostVisitIds.map((id) => markVisitLost(run, id)).includes(true) || hasChanges;
+    const hasLostReports = markLostDayReports(run, changes.dayReports);
+    return lostVisitIds.map((id) => markVisitLost(run, id)).includes(true) || hasLostReports || hasChanges;
   });
   return oldVisitIds;
 }
 
-/** Stores the cursor with the changes that it covers. Returns whether a visit changed. */
+/** Stores the cursor with the changes that it covers. Returns whether a record changed. */
 function storeChanges(
   run: SyncRun,
-  { visits, movements, nextSince }: Schemas['VisitChanges'],
+  { visits, movements, dayReports, nextSince }: Schemas['VisitChanges'],
   fullFetchAt: SyncCursor['fullFetchAt'],
 ): boolean {
   const { db } = run.runtime;
@@ -58,6 +60,7 @@ function storeChanges(
     ...listVisitIdsByMovementIds(db, movementIds).map((visitId) =>
       updateVisit(run, visitId, (visit) => applyMovementStates(visit, movements)),
     ),
+    storeDayReportStatuses(run, dayReports),
   ];
   setMetadata(db, 'changesCursor', { nextSince, fullFetchAt });
   return results.includes(true);

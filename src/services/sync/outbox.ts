@@ -1,4 +1,5 @@
 // SQLite decides what is unsent. The outbox adds each unsent record's attempts and last error.
+import { listAllUnsentDayReports } from '../../db/repositories/dayReportRepository';
 import { listAllClosedVisits, type VisitSyncRow } from '../../db/repositories/visitSyncRepository';
 import { parseStoredJson } from '../../domain/json';
 import { type OutboxItem, outboxItemSchema, type UnsentRecord } from '../../domain/sync/outboxItem';
@@ -6,6 +7,8 @@ import type { SyncState } from '../../store/syncStore';
 import type { Runtime } from '../runtime';
 
 const KEY_PREFIX = 'outbox/';
+/** A day report is never corrected. */
+const DAY_REPORT_PAYLOAD = { revision: 1 };
 
 /** Gives every unsent record an item and drops every other item, for all users. */
 export async function reconcileOutbox(runtime: Runtime): Promise<void> {
@@ -39,19 +42,31 @@ export function findVisitItem(
   return outbox[getOutboxKey({ entity: 'visit', recordId: id, payload: { revision } })] ?? null;
 }
 
+export function findDayReportItem(outbox: SyncState['outbox'], recordId: string): OutboxItem | null {
+  return outbox[getOutboxKey({ entity: 'dayReport', recordId, payload: DAY_REPORT_PAYLOAD })] ?? null;
+}
+
 export function hasRecordWithoutItem(runtime: Runtime): boolean {
   const { outbox } = runtime.syncStore.getState();
   return listUnsentRecords(runtime).some((record) => !outbox[getOutboxKey(record)]);
 }
 
 function listUnsentRecords({ db }: Runtime): UnsentRecord[] {
-  return listAllClosedVisits(db).map(({ id, companyId, userId, revision }) => ({
+  const visits = listAllClosedVisits(db).map(({ id, companyId, userId, revision }): UnsentRecord => ({
     entity: 'visit',
     recordId: id,
     companyId,
     userId,
     payload: { revision },
   }));
+  const dayReports = listAllUnsentDayReports(db).map(({ id, companyId, userId }): UnsentRecord => ({
+    entity: 'dayReport',
+    recordId: id,
+    companyId,
+    userId,
+    payload: DAY_REPORT_PAYLOAD,
+  }));
+  return [...visits, ...dayReports];
 }
 
 /** A failure is only logged, so that a phone with full storage still sends from the copy in memory. */

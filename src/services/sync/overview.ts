@@ -1,4 +1,9 @@
 // What the Sync tab reads from SQLite.
+import {
+  type DayReportRow,
+  listAllUnsentDayReports,
+  listUnsentDayReports,
+} from '../../db/repositories/dayReportRepository';
 import { listVisitsByState, saveVisit } from '../../db/repositories/visitRepository';
 import {
   countClosedVisits,
@@ -15,9 +20,11 @@ export type PendingVisit = VisitSyncRow;
 
 export interface SyncOverview {
   pendingVisits: PendingVisit[];
+  pendingDayReports: DayReportRow[];
   rejectedVisits: Visit[];
   visitsWithLostPhotos: Visit[];
   otherUsers: OtherUserVisitCount[];
+  otherUsersDayReports: DayReportRow[];
 }
 
 export function getSyncOverview(runtime: Runtime): SyncOverview {
@@ -25,13 +32,24 @@ export function getSyncOverview(runtime: Runtime): SyncOverview {
   const session = findSession(runtime);
   return {
     pendingVisits: session ? listClosedVisits(db, session) : [],
+    pendingDayReports: session ? listUnsentDayReports(db, session) : [],
     rejectedVisits: session ? listVisitsByState(db, session, 'rejected') : [],
     visitsWithLostPhotos: session ? listVisitsWithPhotoLossNotice(db, session) : [],
     otherUsers: countOtherUsersClosedVisits(db, session),
+    otherUsersDayReports: listAllUnsentDayReports(db).filter(({ userId }) => userId !== session?.user.id),
   };
 }
 
 export function countPendingRecords(runtime: Runtime): number {
+  return countPendingVisits(runtime) + countPendingDayReports(runtime);
+}
+
+export function countPendingDayReports(runtime: Runtime): number {
+  const session = findSession(runtime);
+  return session ? listUnsentDayReports(runtime.db, session).length : 0;
+}
+
+export function countPendingVisits(runtime: Runtime): number {
   const session = findSession(runtime);
   return session ? countClosedVisits(runtime.db, session) : 0;
 }

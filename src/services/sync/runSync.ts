@@ -1,4 +1,5 @@
 import { getSyncBlocker, subscribeToSyncConditions } from './blocker';
+import { sendDayReports } from './dayReports';
 import { fetchMasterData } from './fetchMasterData';
 import { fetchVisitChanges } from './fetchVisitChanges';
 import { reconcileOutbox } from './outbox';
@@ -68,6 +69,7 @@ async function runSteps(run: SyncRun, isManual: boolean): Promise<void> {
   // The changes can show that the server has lost visits. Master data must include them again.
   await reconcileOutbox(run.runtime);
   await sendVisits(run);
+  await sendDayReports(run);
 
   await attemptStep(run, () => fetchMasterData(run));
   await sendPhotos(run);

@@ -1,5 +1,6 @@
 export { cashCount } from './cashCount';
 export { common } from './common';
+export { dayReport } from './dayReport';
 export { entries } from './entries';
 export { errors } from './errors';
 export { machine } from './machine';

@@ -3,10 +3,7 @@ export const visits = {
   startedAt: 'started {{time}}',
   startedOn: 'started {{date}}',
   rejected: '{{venue}} was rejected',
-  totals: {
-    today: { closed: 'Closed today', collected: 'Collected today' },
-    selectedDay: { closed: 'Closed', collected: 'Collected' },
-  },
+  totals: { closed: 'Closed', collected: 'Collected' },
   today: 'Today',
   yesterday: 'Yesterday',
   state: { closed: 'To send', synced: 'Synced', voided: 'Voided' },

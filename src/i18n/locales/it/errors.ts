@@ -12,6 +12,8 @@ export const errors: typeof english = {
   visit_has_unread_machines: 'Alcuni apparecchi sono ancora da leggere.',
   visit_figures_changed:
     'L’ufficio ha appena modificato questo locale. Controlla i nuovi importi e conferma di nuovo.',
+  day_report_figures_changed:
+    'L’ufficio ha appena modificato una di queste visite. Controlla i nuovi importi, poi consegna.',
   adjustment_reason_required: 'Indica il motivo della modifica al debito residuo.',
   record_limit_exceeded: 'Una visita può contenere al massimo 1.000 voci per tipo.',
 };

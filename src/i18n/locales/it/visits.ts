@@ -5,10 +5,7 @@ export const visits: typeof english = {
   startedAt: 'iniziata alle {{time}}',
   startedOn: 'inizio {{date}}',
   rejected: '{{venue}}: visita respinta',
-  totals: {
-    today: { closed: 'Chiuse oggi', collected: 'Incassato oggi' },
-    selectedDay: { closed: 'Chiuse', collected: 'Incassato' },
-  },
+  totals: { closed: 'Chiuse', collected: 'Incassato' },
   today: 'Oggi',
   yesterday: 'Ieri',
   state: { closed: 'Da inviare', synced: 'Inviata', voided: 'Annullata' },

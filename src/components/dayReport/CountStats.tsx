@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeDifference } from './describeDayReport';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Row } from '../ui/Row';
+import { Stat } from '../ui/Stat';
+
+interface DifferenceStatProps {
+  cents: number;
+  currency?: string;
+  align?: 'right';
+}
+
+export function DifferenceStat({ cents, currency, align }: DifferenceStatProps) {
+  const { t } = useTranslation();
+  const { label, tone } = describeDifference(t, useFormatter(currency), cents);
+  return <Stat label={t('dayReport.difference.label')} value={label} tone={tone} align={align} />;
+}
+
+interface CountStatsProps {
+  label: string;
+  countedCents: number;
+  expectedCents: number;
+  currency: string;
+}
+
+export function CountStats({ label, countedCents, expectedCents, currency }: CountStatsProps) {
+  return (
+    <Row spread>
+      <Stat label={label} value={useFormatter(currency).formatMoney(countedCents)} />
+      <DifferenceStat cents={countedCents - expectedCents} currency={currency} align="right" />
+    </Row>
+  );
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useRootNavigation } from '../../navigation/types';
+import { Button } from '../ui/Button';
+
+export function DayReportLink() {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <Button
+      label={t('dayReport.title')}
+      variant="link"
+      size="medium"
+      onPress={() => navigation.navigate('DayReport')}
+      style={styles.link}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { paddingHorizontal: 0 },
+});
