@@ -29,6 +29,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       #controls {
         position: fixed;
         top: 24px;
