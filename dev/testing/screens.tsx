@@ -29,6 +29,12 @@ export async function enterText(label: string | RegExp, text: string): Promise<v
   await flushUpdates();
 }
 
+/** Fills in Meter entry without saving. */
+export async function enterReadings(inText: string, outText: string): Promise<void> {
+  await enterText('In', inText);
+  await enterText('Out', outText);
+}
+
 /** A tab's label can end with its badge. */
 export async function openTab(name: string): Promise<void> {
   fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, \\d|$)`)));

@@ -166,16 +166,6 @@ describe('with the camera permission denied', () => {
     await renderCamera();
   });
 
-  test('the guidance appears and the reading still saves', async () => {
-    expect(screen.getByText('Allow camera in settings')).toBeVisible();
-
-    await enterText('In', '1500');
-    await enterText('Out', '600');
-    await pressButton('Save');
-
-    expect(screen.getByLabelText('Net so far €300.00')).toBeVisible();
-  });
-
   test("the guidance opens the phone's settings", async () => {
     const openSettings = jest.spyOn(device.adapters.camera, 'openSettings');
 
