@@ -49,20 +49,16 @@ export function findVenueOverlay(db: Database, companyId: string, venueId: strin
 /** Oldest first. An overlay stops applying to a machine once the server holds a later reading from this phone. */
 export function listMachineOverlays(db: Database, companyId: string, machineIds: string[]): MachineOverlay[] {
   const rows = db.getAllSync<{ submission: string; movements: string; machine_ids: string }>(
-    `WITH last_acknowledged AS MATERIALIZED (
-       SELECT link.machine_id, max(visit.receipt_sequence) AS receipt_sequence
-       FROM visit_machines AS link CROSS JOIN visits AS visit ON visit.id = link.visit_id
-       WHERE link.machine_id IN (SELECT value FROM json_each(?2)) AND link.has_reading
-         AND visit.company_id = ?1 AND visit.acknowledged_revision IS NOT NULL
-       GROUP BY link.machine_id)
-     SELECT visit.data -> 'submission' AS submission, visit.data -> '$.records.movements' AS movements,
+    `SELECT visit.data -> 'submission' AS submission, visit.data -> '$.records.movements' AS movements,
             json_group_array(link.machine_id) AS machine_ids
      FROM visits AS visit INDEXED BY visits_unacknowledged
      CROSS JOIN visit_machines AS link ON link.visit_id = visit.id
-     LEFT JOIN last_acknowledged ON last_acknowledged.machine_id = link.machine_id
      WHERE visit.company_id = ?1 AND ${IS_OVERLAY}
        AND link.machine_id IN (SELECT value FROM json_each(?2))
-       AND visit.receipt_sequence >= coalesce(last_acknowledged.receipt_sequence, 0)
+       AND NOT EXISTS (
+         SELECT 1 FROM visit_machines AS later_link CROSS JOIN visits AS later ON later.id = later_link.visit_id
+         WHERE later_link.machine_id = link.machine_id AND later_link.has_reading AND later.company_id = ?1
+           AND later.acknowledged_revision IS NOT NULL AND later.receipt_sequence > visit.receipt_sequence)
      GROUP BY visit.receipt_sequence ORDER BY visit.receipt_sequence`,
     [companyId, JSON.stringify(machineIds)],
   );
