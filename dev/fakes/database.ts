@@ -1,10 +1,12 @@
-import type { Database as SqlJsDatabase } from 'sql.js';
+import type { Database as SqlJsDatabase, Statement } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { Database, SqlValue } from '../../src/adapters/types';
 
 /** Real SQLite, compiled to WebAssembly and held in memory. */
 export class MemoryDatabase implements Database {
+  private readonly statementsBySource = new Map<string, Statement>();
+
   private constructor(private readonly connection: SqlJsDatabase) {}
 
   static async open(fileContent?: Uint8Array): Promise<MemoryDatabase> {
@@ -17,7 +19,7 @@ export class MemoryDatabase implements Database {
   }
 
   runSync(source: string, params: SqlValue[]): { changes: number } {
-    this.connection.run(source, params);
+    this.getAllSync(source, params);
     return { changes: this.connection.getRowsModified() };
   }
 
@@ -26,13 +28,15 @@ export class MemoryDatabase implements Database {
   }
 
   getAllSync<Row>(source: string, params: SqlValue[]): Row[] {
-    const statement = this.connection.prepare(source, params);
+    const statement = this.statementsBySource.get(source) ?? this.connection.prepare(source);
+    this.statementsBySource.set(source, statement);
     try {
+      statement.bind(params);
       const rows: Row[] = [];
       while (statement.step()) rows.push(statement.getAsObject() as Row);
       return rows;
     } finally {
-      statement.free();
+      statement.reset();
     }
   }
 
@@ -49,7 +53,9 @@ export class MemoryDatabase implements Database {
 
   exportFile(): Uint8Array {
     const fileContent = this.connection.export();
-    this.execSync('PRAGMA foreign_keys = ON'); // export() reopens the connection, which resets it.
+    // export() reopens the connection, which frees its statements and resets its settings.
+    this.statementsBySource.clear();
+    this.execSync('PRAGMA foreign_keys = ON');
     return fileContent;
   }
 }
