@@ -22,6 +22,16 @@ export async function createOfficeClient(server: ServerConnection) {
     putMachine: ({ id, ...body }: MachineRow) =>
       api.PUT('/office/machines/{id}', { params: { path: { id } }, body }).then(getResponseData),
     /** The fake server lacks this route. */
+    adjustDebt: (id: string, body: Schemas['DebtAdjustment']) =>
+      api
+        .POST('/office/venues/{id}/debt-adjustments', { params: { path: { id } }, body })
+        .then(getResponseData),
+    /** The fake server lacks this route. */
+    correctMeters: (id: string, body: Schemas['MeterCorrection']) =>
+      api
+        .POST('/office/machines/{id}/meter-corrections', { params: { path: { id } }, body })
+        .then(getResponseData),
+    /** The fake server lacks this route. */
     listVisits: (query: operations['listVisits']['parameters']['query'] = {}) =>
       api.GET('/office/visits', { params: { query } }).then(getResponseData),
     getVisit: (id: string) =>

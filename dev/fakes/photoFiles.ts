@@ -16,7 +16,10 @@ export interface PhotoStore {
 }
 
 /** A picture is a JPEG data URI, such as SAMPLE_PICTURE_URI, and is stored at its own size. */
-export function createFakePhotoFiles(store: PhotoStore = new Map<string, StoredPhoto>()): PhotoFiles {
+export function createFakePhotoFiles(
+  store: PhotoStore = new Map<string, StoredPhoto>(),
+  getTimeMs = () => Date.now(),
+): PhotoFiles {
   function getBase64(photoId: string): string {
     const photo = store.get(photoId);
     if (!photo) throw new Error(`photoId=${photoId} has no file`);
@@ -28,7 +31,7 @@ export function createFakePhotoFiles(store: PhotoStore = new Map<string, StoredP
       if (!pictureUri.startsWith(DATA_URI_PREFIX)) {
         throw new Error(`pictureUri of photoId=${photoId} does not start with ${DATA_URI_PREFIX}`);
       }
-      store.set(photoId, { base64: pictureUri.slice(DATA_URI_PREFIX.length), modifiedTimeMs: Date.now() });
+      store.set(photoId, { base64: pictureUri.slice(DATA_URI_PREFIX.length), modifiedTimeMs: getTimeMs() });
     },
     hasPhoto: (photoId) => Boolean(store.get(photoId)),
     getUri: (photoId) => DATA_URI_PREFIX + (store.get(photoId)?.base64 ?? ''),

@@ -1,5 +1,6 @@
 import type { ChildProcess } from 'node:child_process';
-import { rename } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { copyFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -11,13 +12,19 @@ import { OFFICE_USER } from '../seed/users';
 /** For a test hook that starts the server. It covers compiling with an empty build cache. */
 export const SERVER_START_TIMEOUT_MS = 600_000;
 
-const BINARY_PATH = path.join(PROJECT_DIRECTORY, 'server/bin/tallyroute');
+const PRODUCTION_PACKAGE = './cmd/tallyroute';
 
 export interface GoServer extends RunningServer {
   process: ChildProcess;
 }
 
-let build: Promise<void> | undefined;
+interface GoServerOptions extends ListenOptions {
+  /** The entry point, relative to server/. */
+  mainPackage?: string;
+  env?: Record<string, string>;
+}
+
+const binaryPathsByPackage = new Map<string, Promise<string>>();
 
 /** Starts the Go server on a new database that has only OFFICE_USER. `stop` drops the database. */
 export async function startTestServer(options: ListenOptions = {}): Promise<RunningServer> {
@@ -37,7 +44,7 @@ export async function initializeDatabase(databaseName: string): Promise<void> {
   await createDatabase(databaseName);
   const { username, displayName, role, password } = OFFICE_USER;
   const args = ['create-user', '--username', username, '--display-name', displayName, '--role', role];
-  const child = await startProcess(await getBinaryPath(), args, {
+  const child = await startProcess(await getBinaryPath(PRODUCTION_PACKAGE), args, {
     env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseName), LOG_LEVEL: 'warn' },
     stdio: ['pipe', 'ignore', 'inherit'],
   });
@@ -48,15 +55,22 @@ export async function initializeDatabase(databaseName: string): Promise<void> {
 /** Resolves once the server has applied its migrations and listens. */
 export async function startGoServer(
   databaseName: string,
-  { host = '127.0.0.1', port = 0, allowedOrigins = [] }: ListenOptions = {},
+  {
+    host = '127.0.0.1',
+    port = 0,
+    allowedOrigins = [],
+    mainPackage = PRODUCTION_PACKAGE,
+    env,
+  }: GoServerOptions = {},
 ): Promise<GoServer> {
-  const child = await startProcess(await getBinaryPath(), ['serve'], {
+  const child = await startProcess(await getBinaryPath(mainPackage), ['serve'], {
     env: {
       ...process.env,
       DATABASE_URL: getDatabaseUrl(databaseName),
       LISTEN_ADDRESS: `${host}:${port}`,
       CORS_ALLOWED_ORIGINS: allowedOrigins.join(','),
       LOG_LEVEL: 'info',
+      ...env,
     },
     stdio: ['ignore', 'inherit', 'pipe'],
   });
@@ -76,16 +90,21 @@ function readListeningPort(child: ChildProcess): Promise<string> {
   });
 }
 
-/** Builds the server on the first call. */
-async function getBinaryPath(): Promise<string> {
-  await (build ??= buildBinary());
-  return BINARY_PATH;
+/** Builds `mainPackage` on the first call. */
+function getBinaryPath(mainPackage: string): Promise<string> {
+  const binaryPath = binaryPathsByPackage.get(mainPackage) ?? buildBinary(mainPackage);
+  binaryPathsByPackage.set(mainPackage, binaryPath);
+  return binaryPath;
 }
 
 // The rename is atomic, so parallel test workers never run a partly written file.
-async function buildBinary(): Promise<void> {
-  const outputPath = `${BINARY_PATH}-${process.pid}`;
-  const args = ['-C', 'server', 'build', '-o', outputPath, './cmd/tallyroute'];
+async function buildBinary(mainPackage: string): Promise<string> {
+  const binaryPath = path.join(PROJECT_DIRECTORY, 'server/bin', path.basename(mainPackage));
+  const outputPath = `${binaryPath}-${process.pid}`;
+  // Go skips linking when the output file is already current.
+  if (existsSync(binaryPath)) await copyFile(binaryPath, outputPath);
+  const args = ['-C', 'server', 'build', '-buildvcs=false', '-o', outputPath, mainPackage];
   await waitForSuccess(await startProcess('go', args, { stdio: 'inherit' }));
-  await rename(outputPath, BINARY_PATH);
+  await rename(outputPath, binaryPath);
+  return binaryPath;
 }

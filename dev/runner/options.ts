@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 
+import { MAX_PORT, parseIntegerOption } from '../integerOption';
 import { SetupError } from '../setupError';
 
 const USAGE = 'Options: --api-port PORT, --expo-port PORT, --reset.';
-const MAX_PORT = 65_535;
 
 export function parseOptions(args: string[]) {
   try {
@@ -19,17 +19,10 @@ export function parseOptions(args: string[]) {
     return {
       usesFakeServer: values.fake,
       resetsDatabase: values.reset,
-      apiPort: parsePort('api-port', values['api-port']),
-      expoPort: parsePort('expo-port', values['expo-port']),
+      apiPort: parseIntegerOption('api-port', values['api-port'], MAX_PORT),
+      expoPort: parseIntegerOption('expo-port', values['expo-port'], MAX_PORT),
     };
   } catch (error) {
     throw new SetupError(`${(error as Error).message}. ${USAGE}`);
   }
-}
-
-function parsePort(optionName: string, text: string): number {
-  if (!/^[1-9]\d*$/.test(text) || Number(text) > MAX_PORT) {
-    throw new Error(`--${optionName}=${text} is not an integer from 1 to ${MAX_PORT}`);
-  }
-  return Number(text);
 }
