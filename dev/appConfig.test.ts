@@ -27,6 +27,11 @@ test('each iOS permission has an Italian text', () => {
   expect(listUsageKeys(appConfig.expo.locales.it.ios)).toEqual(listUsageKeys(infoPlist));
 });
 
+test('iOS permits the background task', () => {
+  expect(infoPlist.UIBackgroundModes).toContain('processing');
+  expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
+});
+
 test('Android asks only for the permissions that the app uses', () => {
   const permissions = androidManifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')

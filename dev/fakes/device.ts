@@ -53,6 +53,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
       conditions.subscribe(({ isInForeground }, previous) => {
         if (isInForeground && !previous.isInForeground) listener();
       }),
+    registerBackgroundTask: async () => undefined,
     fetch: async (input, init) => {
       if (conditions.getState().networkType === 'none') throw new TypeError('fetch failed: networkType=none');
       return sendRequest(input, init);

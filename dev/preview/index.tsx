@@ -6,6 +6,7 @@ import { createBrowserPhotoStore, createBrowserStorage, openBrowserDatabase } fr
 import { createPreviewCamera } from './camera';
 import { connectControls } from './controls';
 import { App } from '../../src/App';
+import { createRuntimeLoader } from '../../src/services/startup';
 import { createFakeDevice } from '../fakes/device';
 import { createFakePhotoFiles } from '../fakes/photoFiles';
 import { createFakeSharing } from '../fakes/sharing';
@@ -25,7 +26,8 @@ async function startPreview(): Promise<void> {
   adapters.camera = createPreviewCamera({ adapters, conditions });
   connectControls(conditions);
 
-  registerRootComponent(() => <App adapters={adapters} />);
+  const loadRuntime = createRuntimeLoader(adapters);
+  registerRootComponent(() => <App adapters={adapters} loadRuntime={loadRuntime} />);
 }
 
 /** Each browser test names its own server. The dev runner gives the preview a loopback address. */

@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
+import { createRuntimeLoader } from '../../src/services/startup';
 import type { FakeDevice } from '../fakes/device';
 
 /** Launches the app on `device`. Call `screen.unmount()` first to simulate killing it. */
 export async function renderApp({ adapters }: FakeDevice): Promise<void> {
-  render(<App adapters={adapters} />);
+  render(<App adapters={adapters} loadRuntime={createRuntimeLoader(adapters)} />);
   await flushUpdates();
 }
 

@@ -134,6 +134,11 @@ export interface Adapters {
   photoFiles: PhotoFiles;
   /** Calls `listener` when the app returns to the foreground. Returns the function that unsubscribes. */
   subscribeToForeground(listener: () => void): () => void;
+  /**
+   * Has the system run `task` periodically while the app is in the background or not running.
+   * Call it once, at module scope. `task` resolves to whether it succeeded.
+   */
+  registerBackgroundTask(task: () => Promise<boolean>): Promise<void>;
   fetch: typeof fetch;
   printing: PrintingAdapter;
   sharing: SharingAdapter;

@@ -6,6 +6,7 @@ import { openDatabaseSync } from 'expo-sqlite';
 
 import { startTimer } from '../timer';
 import type { Adapters } from '../types';
+import { registerBackgroundTask } from './backgroundTask';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
 import { subscribeToForeground } from './foreground';
@@ -32,6 +33,7 @@ export function createExpoAdapters(): Adapters {
     camera,
     photoFiles,
     subscribeToForeground,
+    registerBackgroundTask,
     fetch: (input, init) => fetch(input, init),
     printing,
     sharing,

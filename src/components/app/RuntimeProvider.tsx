@@ -8,19 +8,24 @@ import { RuntimeContext, useSetting } from '../../hooks/useRuntime';
 import { selectLanguage } from '../../i18n/languages';
 import { deleteUnusedPhotos } from '../../services/photos';
 import type { Runtime } from '../../services/runtime';
-import { createRuntime } from '../../services/startup';
+import type { RuntimeLoader } from '../../services/startup';
+
+export interface RuntimeProviderProps {
+  adapters: Adapters;
+  loadRuntime: RuntimeLoader;
+}
 
 /** Renders `children` once the phone's storage is open. */
-export function RuntimeProvider({ adapters, children }: PropsWithChildren<{ adapters: Adapters }>) {
+export function RuntimeProvider({ adapters, loadRuntime, children }: PropsWithChildren<RuntimeProviderProps>) {
   const [startup, setStartup] = useState<Runtime | 'loading' | 'failed'>('loading');
 
   useEffect(() => {
     if (startup !== 'loading') return;
-    createRuntime(adapters).then(setStartup, (error: unknown) => {
+    loadRuntime().then(setStartup, (error: unknown) => {
       adapters.logError(error);
       setStartup('failed');
     });
-  }, [adapters, startup]);
+  }, [adapters, loadRuntime, startup]);
 
   useEffect(() => {
     if (startup === 'loading') return;

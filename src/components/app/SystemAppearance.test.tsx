@@ -3,13 +3,14 @@ import { render } from '@testing-library/react-native';
 import { createOfflinePhone } from '../../../dev/testing/phone';
 import { flushUpdates, renderApp } from '../../../dev/testing/screens';
 import { App } from '../../App';
+import { createRuntimeLoader } from '../../services/startup';
 import { updateSettings } from '../../services/settings';
 
 test('the splash screen stays until the storage is open', async () => {
   const { device } = await createOfflinePhone();
   const hideSplashScreen = jest.spyOn(device.adapters.systemUi, 'hideSplashScreen');
 
-  render(<App adapters={device.adapters} />);
+  render(<App adapters={device.adapters} loadRuntime={createRuntimeLoader(device.adapters)} />);
   expect(hideSplashScreen).not.toHaveBeenCalled();
   await flushUpdates();
 

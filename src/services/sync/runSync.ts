@@ -16,7 +16,7 @@ import type { SyncTrigger } from '../../store/syncStore';
 import { deleteSession, isRevocationCode, suspendSession } from '../auth/session';
 import type { Runtime } from '../runtime';
 
-const BACKOFF_SKIPPING_TRIGGERS: SyncTrigger[] = ['signIn', 'network', 'manual'];
+const BACKOFF_SKIPPING_TRIGGERS: SyncTrigger[] = ['signIn', 'network', 'manual', 'background'];
 
 /** One run. It never rejects. Call it through requestSync, which keeps runs from overlapping. */
 export async function runSync(runtime: Runtime, triggers: SyncTrigger[]): Promise<void> {

@@ -31,7 +31,7 @@ export function startSyncScheduler(runtime: Runtime): () => void {
       if (hasRecordWithoutItem(runtime)) void requestSync(runtime, 'newRecord');
     }),
     adapters.subscribeToForeground(() => void requestSync(runtime, 'foreground')),
-    adapters.network.subscribe((networkType) => syncStore.setState({ networkType })),
+    trackNetworkType(runtime),
     syncStore.subscribe(({ networkType }, previous) => {
       const hasChanged = previous.networkType !== null && networkType !== previous.networkType;
       if (hasChanged && networkType !== 'none') void requestSync(runtime, 'network');
@@ -43,6 +43,11 @@ export function startSyncScheduler(runtime: Runtime): () => void {
   ];
   void requestSync(runtime, 'startup');
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Keeps `syncStore.networkType` current. Returns the function that unsubscribes. */
+export function trackNetworkType({ adapters, syncStore }: Runtime): () => void {
+  return adapters.network.subscribe((networkType) => syncStore.setState({ networkType }));
 }
 
 async function drainTriggers(runtime: Runtime): Promise<void> {
