@@ -10,7 +10,7 @@ import {
 } from './settlement';
 import type { Payment, Totals, VisitSubmission } from './types';
 
-type StatementInput = SettlementInput & Pick<VisitSubmission, 'debtAdjustmentReason'>;
+type StatementInput = SettlementInput & Pick<VisitSubmission, 'kind' | 'debtAdjustmentReason'>;
 
 /** `cents` is signed: a deduction is negative. */
 export type StatementLine = { cents: number } & (
@@ -42,6 +42,8 @@ export interface ProfitSharing {
 export type StatementGroup = ProfitSharing & Pick<TermsGroup, 'taxRatePct' | 'managerSharePct'>;
 
 export interface Statement extends ProfitSharing {
+  /** False for a service stop that settles no meter. Its lines up to the operator's share are not shown. */
+  hasProfitSharing: boolean;
   /** Follows `share`, and ends with the amount due. */
   due: StatementSection;
   /** Follows `due`, and ends with the new residual debt. */
@@ -58,15 +60,18 @@ export interface Statement extends ProfitSharing {
 export function buildStatement(input: StatementInput): Statement {
   const termsGroups = calculateTermsGroups(input);
   const totals = calculateTotals(input);
+  const isServiceStop = input.kind === 'service';
+  const due = buildDueSection(input, totals);
   return {
     ...buildProfitSharing(input, termsGroups, 'totalNet'),
-    due: buildDueSection(input, totals),
+    hasProfitSharing: !isServiceStop || input.readings.some(({ prevIn }) => prevIn !== null),
+    due: isServiceStop ? omitZeroItems(due) : due,
     balance: buildBalanceSection(input, totals),
     grossLines: [
       { type: 'grossIn', cents: totals.grossInCents },
       { type: 'grossOut', cents: -totals.grossOutCents },
     ],
-    memoLines: listMemoLines(input, totals),
+    memoLines: listMemoLines(input, totals).filter(({ cents }) => !isServiceStop || cents !== 0),
     groups: termsGroups.length > 1 ? termsGroups.map((group) => buildGroup(input, group)) : [],
     totals,
   };

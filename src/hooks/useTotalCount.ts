@@ -34,7 +34,8 @@ export function useTotalCount(visit: Visit) {
     savedValues: getClosingFormValues(visit, useFormatter().formatAmountInput),
   });
   const values = useWatch({ control: form.control }) as ClosingFormValues;
-  const statement = buildStatement(buildSettlementInput(visit, buildClosingInput(visit, values)));
+  const settlementInput = buildSettlementInput(visit, buildClosingInput(visit, values));
+  const statement = buildStatement({ ...settlementInput, kind: visit.kind });
 
   function closeAndOpenReceipt(closing: ClosingInput): void {
     closeVisit(runtime, visit.id, { ...closing, expectedAmountDueCents: statement.totals.amountDueCents });
@@ -51,7 +52,7 @@ export function useTotalCount(visit: Visit) {
 
   function closeUnlessUnpaid(closing: ClosingInput): void {
     const isUnpaid = closing.payments.length === 0 && calculateSuggestedPaymentCents(statement.totals) !== 0;
-    if (isUnpaid) setIsAskingAboutPayment(true);
+    if (isUnpaid && statement.hasProfitSharing) setIsAskingAboutPayment(true);
     else closeAndOpenReceipt(closing);
   }
 
@@ -65,6 +66,8 @@ export function useTotalCount(visit: Visit) {
   return {
     form,
     statement,
+    // A discount in the draft stays editable after the reading that it went with is deleted.
+    hasDiscountField: statement.hasProfitSharing || Boolean(form.formState.defaultValues?.discount),
     paymentLines: usePaymentLines(visit, form),
     dismissChanges: useAction(() => dismissAppliedChanges(runtime, visit.id)).run,
     confirmClose: () => submitForm(closeUnlessUnpaid),

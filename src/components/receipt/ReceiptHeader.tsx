@@ -15,13 +15,14 @@ export function ReceiptHeader({ receipt: { visit, submission } }: { receipt: Rec
   const { formatDate } = useFormatter();
   const { receiptNumber, revision, closedAt } = submission;
   const isVoided = visit.state === 'voided';
+  const headingKey = visit.kind === 'service' ? 'serviceStop.closed' : 'receipt.heading';
 
   return (
     <View style={styles.header}>
       <IconTile icon={isVoided ? 'ban' : 'checkmark'} tone={isVoided ? 'danger' : 'success'} size="large" />
       <View>
         <AppText role="heading" variant="figure" align="center">
-          {t(isVoided ? 'receipt.voided.heading' : 'receipt.heading')}
+          {t(isVoided ? 'receipt.voided.heading' : headingKey)}
         </AppText>
         <AppText tone="secondary" align="center">
           {joinCaption(visit.snapshot.venue.name, formatDate(closedAt, 'dateTime'))}

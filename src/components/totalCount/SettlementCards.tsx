@@ -3,6 +3,7 @@ import type { Statement } from '../../domain/statement';
 import type { VisitSnapshot } from '../../domain/visit/types';
 import { useFormatContext } from '../../hooks/useFormatContext';
 import {
+  type FormatContext,
   formatGroup,
   formatItems,
   formatLine,
@@ -16,7 +17,23 @@ import { SectionHeader } from '../ui/SectionHeader';
 /** The figures from the meters to the amount due. */
 export function SettlementCards({ statement, snapshot }: { statement: Statement; snapshot: VisitSnapshot }) {
   const context = useFormatContext(snapshot);
-  const { grossLines, net, tax, share, due, memoLines, totals } = statement;
+  const { hasProfitSharing, share, due, memoLines } = statement;
+
+  return (
+    <>
+      {hasProfitSharing && <ProfitSharingCards statement={statement} context={context} />}
+      <Card>
+        {hasProfitSharing && <StatementRows rows={[formatLine(context, share.total)]} />}
+        <StatementRows rows={formatSections(context, [due])} />
+        {memoLines.length > 0 && <Divider />}
+        <StatementRows rows={memoLines.map((line) => formatLine(context, line))} />
+      </Card>
+    </>
+  );
+}
+
+function ProfitSharingCards({ statement, context }: { statement: Statement; context: FormatContext }) {
+  const { grossLines, net, tax, share, totals } = statement;
   const groups = statement.groups.map((group) => formatGroup(context, group));
   const machineRows = groups.length > 0 ? [] : formatItems(context, net);
 
@@ -34,11 +51,6 @@ export function SettlementCards({ statement, snapshot }: { statement: Statement;
         <StatementRows rows={[formatTotal(context, net), ...formatSections(context, [tax])]} />
       </Card>
       <SharesCard venueShareLabel={formatLine(context, share.items[0]).label} totals={totals} />
-      <Card>
-        <StatementRows rows={[formatLine(context, share.total), ...formatSections(context, [due])]} />
-        <Divider />
-        <StatementRows rows={memoLines.map((line) => formatLine(context, line))} />
-      </Card>
     </>
   );
 }

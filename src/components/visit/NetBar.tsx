@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { VisitKind } from '../../domain/types';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useTheme';
@@ -9,17 +10,31 @@ import { type Colors, radius, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
+import { ScreenFooter } from '../ui/ScreenBody';
 
 /** A longer net takes a smaller font, so that it stays beside the button. */
 const MAX_FIGURE_LENGTHS = { compact: 11, regular: 14 };
 
-export function NetBar({ netCents, onClose }: { netCents: number; onClose: () => void }) {
+interface NetBarProps {
+  kind: VisitKind;
+  netCents: number;
+  onClose: () => void;
+}
+
+export function NetBar({ kind, netCents, onClose }: NetBarProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const net = useFormatter().formatMoney(netCents);
   const maxFigureLength = MAX_FIGURE_LENGTHS[useCompactLayout() ? 'compact' : 'regular'];
 
+  if (kind === 'service' && netCents === 0) {
+    return (
+      <ScreenFooter>
+        <Button label={t('visit.close')} onPress={onClose} />
+      </ScreenFooter>
+    );
+  }
   return (
     <Row spread style={[styles.bar, { marginBottom: insets.bottom + spacing.md }]}>
       <View accessible aria-label={`${t('visit.netSoFar')} ${net}`} style={styles.net}>

@@ -44,7 +44,7 @@ export function EditableVisitBanner({
       tone="success"
       icon="play-circle"
       title={t('visits.resume', { venue })}
-      message={joinCaption(progressLabel, startLabel)}
+      message={joinCaption(visit.kind === 'service' ? t('serviceStop.name') : progressLabel, startLabel)}
       trailingIcon="chevron-forward"
       onPress={openVisit}
     >

@@ -14,6 +14,7 @@ import { ListRow } from '../ui/ListRow';
 /** Memoized, because each commit of a sync run queries the whole list again. */
 export const HistoryRow = memo(function HistoryRow({
   id,
+  kind,
   state,
   closedAt,
   venueName,
@@ -25,11 +26,12 @@ export const HistoryRow = memo(function HistoryRow({
   const navigation = useRootNavigation();
   const badge = getVisitBadge(t, state);
   const amount = formatMoney(paidCents);
+  const description = kind === 'service' ? t('serviceStop.name') : t('machine.count', { count: machineCount });
 
   return (
     <ListRow
       title={venueName}
-      subtitle={joinCaption(formatDate(closedAt, 'time'), t('machine.count', { count: machineCount }))}
+      subtitle={joinCaption(formatDate(closedAt, 'time'), description)}
       trailing={
         <View style={styles.trailing}>
           <AppText variant="row" tone={state === 'voided' ? 'secondary' : 'text'}>

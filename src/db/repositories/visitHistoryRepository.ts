@@ -1,5 +1,5 @@
 import type { Database } from '../../adapters/types';
-import type { Session } from '../../domain/types';
+import type { Session, VisitKind } from '../../domain/types';
 import type { VisitState } from '../../domain/visit/types';
 
 /** ISO 8601 times in UTC. `start` is inclusive and `end` is exclusive. */
@@ -10,6 +10,7 @@ export interface TimeRange {
 
 export interface HistoryItem {
   id: string;
+  kind: VisitKind;
   state: VisitState;
   closedAt: string;
   venueName: string;
@@ -33,7 +34,7 @@ export function listHistoryItems(
   limit: number,
 ): HistoryItem[] {
   return db.getAllSync(
-    `SELECT id, state, closed_at AS closedAt,
+    `SELECT id, state, closed_at AS closedAt, data ->> 'kind' AS kind,
             data ->> '$.snapshot.venue.name' AS venueName,
             json_array_length(data, '$.submission.readings') AS machineCount,
             data ->> '$.submission.totals.paidCents' AS paidCents

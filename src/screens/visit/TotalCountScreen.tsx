@@ -10,6 +10,7 @@ import { StackScreen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { ChangesBanner } from '../../components/visit/ChangesBanner';
 import { EditableVisit } from '../../components/visit/EditableVisit';
+import { joinCaption } from '../../domain/text';
 import { useTotalCount } from '../../hooks/useTotalCount';
 import type { RootScreenProps } from '../../navigation/types';
 import type { VisitDetail } from '../../services/visit/loading';
@@ -27,6 +28,7 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
   const {
     form,
     statement,
+    hasDiscountField,
     paymentLines,
     dismissChanges,
     confirmClose,
@@ -34,9 +36,10 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
     closeWithoutPayment,
     cancelClose,
   } = useTotalCount(visit);
+  const subtitle = joinCaption(visit.kind === 'service' && t('serviceStop.name'), visit.snapshot.venue.name);
 
   return (
-    <StackScreen title={t('totalCount.title')} subtitle={visit.snapshot.venue.name}>
+    <StackScreen title={t('totalCount.title')} subtitle={subtitle}>
       <ScreenBody
         footer={
           <ConfirmBar
@@ -53,7 +56,7 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
           onAction={dismissChanges}
         />
         <SettlementCards statement={statement} snapshot={visit.snapshot} />
-        <FormAmountField control={form.control} name="discount" label={t('totalCount.discount')} />
+        {hasDiscountField && <FormAmountField control={form.control} name="discount" label={t('totalCount.discount')} />}
         <PaymentsSection form={form} paymentLines={paymentLines} totals={statement.totals} />
         <ResidualDebtCard form={form} statement={statement} snapshot={visit.snapshot} />
       </ScreenBody>

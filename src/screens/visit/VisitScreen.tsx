@@ -42,6 +42,7 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
   const areEntriesFirst = machines.length > MAX_MACHINES_ABOVE_ENTRIES;
   const progressLabel = describeProgress(t, progress);
   const subtitle = joinCaption(
+    visit.kind === 'service' && t('serviceStop.name'),
     isSameDay(visit.startedAt, today)
       ? t('visit.started', { time: formatDate(visit.startedAt, 'time') })
       : formatDate(visit.startedAt, 'dateTime'),
@@ -104,7 +105,7 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
           </>
         }
       />
-      <NetBar netCents={progress.netCents} onClose={actions.openTotalCount} />
+      <NetBar kind={visit.kind} netCents={progress.netCents} onClose={actions.openTotalCount} />
       {actions.isCloseBlocked && (
         <UnreadMachinesDialog
           machines={actions.unreadMachines}

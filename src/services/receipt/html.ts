@@ -64,9 +64,10 @@ function renderLetterhead({
     <dl>${parties.map(({ label, name }) => renderDefinition(label, name))}</dl>`;
 }
 
-function renderSummary(context: FormatContext, { net, due, balance, totals }: Statement): Markup {
+function renderSummary(context: FormatContext, statement: Statement): Markup {
+  const { hasProfitSharing, net, due, balance, totals } = statement;
   const rows = [
-    formatLine(context, net.total),
+    ...(hasProfitSharing ? [formatLine(context, net.total)] : []),
     formatLine(context, due.total),
     formatPaid(context, totals.paidCents),
     formatLine(context, balance.total),

@@ -227,3 +227,14 @@ describe('PDF', () => {
     expect(html.match(/SL-\d+/g)).toEqual(machines.map(({ code }) => code));
   });
 });
+
+test.each(['text', 'html'])('the %s of a service stop names it and has no profit sharing', async (format) => {
+  const phone = await createOfflinePhone();
+  const visitId = startVisit(phone.runtime, 'V001', 'service');
+  closeTestVisit(phone.runtime, visitId);
+
+  const content = (await shareBothFormats(phone, visitId))[format];
+
+  expect(content).toContain('Service stop');
+  expect(content).not.toMatch(/Gross in|Total net|Venue share|Readings/);
+});

@@ -10,7 +10,7 @@ import {
   type StatementRow,
   type StatementTable,
 } from './statementRows';
-import { omitZeroItems } from '../../domain/statement';
+import { omitZeroItems, type Statement } from '../../domain/statement';
 import { joinCaption } from '../../domain/text';
 import type { Visit } from '../../domain/visit/types';
 
@@ -37,7 +37,7 @@ export interface Notice {
 export function buildVenueCopy(context: FormatContext, { visit, submission, statement }: Receipt): VenueCopy {
   const { t, formatter } = context;
   const { company, venue, collectorName } = visit.snapshot;
-  const { grossLines, net, tax, share, due, balance, memoLines } = statement;
+  const { due, balance, memoLines } = statement;
 
   return {
     companyName: company.name,
@@ -46,6 +46,7 @@ export function buildVenueCopy(context: FormatContext, { visit, submission, stat
     ),
     title: t('receipt.number', { number: submission.receiptNumber }),
     subtitle: joinCaption(
+      visit.kind === 'service' && t('serviceStop.name'),
       formatter.formatDate(submission.closedAt, 'dateTime'),
       t('receipt.revision', { revision: submission.revision }),
     ),
@@ -59,11 +60,7 @@ export function buildVenueCopy(context: FormatContext, { visit, submission, stat
     groups: statement.groups.map((group) => formatGroupSummary(context, group)),
     settlement: {
       title: t('receipt.settlement'),
-      rows: [
-        ...grossLines.map((line) => formatLine(context, line)),
-        formatTotal(context, net),
-        ...formatSections(context, [tax, share, omitZeroItems(due)]),
-      ],
+      rows: [...formatProfitSharing(context, statement), ...formatSections(context, [omitZeroItems(due)])],
     },
     payments: {
       title: t('statement.payments'),
@@ -82,4 +79,13 @@ export function formatVoidNotice({ t }: FormatContext, { state, rejection }: Vis
     title: t('receipt.voided.title'),
     message: [rejection?.reason, consequence].filter(Boolean).join('\n'),
   };
+}
+
+function formatProfitSharing(context: FormatContext, statement: Statement): StatementRow[] {
+  if (!statement.hasProfitSharing) return [];
+  return [
+    ...statement.grossLines.map((line) => formatLine(context, line)),
+    formatTotal(context, statement.net),
+    ...formatSections(context, [statement.tax, statement.share]),
+  ];
 }

@@ -5,14 +5,15 @@ import {
   saveVisit,
 } from '../../db/repositories/visitRepository';
 import { RuleError } from '../../domain/errors';
+import type { VisitKind } from '../../domain/types';
 import { EMPTY_RECORDS } from '../../domain/visit/records';
 import { createSnapshot } from '../../domain/visit/snapshot';
 import type { Visit } from '../../domain/visit/types';
 import { findCurrentVenue, listVenueMachines } from '../currentMasterData';
 import { requireSession, runTransaction, type Runtime } from '../runtime';
 
-/** Returns the id of the user's open visit at the venue, and creates the visit if there is none. */
-export function startVisit(runtime: Runtime, venueId: string): string {
+/** Returns the id of the user's open visit at the venue, and creates one of `kind` if there is none. */
+export function startVisit(runtime: Runtime, venueId: string, kind: VisitKind = 'collection'): string {
   const { adapters, db } = runtime;
   const session = requireSession(runtime);
   const openVisit = listVisitsByState(db, session, 'open').find((visit) => visit.venueId === venueId);
@@ -26,7 +27,7 @@ export function startVisit(runtime: Runtime, venueId: string): string {
     companyId: session.company.id,
     userId: session.user.id,
     venueId,
-    kind: 'collection',
+    kind,
     state: 'open',
     startedAt: adapters.getCurrentTime().toISOString(),
     position: null,

@@ -8,6 +8,7 @@ export { meter } from './meter';
 export { photo } from './photo';
 export { privacy } from './privacy';
 export { receipt } from './receipt';
+export { serviceStop } from './serviceStop';
 export { settings } from './settings';
 export { signIn } from './signIn';
 export { statement } from './statement';

@@ -1,0 +1,6 @@
+export const serviceStop = {
+  name: 'Service stop',
+  start: 'Service stop',
+  resume: 'Resume service stop',
+  closed: 'Service stop closed',
+};
