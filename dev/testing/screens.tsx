@@ -50,6 +50,13 @@ export async function renderVisitScreen(device: FakeDevice, venueName = 'Bar Cen
   await pressButton(/^(Start|Resume) visit$/);
 }
 
+/** Launches the app, then goes to Total count of the open or rejected visit at Bar Centrale. */
+export async function openTotalCount(device: FakeDevice): Promise<void> {
+  await renderApp(device);
+  await pressButton(/Bar Centrale/);
+  await pressButton('Close visit');
+}
+
 /** Waits for the promises and zero-delay timers that an interaction started. */
 export async function flushUpdates(): Promise<void> {
   await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));

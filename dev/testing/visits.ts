@@ -1,6 +1,7 @@
 import { findVisit, saveVisit } from '../../src/db/repositories/visitRepository';
 import { calculateTotals } from '../../src/domain/settlement';
 import { buildSettlementInput, type ClosingInput } from '../../src/domain/visit/closing';
+import { serializeFigures } from '../../src/domain/visit/signature';
 import type { MeterEntry, Rejection, Visit } from '../../src/domain/visit/types';
 import { runTransaction, type Runtime } from '../../src/services/runtime';
 import { closeVisit } from '../../src/services/visit/closing';
@@ -32,13 +33,13 @@ export function closeTestVisit(
   overrides: Partial<ClosingInput> = {},
 ): void {
   const closing = { discountCents: 0, payments: [], newResidualDebtCents: 0, ...overrides };
-  const { amountDueCents, paidCents } = calculateTotals(
-    buildSettlementInput(getVisitDetail(runtime, visitId).visit, closing),
-  );
+  const { visit } = getVisitDetail(runtime, visitId);
+  const { amountDueCents, paidCents } = calculateTotals(buildSettlementInput(visit, closing));
+  closing.newResidualDebtCents = overrides.newResidualDebtCents ?? amountDueCents - paidCents;
   closeVisit(runtime, visitId, {
     ...closing,
-    newResidualDebtCents: overrides.newResidualDebtCents ?? amountDueCents - paidCents,
     expectedAmountDueCents: amountDueCents,
+    signedFigures: serializeFigures(visit, closing),
   });
 }
 

@@ -4,3 +4,4 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MAX_REFERENCE_LENGTH = 200;
 export const MAX_RECORDS_PER_TYPE = 1000;
 export const MAX_DAY_REPORT_ENTRIES = 1000;
+export const MAX_SIGNATURE_PATH_LENGTH = 50_000;

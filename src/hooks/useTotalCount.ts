@@ -8,6 +8,7 @@ import { useDraftForm } from './useDraftForm';
 import { useFormatter } from './useFormatter';
 import { usePaymentLines } from './usePaymentLines';
 import { useRuntime } from './useRuntime';
+import { useSignature } from './useSignature';
 import { buildStatement } from '../domain/statement';
 import { buildSettlementInput, type ClosingInput } from '../domain/visit/closing';
 import {
@@ -34,11 +35,12 @@ export function useTotalCount(visit: Visit) {
     savedValues: getClosingFormValues(visit, useFormatter().formatAmountInput),
   });
   const values = useWatch({ control: form.control }) as ClosingFormValues;
-  const settlementInput = buildSettlementInput(visit, buildClosingInput(visit, values));
-  const statement = buildStatement({ ...settlementInput, kind: visit.kind });
+  const draftClosing = buildClosingInput(visit, values);
+  const statement = buildStatement({ ...buildSettlementInput(visit, draftClosing), kind: visit.kind });
+  const signature = useSignature(visit, form, draftClosing);
 
   function closeAndOpenReceipt(closing: ClosingInput): void {
-    closeVisit(runtime, visit.id, { ...closing, expectedAmountDueCents: statement.totals.amountDueCents });
+    closeVisit(runtime, visit.id, { ...closing, expectedAmountDueCents: statement.totals.amountDueCents, signedFigures: values.signature?.signedFigures });
     runtime.adapters.playHaptic('success');
     // Only the tabs stay under Receipt, so going back cannot reach an editing screen.
     navigation.dispatch((state) =>
@@ -69,6 +71,9 @@ export function useTotalCount(visit: Visit) {
     // A discount in the draft stays editable after the reading that it went with is deleted.
     hasDiscountField: statement.hasProfitSharing || Boolean(form.formState.defaultValues?.discount),
     paymentLines: usePaymentLines(visit, form),
+    draftClosing,
+    signature,
+    requestSignature: () => submitForm(signature.startSigning),
     dismissChanges: useAction(() => dismissAppliedChanges(runtime, visit.id)).run,
     confirmClose: () => submitForm(closeUnlessUnpaid),
     isAskingAboutPayment,

@@ -6,6 +6,7 @@ import { SuggestedPaymentButton } from './SuggestedPaymentButton';
 import type { Statement } from '../../domain/statement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
+import { SignatureNotice } from '../signature/SignatureNotice';
 import { BalanceStats } from '../statement/BalanceStats';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
@@ -13,6 +14,7 @@ import { Stat } from '../ui/Stat';
 
 interface ConfirmBarProps {
   statement: Statement;
+  wasSignatureCleared: boolean;
   onAddSuggestedPayment: () => void;
   onConfirm: () => void;
 }
@@ -20,6 +22,7 @@ interface ConfirmBarProps {
 /** Above Confirm it offers the suggested payment, then shows what Confirm will record. */
 export function ConfirmBar({
   statement: { totals, balance },
+  wasSignatureCleared,
   onAddSuggestedPayment,
   onConfirm,
 }: ConfirmBarProps) {
@@ -30,6 +33,7 @@ export function ConfirmBar({
 
   return (
     <>
+      {wasSignatureCleared && <SignatureNotice type="cleared" />}
       {!isKeyboardVisible && !hasPayments && (
         <SuggestedPaymentButton totals={totals} onPress={onAddSuggestedPayment} />
       )}

@@ -6,6 +6,7 @@ import { parseAmountCents, parseValidCents } from '../money';
 import { calculateTotals } from '../settlement';
 import type { Totals } from '../types';
 import { buildSettlementInput, type ClosingInput } from './closing';
+import { serializeFigures } from './signature';
 import type { Visit } from './types';
 
 export const PAYMENT_DIRECTIONS = ['fromVenue', 'toVenue'] as const;
@@ -36,13 +37,17 @@ const valuesSchema = z.object({
   /** The adjustment of a rejected revision. It applies while `editedDebt` is null. */
   previousAdjustmentCents: z.number(),
   adjustmentReason: noteSchema,
+  /** `signedFigures` is the result of `serializeFigures` at the time of signing. */
+  signature: z.object({ svgPath: z.string(), signedFigures: z.string() }).nullable(),
+  /** True after a changed figure cleared the signature. */
+  wasSignatureCleared: z.boolean(),
 });
 
 export type PaymentFormValues = z.input<typeof paymentSchema>;
 export type DebtFormValues = z.input<typeof debtSchema>;
 export type ClosingFormValues = z.input<typeof valuesSchema>;
 
-/** Empty for an open visit. A rejected visit starts from its last submission. */
+/** Empty for an open visit. A rejected visit starts from its last submission, unsigned. */
 export function getClosingFormValues(
   { submission }: Visit,
   formatAmount: (cents: number) => string,
@@ -59,6 +64,8 @@ export function getClosingFormValues(
     editedDebt: null,
     previousAdjustmentCents: submission?.totals.debtAdjustmentCents ?? 0,
     adjustmentReason: submission?.debtAdjustmentReason ?? '',
+    signature: null,
+    wasSignatureCleared: false,
   };
 }
 
@@ -88,12 +95,15 @@ export function buildClosingInput(visit: Visit, values: ClosingFormValues): Clos
   const unpaidCents = amountDueCents - paidCents;
   const newResidualDebtCents = parseEditedDebtCents(values) ?? unpaidCents + values.previousAdjustmentCents;
 
-  return {
+  const closing = {
     discountCents,
     payments,
     newResidualDebtCents,
     ...(newResidualDebtCents !== unpaidCents && { debtAdjustmentReason: values.adjustmentReason }),
   };
+  const { signature } = values;
+  const isSigned = signature !== null && signature.signedFigures === serializeFigures(visit, closing);
+  return isSigned ? { ...closing, signatureSvgPath: signature.svgPath } : closing;
 }
 
 /**

@@ -5,6 +5,7 @@ import { ReceiptActions } from '../../components/receipt/ReceiptActions';
 import { ReceiptHeader } from '../../components/receipt/ReceiptHeader';
 import { ReceiptPhotos } from '../../components/receipt/ReceiptPhotos';
 import { ReceiptReading } from '../../components/receipt/ReceiptReading';
+import { ReceiptSignature } from '../../components/receipt/ReceiptSignature';
 import { ReceiptSummary } from '../../components/receipt/ReceiptSummary';
 import { RejectedReceipt } from '../../components/receipt/RejectedReceipt';
 import { CardFlatList } from '../../components/ui/CardFlatList';
@@ -30,6 +31,7 @@ export function ReceiptScreen({ route }: RootScreenProps<'Receipt'>) {
           <>
             <ReceiptHeader receipt={receipt} />
             <ReceiptSummary receipt={receipt} />
+            {submission.signatureSvgPath ? <ReceiptSignature svgPath={submission.signatureSvgPath} /> : null}
             <ReceiptPhotos receipt={receipt} />
             {submission.readings.length > 0 && <SectionHeader title={t('receipt.readings.title')} />}
           </>

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildVenue } from '../../../dev/testing/builders';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
-import { enterText, flushUpdates, pressButton, renderApp, selectOption } from '../../../dev/testing/screens';
+import { enterText, flushUpdates, openTotalCount, pressButton, selectOption } from '../../../dev/testing/screens';
 import {
   closeTestVisit,
   createOpenVisit,
@@ -11,12 +11,6 @@ import {
   saveTestReading,
 } from '../../../dev/testing/visits';
 import { saveRecord } from '../../services/visit/editing';
-
-async function openTotalCount(device) {
-  await renderApp(device);
-  await pressButton(/Bar Centrale/);
-  await pressButton('Close visit');
-}
 
 /** By default 400.00 is due. */
 async function renderTotalCount({ venue, cashOps = [] } = {}) {

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { SignatureModal } from '../../components/signature/SignatureModal';
+import { SignatureRow } from '../../components/signature/SignatureRow';
 import { ConfirmBar } from '../../components/totalCount/ConfirmBar';
 import { NoPaymentDialog } from '../../components/totalCount/NoPaymentDialog';
 import { PaymentsSection } from '../../components/totalCount/PaymentsSection';
@@ -30,6 +32,9 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
     statement,
     hasDiscountField,
     paymentLines,
+    draftClosing,
+    signature,
+    requestSignature,
     dismissChanges,
     confirmClose,
     isAskingAboutPayment,
@@ -44,6 +49,7 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
         footer={
           <ConfirmBar
             statement={statement}
+            wasSignatureCleared={signature.wasCleared}
             onAddSuggestedPayment={paymentLines.addSuggestedPayment}
             onConfirm={confirmClose}
           />
@@ -59,7 +65,11 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
         {hasDiscountField && <FormAmountField control={form.control} name="discount" label={t('totalCount.discount')} />}
         <PaymentsSection form={form} paymentLines={paymentLines} totals={statement.totals} />
         <ResidualDebtCard form={form} statement={statement} snapshot={visit.snapshot} />
+        <SignatureRow svgPath={signature.svgPath} wasCleared={signature.wasCleared} onPress={requestSignature} />
       </ScreenBody>
+      {signature.isSigning && (
+        <SignatureModal visit={visit} closing={draftClosing} statement={statement} onSave={signature.saveSignature} onClose={signature.cancelSigning} />
+      )}
       {isAskingAboutPayment && (
         <NoPaymentDialog
           debtCents={statement.balance.total.cents}

@@ -5,6 +5,7 @@ import { type FormatContext, formatLine, formatPaid, type StatementTable } from 
 import { STYLESHEET } from './stylesheet';
 import { buildVenueCopy, type VenueCopy } from './venueCopy';
 import type { Statement } from '../../domain/statement';
+import { SIGNATURE_VIEW_BOX } from '../../domain/visit/signature';
 
 const PHOTOS_PER_ROW = 3;
 
@@ -36,8 +37,8 @@ export function renderReceiptHtml(context: FormatContext, receipt: Receipt, phot
             ${renderTable(copy.payments)}
             ${copy.memoRows.map(({ label, amount }) => markup`<p class="memo">${label}: ${amount}</p>`)}
           </div>
-          <p class="signature">${t('receipt.signature.collector')}</p>
-          <p class="signature">${t('receipt.signature.manager')}</p>
+          ${renderSignature(t('receipt.signature.collector'), null)}
+          ${renderSignature(t('receipt.signature.manager'), copy.signatureSvgPath)}
         </div>
         ${renderPhotos(markup`<h2>${t('receipt.meterPhotos')} <small>${copy.title}</small></h2>`, photos)}
       </body>
@@ -94,6 +95,15 @@ function renderTable({ title, rows }: StatementTable): Markup {
 function renderDetail(detail: string): Markup {
   const words = detail.split(' ').map((word) => markup`<span class="word">${word}</span> `);
   return markup`<br><small>${words}</small>`;
+}
+
+/** A null `svgPath` leaves space for a signature on paper. */
+function renderSignature(label: string, svgPath: string | null): Markup {
+  return markup`
+    <div class="signature">
+      <svg viewBox="${SIGNATURE_VIEW_BOX}">${svgPath && markup`<path d="${svgPath}"/>`}</svg>
+      <p>${label}</p>
+    </div>`;
 }
 
 function renderPhotos(heading: Markup, photos: EmbeddedPhoto[]): Markup[] {

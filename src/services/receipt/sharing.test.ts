@@ -238,3 +238,14 @@ test.each(['text', 'html'])('the %s of a service stop names it and has no profit
   expect(content).toContain('Service stop');
   expect(content).not.toMatch(/Gross in|Total net|Venue share|Readings/);
 });
+
+test("the PDF draws the manager's signature, and the text mentions it", async () => {
+  const phone = await createOfflinePhone();
+  const visitId = createOpenVisit(phone.runtime);
+  closeTestVisit(phone.runtime, visitId, { signatureSvgPath: 'M10 20L300 150' });
+
+  const { html, text } = await shareBothFormats(phone, visitId);
+
+  expect(html).toContain('<svg viewBox="0 0 600 300"><path d="M10 20L300 150"/></svg>');
+  expect(text).toContain('Signed by the manager');
+});

@@ -47,7 +47,9 @@ export const STYLESHEET = markup`
   .total { border-top: 0.5pt solid #ccc; font-weight: 700; }
   .word { display: inline-block; }
   .memo { margin-top: 10pt; color: #555; }
-  .signature { margin-top: 44pt; padding-top: 3pt; border-top: 0.75pt solid #111; }
+  .signature svg { display: block; width: 112pt; height: 56pt; margin-top: 4pt; overflow: visible; }
+  .signature path { fill: none; stroke: #111; stroke-width: 5; stroke-linecap: round; stroke-linejoin: round; }
+  .signature p { padding-top: 3pt; border-top: 0.75pt solid #111; }
   .unbreakable { break-inside: avoid; }
   .photos { display: flex; gap: 2%; margin-top: 6pt; }
   figure { width: 32%; }

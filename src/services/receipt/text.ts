@@ -16,6 +16,7 @@ export function renderReceiptText(context: FormatContext, receipt: Receipt): str
       ...rows.map(renderRow),
     ]),
     copy.memoRows.map(renderRow),
+    [copy.signatureSvgPath && context.t('signature.signedByManager')],
   ];
   return paragraphs
     .map((lines) => lines.filter(Boolean).join('\n'))

@@ -27,6 +27,7 @@ export interface VenueCopy {
   payments: StatementTable;
   /** Amounts that change no total. */
   memoRows: StatementRow[];
+  signatureSvgPath: string | null;
 }
 
 export interface Notice {
@@ -67,6 +68,7 @@ export function buildVenueCopy(context: FormatContext, { visit, submission, stat
       rows: [formatLine(context, due.total), ...formatSections(context, [balance])],
     },
     memoRows: memoLines.filter(({ type }) => type !== 'expenses').map((line) => formatLine(context, line)),
+    signatureSvgPath: submission.signatureSvgPath ?? null,
   };
 }
 

@@ -11,6 +11,7 @@ import {
   formatReceiptNumber,
   type RevisionHeader,
 } from '../../domain/visit/closing';
+import { serializeFigures } from '../../domain/visit/signature';
 import type { Visit } from '../../domain/visit/types';
 import type { Runtime } from '../runtime';
 import { updateEditableVisit } from './editing';
@@ -19,6 +20,8 @@ import { getEffectiveSnapshot } from './loading';
 export interface CloseVisitRequest extends ClosingInput {
   /** The amount due that the collector saw. A sync can change the terms just before the tap. */
   expectedAmountDueCents: number;
+  /** Required with `signatureSvgPath`: the figures that the manager saw, from `serializeFigures`. */
+  signedFigures?: string;
 }
 
 /** Locks the visit as its next revision. Closing a closed visit again does nothing. */
@@ -26,10 +29,11 @@ export function closeVisit(runtime: Runtime, visitId: string, request: CloseVisi
   const state = findVisit(runtime.db, visitId)?.state;
   if (state === 'closed' || state === 'synced') return;
 
-  const { expectedAmountDueCents, ...closing } = request;
+  const { expectedAmountDueCents, signedFigures, ...closing } = request;
   updateEditableVisit(runtime, visitId, (storedVisit) => {
     const visit = { ...storedVisit, snapshot: getEffectiveSnapshot(runtime, storedVisit) };
     assertAmountDue(visit, closing, expectedAmountDueCents);
+    assertSignedFigures(visit, closing, signedFigures);
     const { receiptSequence, ...header } = allocateRevision(runtime, visit);
     const submission = buildSubmission(visit, closing, header);
 
@@ -46,6 +50,12 @@ function assertAmountDue(visit: Visit, closing: ClosingInput, expectedAmountDueC
       'visit_figures_changed',
       `amountDueCents=${amountDueCents} differs from expectedAmountDueCents=${expectedAmountDueCents}`,
     );
+  }
+}
+
+function assertSignedFigures(visit: Visit, closing: ClosingInput, signedFigures?: string): void {
+  if (closing.signatureSvgPath && signedFigures !== serializeFigures(visit, closing)) {
+    throw new RuleError('visit_figures_changed', `signedFigures differs from the figures of visitId=${visit.id}`);
   }
 }
 

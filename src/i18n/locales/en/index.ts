@@ -10,6 +10,7 @@ export { privacy } from './privacy';
 export { receipt } from './receipt';
 export { serviceStop } from './serviceStop';
 export { settings } from './settings';
+export { signature } from './signature';
 export { signIn } from './signIn';
 export { statement } from './statement';
 export { sync } from './sync';

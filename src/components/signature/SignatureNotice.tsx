@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+
+export type SignatureNoticeType = 'cleared' | 'full' | 'unsaved';
+
+export function SignatureNotice({ type }: { type: SignatureNoticeType }) {
+  const { t } = useTranslation();
+  const message = t(`signature.notice.${type}`);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Row style={styles.notice}>
+      <Icon name="alert-circle" tone="warning" size={17} />
+      <AppText role="alert" variant="caption" tone="warning">
+        {message}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { columnGap: 6 },
+});
