@@ -110,13 +110,13 @@ func (f attentionFormatter) describeBreakdown(breakdown domain.BreakdownSummary)
 }
 
 func (f attentionFormatter) describeDueVenue(venue domain.VenueSummary) attentionItem {
-	lastVisit := f.locale.Translate("attention.neverVisited")
-	if venue.LastVisitAt != nil {
-		lastVisit = f.locale.Translate("attention.lastVisit", "Date", f.locale.FormatDate(*venue.LastVisitAt))
+	lastCollection := f.locale.Translate("attention.neverCollected")
+	if collectedAt := venue.GetLastCollectionAt(); collectedAt != nil {
+		lastCollection = f.locale.Translate("attention.lastCollection", "Date", f.locale.FormatDate(*collectedAt))
 	}
 	return attentionItem{
 		Icon: "venues", Tone: "accent", ActionID: "attention.open", Path: buildPath("venues", venue.ID),
-		Title: f.locale.Translate("attention.due", "Name", venue.Name), Detail: joinTexts(venue.Town, lastVisit),
+		Title: f.locale.Translate("attention.due", "Name", venue.Name), Detail: joinTexts(venue.Town, lastCollection),
 	}
 }
 

@@ -38,6 +38,14 @@ func TestVisitSaysThatPhotoHasNotArrived(t *testing.T) {
 	require.Equal(t, "Photo not received", office.openVisit(visit).getText(".reading .photo"))
 }
 
+func TestVisitDrawsSignature(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	visit := server.Collector.NewVisit("V001").Modify(func(visit *domain.Visit) { visit.SignatureSVGPath = new("M10 20L300 150") }).Submit()
+
+	require.Equal(t, "M10 20L300 150", office.openVisit(visit).Find(".signature path").AttrOr("d", ""))
+}
+
 func TestVisitShowsCoordinates(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)

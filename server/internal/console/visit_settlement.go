@@ -1,6 +1,7 @@
 package console
 
 import (
+	"slices"
 	"strings"
 
 	"tallyroute/server/internal/domain"
@@ -8,6 +9,9 @@ import (
 
 // buildSettlement returns a section for each of several terms groups, then one for the whole visit.
 func (f visitFormatter) buildSettlement(visit domain.Visit, groups []domain.TermsGroup) []amountSection {
+	if !hasProfitSharing(visit) {
+		groups = nil
+	}
 	var sections []amountSection
 	visitSection := amountSection{locale: f.locale}
 	if len(groups) == 1 {
@@ -25,6 +29,12 @@ func (f visitFormatter) buildSettlement(visit domain.Visit, groups []domain.Term
 	addAmountDueLines(&visitSection, visit)
 	addResidualDebtLines(&visitSection, visit)
 	return append(sections, visitSection)
+}
+
+// hasProfitSharing is false for a service stop whose readings, if any, are all baselines.
+func hasProfitSharing(visit domain.Visit) bool {
+	return visit.Kind != domain.VisitKindService ||
+		slices.ContainsFunc(visit.Readings, func(reading domain.Reading) bool { return reading.PrevIn != nil })
 }
 
 func (f visitFormatter) buildGroupSection(group domain.TermsGroup, basis domain.TaxBasis) amountSection {

@@ -33,6 +33,14 @@ type Venue struct {
 	UpdatedAt         time.Time   `json:"updatedAt" gorm:"->"`
 }
 
+// GetLastCollectionAt ignores service stops, unlike LastVisitAt. It is nil before the first collection.
+func (v Venue) GetLastCollectionAt() *time.Time {
+	if len(v.RecentNets) == 0 {
+		return nil
+	}
+	return &v.RecentNets[len(v.RecentNets)-1].ClosedAt
+}
+
 // RecentNet is the total net of one collection.
 type RecentNet struct {
 	VisitID  uuid.UUID `json:"visitId"`

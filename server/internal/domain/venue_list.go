@@ -8,7 +8,7 @@ const (
 	VenueActive VenueStatus = "active"
 	// VenueInactive selects the deactivated venues.
 	VenueInactive VenueStatus = "inactive"
-	// VenueDue selects the active venues with no visit in the last VisitIntervalDays calendar days.
+	// VenueDue selects the active venues with no collection in the last VisitIntervalDays calendar days.
 	VenueDue VenueStatus = "due"
 	// VenueInDebt selects the venues that owe money, active or not.
 	VenueInDebt VenueStatus = "debt"

@@ -48,9 +48,10 @@ func applyVenueFilter(query *gorm.DB, filter domain.VenueFilter, now time.Time) 
 	}
 }
 
-// buildVenueDueCondition counts days in the company's time zone.
+// buildVenueDueCondition counts days in the company's time zone from the last collection, because
+// last_visit_at can be a service stop.
 func buildVenueDueCondition(now time.Time) clause.Expr {
-	return gorm.Expr(`(active AND (last_visit_at IS NULL OR
-		(last_visit_at AT TIME ZONE (SELECT time_zone FROM companies))::date + visit_interval_days
+	return gorm.Expr(`(active AND (recent_nets = '[]' OR
+		((recent_nets -> -1 ->> 'closedAt')::timestamptz AT TIME ZONE (SELECT time_zone FROM companies))::date + visit_interval_days
 			<= (SELECT (?::timestamptz AT TIME ZONE time_zone)::date FROM companies)))`, now)
 }

@@ -87,6 +87,7 @@
 .signature {
   width: 160px;
   max-width: 100%;
+  overflow: visible;
   fill: none;
   stroke: currentcolor;
   stroke-width: 5;

@@ -20,7 +20,7 @@
   {{template "debtStat" .ResidualDebtCents}}
   <div class="card"><dt>{{t "terms.managerSharePct"}}</dt><dd>{{formatPercent .ManagerSharePct}}</dd></div>
   <div class="card"><dt>{{t "terms.taxRatePct"}}</dt><dd>{{formatPercent .TaxRatePct}}</dd></div>
-  <div class="card"><dt>{{t "venues.lastVisit"}}</dt><dd>{{with .LastVisitAt}}{{formatDate .}}{{else}}{{t "common.never"}}{{end}}</dd></div>
+  <div class="card"><dt>{{t "venues.lastCollection"}}</dt><dd>{{with .GetLastCollectionAt}}{{formatDate .}}{{else}}{{t "common.never"}}{{end}}</dd></div>
 </dl>
 <div class="with-aside equal-height screen-only">
   {{template "venueContract" .}}

@@ -24,7 +24,7 @@
         <th class="number">{{t "terms.managerSharePct"}}</th>
         <th class="number">{{t "terms.taxRatePct"}}</th>
         <th class="number">{{t "field.residualDebtCents"}}</th>
-        <th>{{t "venues.lastVisit"}}</th>
+        <th>{{t "venues.lastCollection"}}</th>
         <th>{{t "common.status"}}</th>
       </tr>
     </thead>
@@ -36,7 +36,7 @@
         <td class="number">{{formatPercent .ManagerSharePct}}</td>
         <td class="number">{{formatPercent .TaxRatePct}}</td>
         <td class="number">{{template "debt" .ResidualDebtCents}}</td>
-        <td class="nowrap">{{with .LastVisitAt}}{{formatDate .}}{{else}}{{t "common.never"}}{{end}}</td>
+        <td class="nowrap">{{with .GetLastCollectionAt}}{{formatDate .}}{{else}}{{t "common.never"}}{{end}}</td>
         <td>{{template "venueStatus" .}}</td>
       </tr>
       {{end}}

@@ -30,7 +30,8 @@
 {{if .FlagViews}}{{template "flags" .}}{{end}}
 <div class="visit-layout">
   <div class="stack">
-    {{template "readings" .}}
+    {{$hasEntries := or .Payments .CashOps .Breakdowns .Movements}}
+    {{if or .Readings (ne .Kind "service") (not $hasEntries)}}{{template "readings" .}}{{end}}
     {{if or .Payments .CashOps}}{{template "cashEntries" .}}{{end}}
     {{if or .Breakdowns .Movements}}{{template "machineEvents" .}}{{end}}
     {{if gt (len .History) 1}}{{template "revisions" .}}{{end}}

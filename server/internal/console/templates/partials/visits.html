@@ -23,7 +23,7 @@
       <td>{{.VenueName}}{{if eq .Kind "service"}} <small>{{t "visits.serviceStop"}}</small>{{end}}</td>
       <td class="optional-column">{{.UserDisplayName}}</td>
       <td>{{.ClosedText}}</td>
-      <td class="number">{{formatMoney .Totals.TotalNetCents}}</td>
+      <td class="number">{{if or .Totals.TotalNetCents (ne .Kind "service")}}{{formatMoney .Totals.TotalNetCents}}{{else}}–{{end}}</td>
       <td class="number {{if .KeepCashEntries}}kept{{end}}">{{formatMoney .Totals.PaidCents}}</td>
       <td class="number">{{template "debt" .NewResidualDebtCents}}</td>
       <td>
