@@ -33,10 +33,10 @@ test('has 25 venues and 100 machines', () => {
   expect([master.venues.length, master.machines.length]).toEqual([25, 100]);
 });
 
-test('has eight visits to each of 23 venues, none of them flagged', async () => {
+test('has eight collections at each of 23 venues and one service stop, none of them flagged', async () => {
   const { visits } = await office.listVisits({ limit: 200 });
 
-  expect(visits).toHaveLength(8 * 23);
+  expect(visits).toHaveLength(8 * 23 + 1);
   expect(visits.flatMap(({ flags }) => flags)).toEqual([]);
 });
 

@@ -17,6 +17,8 @@ export const TOWN_POSITIONS = {
 
 /** What sets a visit apart from a collection that is paid in full. It concerns the venue's first machine. */
 export interface VisitEvents {
+  signatureSvgPath?: string;
+  operatorRefillCents?: number;
   loan?: { amountCents: number; note: string };
   advanceCents?: number;
   discountCents?: number;
@@ -42,11 +44,18 @@ export interface RouteVenue {
   paymentMethod?: Payment['method'];
   /** By week, from 1 to 8. */
   events?: Record<number, VisitEvents>;
+  /** Follows the last collection. */
+  serviceStop?: { daysAfterCollection: number; events: VisitEvents };
 }
 
 export const WAREHOUSE_MACHINE_COUNTS = { slot: 4, vlt: 1, changeMachine: 1 };
 
 const ITALIAN_TERMS = { taxRatePct: 24.8, taxBasis: 'grossIn', taxRemitter: 'operator' } as const;
+
+const SIGNATURE_SVG_PATH =
+  'M105 70L80 225M60 85C190 30 215 205 62 222M205 220L245 75L265 175L320 70L312 215' +
+  'C350 140 372 170 350 200C335 215 340 160 385 172L380 205C410 140 425 170 420 200' +
+  'C450 190 470 110 468 95C455 150 450 225 540 165M150 252C280 228 420 225 520 232';
 
 type VenueRow = [
   id: string,
@@ -102,6 +111,7 @@ const DETAILS_BY_VENUE_ID: Record<string, Partial<RouteVenue>> = {
       changeMachine: { taxRatePct: 0, managerSharePct: 0 },
     },
     paymentMethod: 'transfer',
+    events: { 8: { signatureSvgPath: SIGNATURE_SVG_PATH } },
   },
   V004: { machineOverrides: { slot: { lastIn: null, lastOut: null } } },
   V005: { events: { 3: { unpaidCents: 8_000 }, 8: { unpaidCents: 12_000 } } },
@@ -136,7 +146,10 @@ const DETAILS_BY_VENUE_ID: Record<string, Partial<RouteVenue>> = {
   V016: { machineOverrides: { slot: { meterMultiplier: 0.1 } } },
   V017: { terms: ITALIAN_TERMS },
   V021: { terms: { managerSharePct: 55 }, events: { 8: { movement: { action: 'remove' } } } },
-  V022: { events: { 8: { unpaidCents: 6_550 } } },
+  V022: {
+    events: { 8: { unpaidCents: 6_550 } },
+    serviceStop: { daysAfterCollection: 6, events: { operatorRefillCents: 10_000, unpaidCents: 2_550 } },
+  },
 };
 
 export const ROUTE_VENUES: RouteVenue[] = VENUE_ROWS.map(

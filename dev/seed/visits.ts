@@ -11,6 +11,7 @@ import type {
   Payment,
   Reading,
   Venue,
+  VisitKind,
   VisitSubmission,
 } from '../../src/domain/types';
 import { buildReading } from '../../src/domain/visit/machines';
@@ -25,6 +26,7 @@ const FIRST_COLLECTOR_TOWNS = ['Forlì', 'Faenza', 'Imola', 'Lugo', 'Ravenna'];
 export interface ScheduledVisit {
   /** The prefix of the keys that derive this visit's ids and amounts. */
   key: string;
+  kind: VisitKind;
   routeVenue: RouteVenue;
   username: string;
   startedAt: Date;
@@ -42,15 +44,16 @@ export function scheduleVisits(currentTime: Date): ScheduledVisit[] {
       (other) => getCollectorUsername(other) === username && isSameWeekday(other, daysSinceLastVisit),
     ).indexOf(routeVenue);
 
-    return Array.from({ length: WEEK_COUNT }, (_, weekIndex) => {
+    const collections = Array.from({ length: WEEK_COUNT }, (_, weekIndex): ScheduledVisit => {
       const week = weekIndex + 1;
       const key = `${id}/${week}`;
       const daysAgo = daysSinceLastVisit + 7 * (WEEK_COUNT - week);
       const minuteOfDay =
         FIRST_VISIT_UTC_MINUTES + indexInDay * MINUTES_BETWEEN_VISITS + deriveInteger(`${key}/delay`, 0, 40);
       const startedAt = addMinutes(midnightMs, minuteOfDay - daysAgo * MINUTES_PER_DAY);
-      return { key, routeVenue, username, startedAt, events: events?.[week] ?? {} };
+      return { key, kind: 'collection', routeVenue, username, startedAt, events: events?.[week] ?? {} };
     });
+    return [...collections, ...collections.slice(-1).flatMap(scheduleServiceStop)];
   });
   return visits.sort((a, b) => a.startedAt.getTime() - b.startedAt.getTime());
 }
@@ -61,7 +64,7 @@ export function buildDemoVisit(
   { venue, machines }: { venue: Venue; machines: Machine[] },
   header: Pick<VisitSubmission, 'userId' | 'receiptNumber'>,
 ): VisitSubmission {
-  const { key, routeVenue, startedAt, events } = scheduled;
+  const { key, kind, routeVenue, startedAt, events } = scheduled;
   const { managerSharePct, taxRatePct, taxBasis, taxRemitter } = venue;
   const sortedMachines = [...machines].sort((a, b) => a.id.localeCompare(b.id));
   const firstMachine = sortedMachines[0]!;
@@ -70,6 +73,8 @@ export function buildDemoVisit(
     ...TOWN_POSITIONS[routeVenue.town],
     id: deriveUuid(key),
     revision: 1,
+    kind,
+    signatureSvgPath: events.signatureSvgPath,
     venueId: venue.id,
     startedAt: startedAt.toISOString(),
     closedAt: addMinutes(startedAt, 8 + 3 * machines.length).toISOString(),
@@ -80,7 +85,7 @@ export function buildDemoVisit(
     oldResidualDebtCents: venue.residualDebtCents,
     discountCents: events.discountCents ?? 0,
     readings: sortedMachines
-      .filter(({ status }) => status === 'active')
+      .filter(({ status }) => kind === 'collection' && status === 'active')
       .map((machine) => buildWeeklyReading(machine, `${key}/${machine.id}`)),
     cashOps: buildCashOps(scheduled, firstMachine.id),
     breakdowns: buildBreakdowns(scheduled, firstMachine),
@@ -90,6 +95,15 @@ export function buildDemoVisit(
     payments: [],
   };
   return attachTotals({ ...draft, payments: buildPayments(scheduled, attachTotals(draft)) });
+}
+
+function scheduleServiceStop(lastCollection: ScheduledVisit): ScheduledVisit[] {
+  const { id, serviceStop } = lastCollection.routeVenue;
+  if (!serviceStop) return [];
+  const startedAt = addMinutes(lastCollection.startedAt, serviceStop.daysAfterCollection * MINUTES_PER_DAY);
+  return [
+    { ...lastCollection, key: `${id}/service`, kind: 'service', startedAt, events: serviceStop.events },
+  ];
 }
 
 function getCollectorUsername({ town }: RouteVenue): string {
@@ -115,6 +129,14 @@ function buildCashOps({ key, events }: ScheduledVisit, machineId: string): CashO
   const cashOps: Omit<CashOp, 'id'>[] = [];
   if (events.loan) cashOps.push({ type: 'loan', ...events.loan });
   if (events.advanceCents) cashOps.push({ type: 'advance', machineId, amountCents: events.advanceCents });
+  if (events.operatorRefillCents) {
+    cashOps.push({
+      type: 'refill',
+      machineId,
+      fundingSource: 'operator',
+      amountCents: events.operatorRefillCents,
+    });
+  }
   if (events.repairDescription) {
     cashOps.push({ type: 'expense', category: 'parts', amountCents: 8_540, note: events.repairDescription });
   }
