@@ -29,7 +29,9 @@ test('each iOS permission has an Italian text', () => {
 
 test('iOS permits the background task', () => {
   expect(infoPlist.UIBackgroundModes).toContain('processing');
-  expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual(['com.expo.modules.backgroundtask.processing']);
+  expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+    'com.expo.modules.backgroundtask.processing',
+  ]);
 });
 
 test('Android asks only for the permissions that the app uses', () => {

@@ -5,8 +5,7 @@ import { createTimestamp, getRow, listRowsSince, type ServerState, type StoredVi
 import { applySubmission } from '../../src/domain/machine';
 import { sumBy } from '../../src/domain/money';
 import type { Company, Machine, Schemas, Venue, VisitSubmission } from '../../src/domain/types';
-
-const RECENT_NET_COUNT = 10;
+import { RECENT_NET_COUNT } from '../../src/domain/venue';
 
 export function getMasterData(state: ServerState, since: string | null): Schemas['MasterData'] {
   return {

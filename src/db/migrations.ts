@@ -21,10 +21,12 @@ export const MIGRATIONS: readonly string[] = [
     id          TEXT PRIMARY KEY,
     search_text TEXT NOT NULL,
     active      INTEGER NOT NULL,
+    due_at      INTEGER NOT NULL,
+    debt_cents  INTEGER NOT NULL,
     updated_at  INTEGER NOT NULL,
     data        TEXT NOT NULL
   );
-  CREATE INDEX venues_search_text ON venues (search_text, active, id);
+  CREATE INDEX venues_search_text ON venues (search_text, active, id, due_at, debt_cents);
 
   CREATE TABLE machines (
     id          TEXT PRIMARY KEY,
@@ -36,6 +38,7 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX machines_venue_id ON machines (venue_id);
   CREATE INDEX machines_location_id ON machines (location_id, status);
+  CREATE INDEX machines_with_breakdowns ON machines (id) WHERE json_array_length(data, '$.openBreakdowns') > 0;
 
   CREATE TABLE visits (
     id                    TEXT PRIMARY KEY,

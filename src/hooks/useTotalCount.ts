@@ -40,7 +40,11 @@ export function useTotalCount(visit: Visit) {
   const signature = useSignature(visit, form, draftClosing);
 
   function closeAndOpenReceipt(closing: ClosingInput): void {
-    closeVisit(runtime, visit.id, { ...closing, expectedAmountDueCents: statement.totals.amountDueCents, signedFigures: values.signature?.signedFigures });
+    closeVisit(runtime, visit.id, {
+      ...closing,
+      expectedAmountDueCents: statement.totals.amountDueCents,
+      signedFigures: values.signature?.signedFigures,
+    });
     runtime.adapters.playHaptic('success');
     // Only the tabs stay under Receipt, so going back cannot reach an editing screen.
     navigation.dispatch((state) =>

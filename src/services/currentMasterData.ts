@@ -7,9 +7,11 @@ import {
   listMachineOverlays,
   listMovedMachineIds,
 } from '../db/repositories/overlayRepository';
+import { listUnsentNets } from '../db/repositories/routeRepository';
 import { findVenue } from '../db/repositories/venueRepository';
 import { applySubmission, getMachineLocation, getMachinePlacement } from '../domain/machine';
 import type { Machine, Venue } from '../domain/types';
+import { mergeRecentNets } from '../domain/venue';
 
 export function findCurrentVenue(runtime: Runtime, venueId: string): Venue | null {
   const venue = findVenue(runtime.db, venueId);
@@ -17,10 +19,13 @@ export function findCurrentVenue(runtime: Runtime, venueId: string): Venue | nul
 }
 
 export function applyVenueOverlay(runtime: Runtime, venue: Venue): Venue {
-  const submission = findVenueOverlay(runtime.db, requireSession(runtime).company.id, venue.id);
-  if (!submission) return venue;
+  const companyId = requireSession(runtime).company.id;
+  const recentNets = mergeRecentNets(venue.recentNets, listUnsentNets(runtime.db, companyId, venue.id));
+  const submission = findVenueOverlay(runtime.db, companyId, venue.id);
+  if (!submission) return { ...venue, recentNets };
   return {
     ...venue,
+    recentNets,
     residualDebtCents: submission.newResidualDebtCents,
     lastVisitId: submission.id,
     lastVisitAt: submission.closedAt,

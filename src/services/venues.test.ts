@@ -5,7 +5,9 @@ import { buildVenue } from '../../dev/testing/builders';
 import { createOfflinePhone, storeMasterRows } from '../../dev/testing/phone';
 
 function listVenueNames(runtime, query = '') {
-  return listVenues(runtime, { query, limit: 50 }).map(({ venue }) => venue.name);
+  return listVenues(runtime, { query, filter: 'all', today: new Date(), limit: 50 }).map(
+    ({ venue }) => venue.name,
+  );
 }
 
 test.each([

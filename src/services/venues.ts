@@ -1,19 +1,25 @@
 import { applyVenueOverlay, findCurrentVenue, listVenueMachines } from './currentMasterData';
 import { findSession, type Runtime } from './runtime';
+import { calculateDebtCents, listFilteredVenueIds } from './venueFilters';
 import { countInstalledMachines } from '../db/repositories/machineRepository';
+import { listVenueIdsWithUnsentVisits } from '../db/repositories/routeRepository';
 import { countActiveVenues, searchVenues } from '../db/repositories/venueRepository';
 import { listVisitsByState } from '../db/repositories/visitRepository';
-import { sumCashOps } from '../domain/settlement';
 import type { Machine, Venue } from '../domain/types';
+import { isVenueDue, type VenueFilter } from '../domain/venue';
 import type { Visit } from '../domain/visit/types';
 
 export interface VenueListQuery {
   query: string;
+  filter: VenueFilter;
+  today: Date;
   limit: number;
 }
 
 export interface VenueListItem {
   venue: Venue;
+  isDue: boolean;
+  debtCents: number;
   hasOpenVisit: boolean;
   hasRejectedVisit: boolean;
 }
@@ -28,18 +34,29 @@ export interface VenueDetail {
 }
 
 /** An inactive venue stays listed while it has an open or a rejected visit. */
-export function listVenues(runtime: Runtime, { query, limit }: VenueListQuery): VenueListItem[] {
+export function listVenues(
+  runtime: Runtime,
+  { query, filter, today, limit }: VenueListQuery,
+): VenueListItem[] {
   const session = findSession(runtime);
   if (!session) return [];
 
-  const openVenueIds = listVisitsByState(runtime.db, session, 'open').map(({ venueId }) => venueId);
+  const openVisits = listVisitsByState(runtime.db, session, 'open');
+  const openVenueIds = openVisits.map(({ venueId }) => venueId);
   const rejectedVenueIds = listVisitsByState(runtime.db, session, 'rejected').map(({ venueId }) => venueId);
+  const unsentVenueIds = listVenueIdsWithUnsentVisits(runtime.db, session.company.id);
   const includedIds = [...openVenueIds, ...rejectedVenueIds];
-  return searchVenues(runtime.db, { query, includedIds, limit }).map((venue) => ({
-    venue: applyVenueOverlay(runtime, venue),
-    hasOpenVisit: openVenueIds.includes(venue.id),
-    hasRejectedVisit: rejectedVenueIds.includes(venue.id),
-  }));
+  const filteredIds = listFilteredVenueIds(runtime, filter, { today, openVisits, unsentVenueIds });
+
+  return searchVenues(runtime.db, { query, includedIds, filteredIds, limit })
+    .map((venue) => (unsentVenueIds.includes(venue.id) ? applyVenueOverlay(runtime, venue) : venue))
+    .map((venue) => ({
+      venue,
+      isDue: isVenueDue(venue, today),
+      debtCents: calculateDebtCents(venue, openVisits),
+      hasOpenVisit: openVenueIds.includes(venue.id),
+      hasRejectedVisit: rejectedVenueIds.includes(venue.id),
+    }));
 }
 
 export function getRouteSize(runtime: Runtime): { venueCount: number; machineCount: number } {
@@ -53,12 +70,12 @@ export function findVenueDetail(runtime: Runtime, venueId: string): VenueDetail 
   if (!session || !venue) return null;
 
   const isAtVenue = (visit: Visit) => visit.venueId === venueId;
-  const openVisit = listVisitsByState(runtime.db, session, 'open').find(isAtVenue) ?? null;
+  const openVisits = listVisitsByState(runtime.db, session, 'open');
   return {
     venue,
     machines: listVenueMachines(runtime, venueId),
-    debtCents: venue.residualDebtCents + sumCashOps(openVisit?.records.cashOps ?? [], 'loan'),
-    openVisit,
+    debtCents: calculateDebtCents(venue, openVisits),
+    openVisit: openVisits.find(isAtVenue) ?? null,
     rejectedVisit: listVisitsByState(runtime.db, session, 'rejected').find(isAtVenue) ?? null,
   };
 }

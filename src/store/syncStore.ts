@@ -3,7 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { OutboxItem, SyncErrorCode } from '../domain/sync/outboxItem';
 import type { NetworkType } from '../domain/types';
 
-export type SyncTrigger = 'startup' | 'signIn' | 'newRecord' | 'foreground' | 'background' | 'network' | 'retry' | 'manual';
+export type SyncTrigger =
+  'startup' | 'signIn' | 'newRecord' | 'foreground' | 'background' | 'network' | 'retry' | 'manual';
 
 export interface SyncState {
   /** Null until the phone has reported it. */

@@ -7,6 +7,8 @@ const TASK_NAME = 'tallyroute-sync';
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 export function registerBackgroundTask(task: () => Promise<boolean>): Promise<void> {
-  defineTask(TASK_NAME, async () => ((await task()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed));
+  defineTask(TASK_NAME, async () =>
+    (await task()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+  );
   return registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
 }

@@ -16,7 +16,11 @@ export interface RuntimeProviderProps {
 }
 
 /** Renders `children` once the phone's storage is open. */
-export function RuntimeProvider({ adapters, loadRuntime, children }: PropsWithChildren<RuntimeProviderProps>) {
+export function RuntimeProvider({
+  adapters,
+  loadRuntime,
+  children,
+}: PropsWithChildren<RuntimeProviderProps>) {
   const [startup, setStartup] = useState<Runtime | 'loading' | 'failed'>('loading');
 
   useEffect(() => {

@@ -18,7 +18,14 @@ export function SignatureImage({ svgPath, width, strokeWidth = 5 }: SignatureIma
     <View aria-hidden style={[styles.image, { width }]}>
       <Svg width="100%" height="100%" viewBox={SIGNATURE_VIEW_BOX}>
         {svgPath !== '' && (
-          <Path d={svgPath} fill="none" stroke={colors.text} strokeWidth={strokeWidth} strokeLinecap="round" strokeLinejoin="round" />
+          <Path
+            d={svgPath}
+            fill="none"
+            stroke={colors.text}
+            strokeWidth={strokeWidth}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
         )}
       </Svg>
     </View>
@@ -26,5 +33,9 @@ export function SignatureImage({ svgPath, width, strokeWidth = 5 }: SignatureIma
 }
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: SIGNATURE_SIZE.width / SIGNATURE_SIZE.height, alignSelf: 'center', pointerEvents: 'none' },
+  image: {
+    aspectRatio: SIGNATURE_SIZE.width / SIGNATURE_SIZE.height,
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
 });

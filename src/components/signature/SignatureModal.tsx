@@ -63,13 +63,23 @@ export function SignatureModal({ visit, closing, statement, onSave, onClose }: S
 
   return (
     <FullScreenModal onClose={handleSystemBack}>
-      <ModalScreen title={t('receipt.signature.manager')} subtitle={joinCaption(managerName, name)} onClose={onClose}>
+      <ModalScreen
+        title={t('receipt.signature.manager')}
+        subtitle={joinCaption(managerName, name)}
+        onClose={onClose}
+      >
         <Figures visit={visit} closing={closing} statement={statement} />
         <ScreenFooter>
           {visibleNoticeType && <SignatureNotice type={visibleNoticeType} />}
           <SignaturePad svgPath={svgPath} onChange={setSvgPath} />
           <Row style={styles.actions}>
-            <Button label={t('signature.clear')} icon="refresh" variant="secondary" onPress={clearPad} style={styles.button} />
+            <Button
+              label={t('signature.clear')}
+              icon="refresh"
+              variant="secondary"
+              onPress={clearPad}
+              style={styles.button}
+            />
             <Button label={t('common.save')} onPress={() => onSave(svgPath)} style={styles.button} />
           </Row>
         </ScreenFooter>

@@ -1,6 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, type NativeTouchEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { SignatureImage } from './SignatureImage';
 import { extendStroke, type Point, SIGNATURE_SIZE, startStroke } from '../../domain/visit/signature';
@@ -73,7 +79,13 @@ export function SignaturePad({ svgPath, onChange }: SignaturePadProps) {
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    pad: { alignSelf: 'center', borderRadius: radius.card, backgroundColor: colors.field, pointerEvents: 'box-only', userSelect: 'none' },
+    pad: {
+      alignSelf: 'center',
+      borderRadius: radius.card,
+      backgroundColor: colors.field,
+      pointerEvents: 'box-only',
+      userSelect: 'none',
+    },
     baseline: {
       position: 'absolute',
       left: spacing.lg,

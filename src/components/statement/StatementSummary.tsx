@@ -3,7 +3,12 @@ import { StatementCard, StatementRows } from './StatementRows';
 import { omitZeroItems, type Statement } from '../../domain/statement';
 import type { VisitSnapshot } from '../../domain/visit/types';
 import { useFormatContext } from '../../hooks/useFormatContext';
-import { formatGroupSummary, formatItems, formatLine, formatSections } from '../../services/receipt/statementRows';
+import {
+  formatGroupSummary,
+  formatItems,
+  formatLine,
+  formatSections,
+} from '../../services/receipt/statementRows';
 import { Card, Divider } from '../ui/Card';
 
 /** The settlement as the manager sees it, without the operator's own costs. */
@@ -14,10 +19,20 @@ export function StatementSummary({ statement, snapshot }: { statement: Statement
   return (
     <>
       <Card>
-        <BalanceStats paidCents={totals.paidCents} debtCents={balance.total.cents} currency={snapshot.company.currency} />
+        <BalanceStats
+          paidCents={totals.paidCents}
+          debtCents={balance.total.cents}
+          currency={snapshot.company.currency}
+        />
         <Divider />
         {hasProfitSharing && (
-          <StatementRows rows={[formatLine(context, net.total), ...formatItems(context, tax), ...formatItems(context, share)]} />
+          <StatementRows
+            rows={[
+              formatLine(context, net.total),
+              ...formatItems(context, tax),
+              ...formatItems(context, share),
+            ]}
+          />
         )}
         <StatementRows rows={formatSections(context, [omitZeroItems(due)])} />
         <Divider />

@@ -9,22 +9,29 @@ import type { BadgeProps } from '../ui/Badge';
 import { InitialsTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
-export function VenueRow({ item, onPress }: { item: VenueListItem; onPress: () => void }) {
+interface VenueRowProps {
+  item: VenueListItem;
+  showsDebt: boolean;
+  onPress: () => void;
+}
+
+export function VenueRow({ item, showsDebt, onPress }: VenueRowProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatMoney } = useFormatter();
   const { adapters } = useRuntime();
-  const { name, town, lastVisitAt } = item.venue;
+  const { name, town, lastVisitAt, recentNets } = item.venue;
 
   function describeLastVisit(): string {
-    if (!lastVisitAt) return t('venues.neverVisited');
-    if (isSameDay(lastVisitAt, adapters.getCurrentTime())) return t('venues.lastVisitToday');
-    return t('venues.lastVisit', { date: formatDate(lastVisitAt, 'day') });
+    const lastCollectionAt = recentNets.at(-1)?.closedAt;
+    if (!lastCollectionAt) return t(lastVisitAt ? 'route.neverCollected' : 'venues.neverVisited');
+    if (isSameDay(lastCollectionAt, adapters.getCurrentTime())) return t('venues.lastVisitToday');
+    return t('venues.lastVisit', { date: formatDate(lastCollectionAt, 'day') });
   }
 
   function getBadge(): BadgeProps | null {
     if (item.hasOpenVisit) return { label: t('venues.openVisit'), tone: 'success' };
     if (item.hasRejectedVisit) return { label: t('venues.rejected'), tone: 'danger' };
-    return null;
+    return item.isDue ? { label: t('route.due'), tone: 'warning', icon: 'time' } : null;
   }
 
   return (
@@ -33,6 +40,7 @@ export function VenueRow({ item, onPress }: { item: VenueListItem; onPress: () =
       subtitle={joinCaption(town, describeLastVisit())}
       leading={<InitialsTile name={name} />}
       badge={getBadge()}
+      value={showsDebt ? { text: formatMoney(item.debtCents), tone: 'warning' } : undefined}
       hasChevron
       onPress={onPress}
     />

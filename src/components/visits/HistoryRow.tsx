@@ -26,7 +26,8 @@ export const HistoryRow = memo(function HistoryRow({
   const navigation = useRootNavigation();
   const badge = getVisitBadge(t, state);
   const amount = formatMoney(paidCents);
-  const description = kind === 'service' ? t('serviceStop.name') : t('machine.count', { count: machineCount });
+  const description =
+    kind === 'service' ? t('serviceStop.name') : t('machine.count', { count: machineCount });
 
   return (
     <ListRow

@@ -42,7 +42,9 @@ export function serializeFigures(visit: Visit, closing: ClosingInput): string {
     newResidualDebtCents: closing.newResidualDebtCents,
     debtAdjustmentReason: closing.debtAdjustmentReason?.trim(),
   });
-  return JSON.stringify(figures, (key, value: unknown) => (UNSIGNED_KEYS.includes(key) || value === null ? undefined : value));
+  return JSON.stringify(figures, (key, value: unknown) =>
+    UNSIGNED_KEYS.includes(key) || value === null ? undefined : value,
+  );
 }
 
 function formatPoint({ x, y }: Point): string {

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { StackScreen } from '../../components/ui/Screen';
 import { ScreenBody, ScreenFooter } from '../../components/ui/ScreenBody';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { RecentNetsCard } from '../../components/venues/RecentNetsCard';
 import { VenueActions } from '../../components/venues/VenueActions';
 import { VenueMachineRow } from '../../components/venues/VenueMachineRow';
 import { VenueTermsCard } from '../../components/venues/VenueTermsCard';
@@ -32,6 +33,7 @@ export function VenueDetailScreen({ route }: RootScreenProps<'VenueDetail'>) {
         header={
           <>
             <VenueTermsCard venue={venue} debtCents={debtCents} />
+            <RecentNetsCard nets={venue.recentNets} />
             <SectionHeader title={t('machine.count', { count: machines.length })} />
           </>
         }

@@ -1,21 +1,34 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { CardFlatList } from '../../components/ui/CardFlatList';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { ChipGroup } from '../../components/ui/ChipGroup';
 import { TabScreen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
+import { NoMatchingVenues } from '../../components/venues/NoMatchingVenues';
 import { NoVenues } from '../../components/venues/NoVenues';
 import { VenueRow } from '../../components/venues/VenueRow';
 import { joinCaption } from '../../domain/text';
+import { VENUE_FILTERS } from '../../domain/venue';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useVenueList } from '../../hooks/useVenueList';
 import { useRootNavigation } from '../../navigation/types';
+import { spacing } from '../../theme';
 
 export function VenuesScreen() {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { items, venueCount, machineCount, searchText, changeSearchText, loadNextPage } = useVenueList();
+  const {
+    items,
+    venueCount,
+    machineCount,
+    searchText,
+    changeSearchText,
+    filter,
+    changeFilter,
+    loadNextPage,
+  } = useVenueList();
   const refreshControl = useSyncRefreshControl();
   const hasVenues = venueCount > 0;
   const subtitle = joinCaption(
@@ -30,7 +43,15 @@ export function VenuesScreen() {
           <>
             <OfflineBanner />
             {hasVenues && (
-              <SearchField label={t('venues.search')} value={searchText} onChangeText={changeSearchText} />
+              <View style={styles.filters}>
+                <SearchField label={t('venues.search')} value={searchText} onChangeText={changeSearchText} />
+                <ChipGroup
+                  label={t('route.filterLabel')}
+                  options={VENUE_FILTERS.map((value) => ({ value, label: t(`route.filter.${value}`) }))}
+                  value={filter}
+                  onChange={changeFilter}
+                />
+              </View>
             )}
           </>
         }
@@ -39,6 +60,7 @@ export function VenuesScreen() {
         renderRow={(item) => (
           <VenueRow
             item={item}
+            showsDebt={filter === 'debt'}
             onPress={() => navigation.navigate('VenueDetail', { venueId: item.venue.id })}
           />
         )}
@@ -46,10 +68,10 @@ export function VenuesScreen() {
         onEndReached={loadNextPage}
         ListEmptyComponent={
           hasVenues ? (
-            <EmptyState
-              icon="search"
-              title={t('venues.noResults.title')}
-              message={t('venues.noResults.message', { query: searchText.trim() })}
+            <NoMatchingVenues
+              filter={filter}
+              query={searchText.trim()}
+              onShowAll={() => changeFilter('all')}
             />
           ) : (
             <NoVenues />
@@ -59,3 +81,8 @@ export function VenuesScreen() {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A chip's touch target is taller than the chip, and supplies part of the spacing.
+  filters: { gap: spacing.sm, marginBottom: -spacing.xs },
+});

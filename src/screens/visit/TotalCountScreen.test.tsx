@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildVenue } from '../../../dev/testing/builders';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
-import { enterText, flushUpdates, openTotalCount, pressButton, selectOption } from '../../../dev/testing/screens';
+import {
+  enterText,
+  flushUpdates,
+  openTotalCount,
+  pressButton,
+  selectOption,
+} from '../../../dev/testing/screens';
 import {
   closeTestVisit,
   createOpenVisit,

@@ -62,13 +62,25 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
           onAction={dismissChanges}
         />
         <SettlementCards statement={statement} snapshot={visit.snapshot} />
-        {hasDiscountField && <FormAmountField control={form.control} name="discount" label={t('totalCount.discount')} />}
+        {hasDiscountField && (
+          <FormAmountField control={form.control} name="discount" label={t('totalCount.discount')} />
+        )}
         <PaymentsSection form={form} paymentLines={paymentLines} totals={statement.totals} />
         <ResidualDebtCard form={form} statement={statement} snapshot={visit.snapshot} />
-        <SignatureRow svgPath={signature.svgPath} wasCleared={signature.wasCleared} onPress={requestSignature} />
+        <SignatureRow
+          svgPath={signature.svgPath}
+          wasCleared={signature.wasCleared}
+          onPress={requestSignature}
+        />
       </ScreenBody>
       {signature.isSigning && (
-        <SignatureModal visit={visit} closing={draftClosing} statement={statement} onSave={signature.saveSignature} onClose={signature.cancelSigning} />
+        <SignatureModal
+          visit={visit}
+          closing={draftClosing}
+          statement={statement}
+          onSave={signature.saveSignature}
+          onClose={signature.cancelSigning}
+        />
       )}
       {isAskingAboutPayment && (
         <NoPaymentDialog

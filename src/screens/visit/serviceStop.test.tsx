@@ -19,7 +19,9 @@ async function renderServiceStopTotalCount() {
 
 /** Removes SL-001 and leaves SL-002. */
 async function createServiceStopWithRemoval() {
-  const phone = await createOfflinePhone({ machines: [buildMachine(), buildMachine({ id: 'M002', code: 'SL-002' })] });
+  const phone = await createOfflinePhone({
+    machines: [buildMachine(), buildMachine({ id: 'M002', code: 'SL-002' })],
+  });
   const visitId = startVisit(phone.runtime, 'V001', 'service');
   saveRecord(phone.runtime, visitId, 'movements', { id: 'removal', machineId: 'M001', action: 'remove' });
   return { ...phone, visitId };

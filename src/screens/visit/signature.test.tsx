@@ -4,7 +4,13 @@ import { Modal } from 'react-native';
 import { buildVenue } from '../../../dev/testing/builders';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
 import { enterText, flushUpdates, openTotalCount, pressButton } from '../../../dev/testing/screens';
-import { closeTestVisit, createOpenVisit, getStoredVisit, markVisitRejected, saveTestReading } from '../../../dev/testing/visits';
+import {
+  closeTestVisit,
+  createOpenVisit,
+  getStoredVisit,
+  markVisitRejected,
+  saveTestReading,
+} from '../../../dev/testing/visits';
 
 const CLEARED_NOTICE = 'A figure changed, so the signature was cleared.';
 
@@ -29,7 +35,9 @@ async function renderSignedTotalCount() {
 function drawStroke(x, y) {
   const { props } = screen.getByRole('img', { name: 'Signature pad' });
   act(() => {
-    props.onResponderGrant({ nativeEvent: { identifier: 1, pageX: 30, pageY: 500, locationX: 0, locationY: 0 } });
+    props.onResponderGrant({
+      nativeEvent: { identifier: 1, pageX: 30, pageY: 500, locationX: 0, locationY: 0 },
+    });
     props.onResponderMove({ nativeEvent: { touches: [{ identifier: 1, pageX: 30 + x, pageY: 500 + y }] } });
   });
 }

@@ -27,14 +27,17 @@ test('a headless launch sends a closed visit', async () => {
   expect(getStoredVisit(runtime, visitId).state).toBe('synced');
 });
 
-test.each([true, false])('on mobile data, requests follow syncOverMobileData=%s', async (syncOverMobileData) => {
-  const { device, server } = await createPhoneWithUnsentVisit({ syncOverMobileData });
-  device.conditions.setState({ networkType: 'mobile' });
+test.each([true, false])(
+  'on mobile data, requests follow syncOverMobileData=%s',
+  async (syncOverMobileData) => {
+    const { device, server } = await createPhoneWithUnsentVisit({ syncOverMobileData });
+    device.conditions.setState({ networkType: 'mobile' });
 
-  await launchHeadless(device).runTask();
+    await launchHeadless(device).runTask();
 
-  expect(server.requests.length > 0).toBe(syncOverMobileData);
-});
+    expect(server.requests.length > 0).toBe(syncOverMobileData);
+  },
+);
 
 test('leaving WiFi cancels a headless run when mobile data is off', async () => {
   const { device, server } = await createPhoneWithUnsentVisit({ syncOverMobileData: false });

@@ -55,7 +55,10 @@ function assertAmountDue(visit: Visit, closing: ClosingInput, expectedAmountDueC
 
 function assertSignedFigures(visit: Visit, closing: ClosingInput, signedFigures?: string): void {
   if (closing.signatureSvgPath && signedFigures !== serializeFigures(visit, closing)) {
-    throw new RuleError('visit_figures_changed', `signedFigures differs from the figures of visitId=${visit.id}`);
+    throw new RuleError(
+      'visit_figures_changed',
+      `signedFigures differs from the figures of visitId=${visit.id}`,
+    );
   }
 }
 

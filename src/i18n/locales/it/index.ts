@@ -8,6 +8,7 @@ export { meter } from './meter';
 export { photo } from './photo';
 export { privacy } from './privacy';
 export { receipt } from './receipt';
+export { route } from './route';
 export { serviceStop } from './serviceStop';
 export { settings } from './settings';
 export { signature } from './signature';

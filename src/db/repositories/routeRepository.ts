@@ -1,0 +1,47 @@
+// The queries behind the Venues filters and the recent nets. The filters read indexes, not documents.
+import type { Database, SqlValue } from '../../adapters/types';
+import type { RecentNet } from '../../domain/venue';
+import { selectDocument } from '../database';
+
+const UNSENT_VISITS = `visits INDEXED BY visits_unacknowledged
+  WHERE company_id = ? AND revision IS NOT acknowledged_revision`;
+
+export function listDueVenueIds(db: Database, maxDueTimeMs: number): string[] {
+  return selectIds(db, 'SELECT id FROM venues WHERE active AND due_at <= ?', [maxDueTimeMs]);
+}
+
+export function listVenueIdsWithDebt(db: Database): string[] {
+  return selectIds(db, 'SELECT id FROM venues WHERE debt_cents > 0', []);
+}
+
+export function listVenueIdsWithUnsentVisits(db: Database, companyId: string): string[] {
+  return selectIds(db, `SELECT DISTINCT venue_id AS id FROM ${UNSENT_VISITS}`, [companyId]);
+}
+
+/** The machines with an open breakdown in master data, or any breakdown record in an unsent visit. */
+export function listMachineIdsWithBreakdowns(db: Database, companyId: string): string[] {
+  return selectIds(
+    db,
+    `SELECT id FROM machines INDEXED BY machines_with_breakdowns
+     WHERE json_array_length(data, '$.openBreakdowns') > 0
+     UNION ALL
+     SELECT value ->> 'machineId'
+     FROM (SELECT data FROM ${UNSENT_VISITS}) AS visit, json_each(visit.data, '$.submission.breakdowns')`,
+    [companyId],
+  );
+}
+
+/** The nets of the venue's collections, by any user, whose latest revision the server lacks. */
+export function listUnsentNets(db: Database, companyId: string, venueId: string): RecentNet[] {
+  return db.getAllSync(
+    `SELECT id AS visitId, closed_at AS closedAt, data ->> '$.submission.totals.totalNetCents' AS netCents
+     FROM ${UNSENT_VISITS} AND venue_id = ? AND state <> 'voided' AND data ->> 'kind' = 'collection'
+     ORDER BY receipt_sequence`,
+    [companyId, venueId],
+  );
+}
+
+/** Aggregates the `id` column into one row, because each row that expo-sqlite returns has a conversion cost. */
+function selectIds(db: Database, source: string, params: SqlValue[]): string[] {
+  return selectDocument<string[]>(db, `SELECT json_group_array(id) AS data FROM (${source})`, params) ?? [];
+}
