@@ -5,7 +5,8 @@ import { type Colors, radius } from '../../theme';
 
 export function ProgressBar({ label, value, maximum }: { label: string; value: number; maximum: number }) {
   const styles = useStyles(createStyles);
-  const percent = maximum === 0 ? 100 : (100 * value) / maximum;
+  if (maximum === 0) return null;
+  const percent = (100 * value) / maximum;
   return (
     <View
       role="progressbar"

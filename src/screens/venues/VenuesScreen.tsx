@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { CardFlatList } from '../../components/ui/CardFlatList';
-import { ChipGroup } from '../../components/ui/ChipGroup';
 import { TabScreen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { NoMatchingVenues } from '../../components/venues/NoMatchingVenues';
 import { NoVenues } from '../../components/venues/NoVenues';
+import { VenueFilterChips } from '../../components/venues/VenueFilterChips';
 import { VenueRow } from '../../components/venues/VenueRow';
 import { joinCaption } from '../../domain/text';
-import { VENUE_FILTERS } from '../../domain/venue';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useVenueList } from '../../hooks/useVenueList';
 import { useRootNavigation } from '../../navigation/types';
-import { spacing } from '../../theme';
 
 export function VenuesScreen() {
   const { t } = useTranslation();
@@ -43,15 +40,10 @@ export function VenuesScreen() {
           <>
             <OfflineBanner />
             {hasVenues && (
-              <View style={styles.filters}>
+              <>
                 <SearchField label={t('venues.search')} value={searchText} onChangeText={changeSearchText} />
-                <ChipGroup
-                  label={t('route.filterLabel')}
-                  options={VENUE_FILTERS.map((value) => ({ value, label: t(`route.filter.${value}`) }))}
-                  value={filter}
-                  onChange={changeFilter}
-                />
-              </View>
+                <VenueFilterChips value={filter} onChange={changeFilter} />
+              </>
             )}
           </>
         }
@@ -81,8 +73,3 @@ export function VenuesScreen() {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  // A chip's touch target is taller than the chip, and supplies part of the spacing.
-  filters: { gap: spacing.sm, marginBottom: -spacing.xs },
-});

@@ -6,6 +6,7 @@ import { Banner } from '../../components/ui/Banner';
 import { CardFlatList } from '../../components/ui/CardFlatList';
 import { DeleteButton } from '../../components/ui/DeleteButton';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Hint } from '../../components/ui/Hint';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { StackScreen } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -39,10 +40,11 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
   const today = useToday();
   const actions = useVisit(detail);
   const { visit, machines, progress } = detail;
-  const areEntriesFirst = machines.length > MAX_MACHINES_ABOVE_ENTRIES;
+  const isServiceStop = visit.kind === 'service';
+  const areEntriesFirst = isServiceStop || machines.length > MAX_MACHINES_ABOVE_ENTRIES;
   const progressLabel = describeProgress(t, progress);
   const subtitle = joinCaption(
-    visit.kind === 'service' && t('serviceStop.name'),
+    isServiceStop && t('serviceStop.name'),
     isSameDay(visit.startedAt, today)
       ? t('visit.started', { time: formatDate(visit.startedAt, 'time') })
       : formatDate(visit.startedAt, 'dateTime'),
@@ -74,6 +76,7 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
               actionLabel={t('visit.changes.adopt')}
               onAction={actions.adoptTerms}
             />
+            {isServiceStop && <Hint text={t('serviceStop.hint')} />}
             {areEntriesFirst && <EntrySection visit={visit} />}
             <SectionHeader title={progressLabel} />
             <ProgressBar label={progressLabel} value={progress.readCount} maximum={progress.machineCount} />
