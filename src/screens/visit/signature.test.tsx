@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { buildVenue } from '../../../dev/testing/builders';
-import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
+import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
+import { createOfflinePhone } from '../../../dev/testing/phone';
 import { enterText, flushUpdates, openTotalCount, pressButton } from '../../../dev/testing/screens';
 import {
   closeTestVisit,
@@ -16,7 +17,8 @@ const CLEARED_NOTICE = 'A figure changed, so the signature was cleared.';
 
 /** 400.00 is due and paid in cash. */
 async function renderSignaturePad() {
-  const phone = await createOfflinePhone();
+  const phone = await createConnectedPhone();
+  phone.device.conditions.setState({ networkType: 'none' });
   const visitId = createOpenVisit(phone.runtime);
   await openTotalCount(phone.device);
   await pressButton(/^Take €400.00 in cash/);
@@ -42,8 +44,10 @@ function drawStroke(x, y) {
   });
 }
 
-async function syncManagerShare(runtime, managerSharePct) {
-  act(() => storeMasterRows(runtime, { venues: [buildVenue({ managerSharePct })] }));
+async function syncManagerShare({ device, office }, managerSharePct) {
+  await act(() => office.putVenue(buildVenue({ managerSharePct })));
+  act(() => device.conditions.setState({ networkType: 'wifi' }));
+  await screen.findAllByText(`Venue share ${managerSharePct}%`);
   await flushUpdates();
 }
 
@@ -118,18 +122,18 @@ test('a reading changed after going back clears the signature', async () => {
 });
 
 test('terms changed by a sync clear the signature', async () => {
-  const { runtime } = await renderSignedTotalCount();
+  const phone = await renderSignedTotalCount();
 
-  await syncManagerShare(runtime, 60);
+  await syncManagerShare(phone, 60);
 
   expect(screen.getByText(CLEARED_NOTICE)).toBeVisible();
 });
 
 test('terms changed during signing clear the pad', async () => {
-  const { runtime } = await renderSignaturePad();
+  const phone = await renderSignaturePad();
   drawStroke(240, 120);
 
-  await syncManagerShare(runtime, 60);
+  await syncManagerShare(phone, 60);
 
   expect(screen.getByText(CLEARED_NOTICE)).toBeVisible();
   expect(screen.getByText('Sign here to accept these figures')).toBeVisible();
