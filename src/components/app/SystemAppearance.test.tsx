@@ -3,8 +3,8 @@ import { render } from '@testing-library/react-native';
 import { createOfflinePhone } from '../../../dev/testing/phone';
 import { flushUpdates, renderApp } from '../../../dev/testing/screens';
 import { App } from '../../App';
-import { createRuntimeLoader } from '../../services/startup';
 import { updateSettings } from '../../services/settings';
+import { createRuntimeLoader } from '../../services/startup';
 
 test('the splash screen stays until the storage is open', async () => {
   const { device } = await createOfflinePhone();
