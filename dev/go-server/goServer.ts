@@ -1,4 +1,4 @@
-import type { ChildProcess } from 'node:child_process';
+import type { ChildProcess, SpawnOptions } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { copyFile, rename } from 'node:fs/promises';
 import path from 'node:path';
@@ -18,19 +18,24 @@ export interface GoServer extends RunningServer {
   process: ChildProcess;
 }
 
-interface GoServerOptions extends ListenOptions {
+interface BinaryOptions {
   /** The entry point, relative to server/. */
   mainPackage?: string;
+  /** A result of `installBinary`, to run instead of the build in server/bin. */
+  binaryPath?: string;
+}
+
+interface GoServerOptions extends ListenOptions, BinaryOptions {
   env?: Record<string, string>;
 }
 
 const binaryPathsByPackage = new Map<string, Promise<string>>();
 
 /** Starts the Go server on a new database that has only OFFICE_USER. `stop` drops the database. */
-export async function startTestServer(options: ListenOptions = {}): Promise<RunningServer> {
+export async function startTestServer(options: GoServerOptions = {}): Promise<RunningServer> {
   const databaseName = `tallyroute_test_${crypto.randomUUID().replaceAll('-', '')}`;
   try {
-    await initializeDatabase(databaseName);
+    await initializeDatabase(databaseName, options.binaryPath);
     const server = await startGoServer(databaseName, options);
     return { ...server, stop: () => server.stop().then(() => dropDatabase(databaseName)) };
   } catch (error) {
@@ -40,11 +45,11 @@ export async function startTestServer(options: ListenOptions = {}): Promise<Runn
 }
 
 /** Creates and migrates a database, and adds OFFICE_USER. */
-export async function initializeDatabase(databaseName: string): Promise<void> {
+export async function initializeDatabase(databaseName: string, binaryPath?: string): Promise<void> {
   await createDatabase(databaseName);
   const { username, displayName, role, password } = OFFICE_USER;
   const args = ['create-user', '--username', username, '--display-name', displayName, '--role', role];
-  const child = await startProcess(await getBinaryPath(PRODUCTION_PACKAGE), args, {
+  const child = await startBinary({ binaryPath }, args, {
     env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseName), LOG_LEVEL: 'warn' },
     stdio: ['pipe', 'ignore', 'inherit'],
   });
@@ -55,15 +60,9 @@ export async function initializeDatabase(databaseName: string): Promise<void> {
 /** Resolves once the server has applied its migrations and listens. */
 export async function startGoServer(
   databaseName: string,
-  {
-    host = '127.0.0.1',
-    port = 0,
-    allowedOrigins = [],
-    mainPackage = PRODUCTION_PACKAGE,
-    env,
-  }: GoServerOptions = {},
+  { host = '127.0.0.1', port = 0, allowedOrigins = [], env, ...binaryOptions }: GoServerOptions = {},
 ): Promise<GoServer> {
-  const child = await startProcess(await getBinaryPath(mainPackage), ['serve'], {
+  const child = await startBinary(binaryOptions, ['serve'], {
     env: {
       ...process.env,
       DATABASE_URL: getDatabaseUrl(databaseName),
@@ -76,6 +75,24 @@ export async function startGoServer(
   });
   const baseUrl = `http://127.0.0.1:${await readListeningPort(child)}`;
   return { baseUrl, fetch, process: child, stop: () => stopProcess(child) };
+}
+
+/** Copies the production binary to `directory`, and returns the copy's path. */
+export async function installBinary(directory: string): Promise<string> {
+  const sourcePath = await getBinaryPath(PRODUCTION_PACKAGE);
+  const binaryPath = path.join(directory, path.basename(sourcePath));
+  await copyFile(sourcePath, binaryPath);
+  return binaryPath;
+}
+
+/** The working directory is the binary's own. */
+async function startBinary(
+  { binaryPath, mainPackage = PRODUCTION_PACKAGE }: BinaryOptions,
+  args: string[],
+  options: SpawnOptions,
+): Promise<ChildProcess> {
+  const command = binaryPath ?? (await getBinaryPath(mainPackage));
+  return startProcess(command, args, { cwd: path.dirname(command), ...options });
 }
 
 /** Takes the port from the server's log, and forwards every line above the INFO level. */

@@ -1,34 +1,16 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { BasePage } from './basePage';
 import type { DeviceConditions } from '../../dev/fakes/device';
 import { COLLECTOR_USER } from '../../dev/seed/users';
 
-type Name = string | RegExp;
+interface Meters {
+  in: number;
+  out: number;
+}
 
-/** Drives the app in the preview as a collector does. Locators skip the hidden screens below the current one. */
-export class AppPage {
-  constructor(readonly page: Page) {}
-
-  getButton(name: Name): Locator {
-    return this.page.getByRole('button', { name, exact: true });
-  }
-
-  getHeading(name: Name): Locator {
-    return this.page.getByRole('heading', { name, exact: true });
-  }
-
-  getByLabel(label: Name): Locator {
-    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
-  }
-
-  async pressButton(name: Name): Promise<void> {
-    await this.getButton(name).click();
-  }
-
-  async enterText(label: Name, text: string): Promise<void> {
-    await this.getByLabel(label).fill(text);
-  }
-
+/** Drives the app in the preview as a collector does. */
+export class AppPage extends BasePage {
   async openTab(name: string): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
   }
@@ -41,11 +23,18 @@ export class AppPage {
 
   /** Ends on the Venues tab, once the office's venues have arrived. */
   async signIn({ username, password } = COLLECTOR_USER): Promise<void> {
-    await this.enterText('Username', username);
-    await this.enterText('Password', password);
+    await this.fillFields({ Username: username, Password: password });
     await this.pressButton('Sign in');
     await this.openTab('Venues');
     await expect(this.page.getByText(/^[1-9][\d,]* venues? ·/)).toBeVisible();
+  }
+
+  /** Ends on the Sync tab, once the run has finished with nothing pending. */
+  async runManualSync(): Promise<void> {
+    await this.openTab('Sync');
+    await this.pressButton('Sync now');
+    await expect(this.getButton('Sync now')).toBeEnabled();
+    await expect(this.getHeading('0 pending')).toBeVisible();
   }
 
   async openVenue(venueName: string): Promise<void> {
@@ -59,18 +48,39 @@ export class AppPage {
     await this.pressButton('Start visit');
   }
 
-  /** Starts and ends on the Visit screen. */
-  async saveReading(machineCode: string, meters: { in: number; out: number }): Promise<void> {
+  async openMeterEntry(machineCode: string): Promise<void> {
     await this.pressButton(new RegExp(`^${machineCode}`));
-    await this.enterText('In', String(meters.in));
-    await this.enterText('Out', String(meters.out));
+  }
+
+  async enterMeters(meters: Meters): Promise<void> {
+    await this.fillFields({ In: String(meters.in), Out: String(meters.out) });
+  }
+
+  /** Starts and ends on the Visit screen. */
+  async saveReading(machineCode: string, meters: Meters): Promise<void> {
+    await this.openMeterEntry(machineCode);
+    await this.enterMeters(meters);
     await this.pressButton('Save');
   }
 
-  /** Adds the first payment line on Total count. */
-  async addCashPayment(amount: string): Promise<void> {
+  /** Fills in the machine field of an entry form. */
+  async selectMachine(machineCode: string): Promise<void> {
+    await this.pressButton(/^Machine.*:/);
+    await this.selectOption(new RegExp(`^${machineCode}`));
+  }
+
+  /** Adds a payment line on Total count. */
+  async addPayment(method: 'Cash' | 'Cheque' | 'Transfer' | 'Repayment', amount: string): Promise<void> {
     await this.pressButton('Add payment');
-    await this.page.getByRole('radio', { name: 'Cash' }).click();
+    await this.selectOption(method);
     await this.enterText('Amount', amount);
+  }
+
+  /** Takes the suggested payment, which must be `expectedAmount`. Starts on the Visit screen and ends on the tabs. */
+  async closePaidVisit(expectedAmount: string): Promise<void> {
+    await this.pressButton('Close visit');
+    await this.pressButton(`Take ${expectedAmount} in cash`);
+    await this.pressButton('Confirm');
+    await this.pressButton('Done');
   }
 }
