@@ -91,6 +91,20 @@ describe('an unacknowledged correction', () => {
 
     expect(getStartingValues(runtime)).toEqual({ lastIn: 3000, debtCents: 0 });
   });
+
+  test.each([
+    ['replaces the reading of its own earlier revision', '2027-01-12T10:42:00.123456+01:00', 2500],
+    ['leaves a later reading or meter correction of its machine', '2027-01-13T08:00:00Z', 3000],
+  ])('%s', async (_, lastReadAt, expectedLastIn) => {
+    const { runtime, visitId } = await createCorrection();
+
+    storeMasterRows(runtime, {
+      venues: [buildVenue({ lastVisitId: visitId, lastVisitAt: '2027-01-12T09:42:00.123456Z' })],
+      machines: [buildMachine({ lastIn: 3000, lastReadAt })],
+    });
+
+    expect(getStartingValues(runtime).lastIn).toBe(expectedLastIn);
+  });
 });
 
 describe('an unacknowledged record', () => {

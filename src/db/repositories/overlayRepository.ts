@@ -4,7 +4,7 @@ import type { Movement, VisitSubmission } from '../../domain/types';
 import { selectDocument } from '../database';
 
 export interface MachineOverlay {
-  /** Its movements have their current states. */
+  /** Its movements have their current states, and its superseded readings are omitted. */
   submission: VisitSubmission;
   /** The requested machines that the submission applies to. */
   machineIds: string[];
@@ -14,6 +14,11 @@ export interface MachineOverlay {
 const IS_OVERLAY = `visit.revision IS NOT visit.acknowledged_revision
   AND (visit.acknowledged_revision IS NULL
        OR visit.id = (SELECT data ->> 'lastVisitId' FROM venues WHERE id = visit.venue_id))`;
+
+// A correction keeps its visit's position in the meter history, so a later entry stays the machine's last.
+const IS_READING_SUPERSEDED = `visit.acknowledged_revision IS NOT NULL
+  AND (SELECT julianday(data ->> 'lastReadAt') FROM machines WHERE id = link.machine_id)
+    > (SELECT julianday(data ->> 'lastVisitAt') FROM venues WHERE id = visit.venue_id)`;
 
 /** Call it in the transaction that stores a new revision. */
 export function indexSubmissionMachines(db: Database, submission: VisitSubmission): void {
@@ -48,9 +53,15 @@ export function findVenueOverlay(db: Database, companyId: string, venueId: strin
 
 /** Oldest first. An overlay stops applying to a machine once the server holds a later reading from this phone. */
 export function listMachineOverlays(db: Database, companyId: string, machineIds: string[]): MachineOverlay[] {
-  const rows = db.getAllSync<{ submission: string; movements: string; machine_ids: string }>(
+  const rows = db.getAllSync<{
+    submission: string;
+    movements: string;
+    machine_ids: string;
+    superseded_machine_ids: string;
+  }>(
     `SELECT visit.data -> 'submission' AS submission, visit.data -> '$.records.movements' AS movements,
-            json_group_array(link.machine_id) AS machine_ids
+            json_group_array(link.machine_id) AS machine_ids,
+            json_group_array(link.machine_id) FILTER (WHERE ${IS_READING_SUPERSEDED}) AS superseded_machine_ids
      FROM visits AS visit INDEXED BY visits_unacknowledged
      CROSS JOIN visit_machines AS link ON link.visit_id = visit.id
      WHERE visit.company_id = ?1 AND ${IS_OVERLAY}
@@ -64,7 +75,10 @@ export function listMachineOverlays(db: Database, companyId: string, machineIds:
   );
   return rows.map((row) => ({
     submission: mergeMovementStates(
-      JSON.parse(row.submission) as VisitSubmission,
+      omitReadings(
+        JSON.parse(row.submission) as VisitSubmission,
+        JSON.parse(row.superseded_machine_ids) as string[],
+      ),
       JSON.parse(row.movements) as Movement[],
     ),
     machineIds: JSON.parse(row.machine_ids) as string[],
@@ -80,6 +94,11 @@ export function listMovedMachineIds(db: Database, companyId: string): string[] {
     [companyId],
   );
   return rows.map((row) => row.machine_id);
+}
+
+function omitReadings(submission: VisitSubmission, machineIds: string[]): VisitSubmission {
+  const readings = submission.readings.filter(({ machineId }) => !machineIds.includes(machineId));
+  return { ...submission, readings };
 }
 
 function mergeMovementStates(submission: VisitSubmission, recordedMovements: Movement[]): VisitSubmission {
