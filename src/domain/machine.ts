@@ -56,9 +56,10 @@ export function applyBreakdowns(machine: Machine, visitBreakdowns: Breakdown[], 
   ];
 
   if (machine.status === 'removed') return { ...machine, openBreakdowns };
-  if (openBreakdowns.some(({ outOfService }) => outOfService))
+  // As on the server, a status that the office set stays until an outage starts or a repair ends the last one.
+  if (breakdowns.some(({ status, outOfService }) => status === 'open' && outOfService))
     return { ...machine, openBreakdowns, status: 'outOfService' };
-  // As on the server, a fault that is reported already fixed leaves a status that the office set.
+  if (openBreakdowns.some(({ outOfService }) => outOfService)) return { ...machine, openBreakdowns };
   const wasRepaired = machine.openBreakdowns.some(
     ({ id, outOfService }) =>
       outOfService || breakdowns.some(({ fixedBreakdownId }) => fixedBreakdownId === id),
