@@ -90,3 +90,18 @@ test('500 queued visits are all sent after a restart', async () => {
   expect(listSubmittedVisitIds(server)).toEqual(visitIds);
   expect(await listStoredOutboxItems(device)).toEqual([]);
 }, 180_000);
+
+test('an item that cannot be written keeps its attempts and its error in memory', async () => {
+  const { device, runtime, server } = await createConnectedPhone();
+  device.adapters.logError = jest.fn();
+  device.adapters.keyValueStorage.setItem = () => Promise.reject(new Error('disk full'));
+  server.addFault({ type: 'status', status: 500, path: '/visits' });
+  createClosedVisit(runtime);
+
+  await requestSync(runtime, 'manual');
+  await requestSync(runtime, 'manual');
+
+  expect(Object.values(runtime.syncStore.getState().outbox)).toMatchObject([
+    { attempts: 2, lastError: 'server_error' },
+  ]);
+});

@@ -20,7 +20,9 @@ export async function reconcileOutbox(runtime: Runtime): Promise<void> {
   for (const record of listUnsentRecords(runtime)) {
     const key = getOutboxKey(record);
     const storedItem = parseStoredJson(storedJsonByKey.get(key) ?? null, outboxItemSchema);
-    outbox[key] = storedItem ?? { id: createUuid(), ...record, attempts: 0, lastError: null, backoff: null };
+    // The copy in memory is newer than the stored one after a failed write.
+    const knownItem = runtime.syncStore.getState().outbox[key] ?? storedItem;
+    outbox[key] = knownItem ?? { id: createUuid(), ...record, attempts: 0, lastError: null, backoff: null };
     if (!storedItem) await writeItem(runtime, outbox[key]);
   }
   runtime.syncStore.setState({ outbox });
