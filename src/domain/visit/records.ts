@@ -1,6 +1,6 @@
 import { RuleError } from '../errors';
 import { MAX_RECORDS_PER_TYPE } from '../limits';
-import type { CashOp } from '../types';
+import type { CashOp, Movement } from '../types';
 import type { Visit, VisitRecords } from './types';
 
 export type RecordType = keyof VisitRecords;
@@ -12,6 +12,8 @@ export const ENTRY_KINDS = ['refill', 'loan', 'expense', 'breakdown', 'movement'
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 export const EMPTY_RECORDS: VisitRecords = { meterEntries: [], cashOps: [], breakdowns: [], movements: [] };
+
+const MOVEMENT_FIELDS = ['machineId', 'action', 'targetVenueId'] as const;
 
 export function isEditable(visit: Visit): boolean {
   return visit.state === 'open' || visit.state === 'rejected';
@@ -52,6 +54,22 @@ export function removeMachineRecords(records: VisitRecords, machineIds: string[]
 
 export function listInstalledMachineIds(records: Pick<VisitRecords, 'movements'>): string[] {
   return records.movements.filter(({ action }) => action === 'install').map(({ machineId }) => machineId);
+}
+
+/**
+ * Gives a new id to each movement that differs from the last submission's. The office can have
+ * decided the submitted one, and the server ignores changes to a decided movement.
+ */
+export function reassignChangedMovementIds(
+  { records, submission }: Visit,
+  createUuid: () => string,
+): VisitRecords {
+  const movements = records.movements.map((movement): Movement => {
+    const submitted = submission?.movements.find(({ id }) => id === movement.id);
+    const isChanged = submitted && MOVEMENT_FIELDS.some((field) => submitted[field] !== movement[field]);
+    return isChanged ? { ...movement, id: createUuid(), state: 'pending' } : movement;
+  });
+  return { ...records, movements };
 }
 
 export function assertOneMovementPerMachine({ movements }: VisitRecords): void {

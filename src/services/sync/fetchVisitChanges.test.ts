@@ -1,5 +1,6 @@
 import { requestSync } from './scheduler';
 import { createCollectorClient } from '../../../dev/api-client/collectorClient';
+import { buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
 import { buildTestSubmission } from '../../../dev/testing/submissions';
 import { closeCorrection } from '../../../dev/testing/sync';
@@ -153,5 +154,22 @@ describe.each([
     await requestSync(runtime, 'newRecord');
 
     expect(listCurrentMachines(runtime, ['M001'])).toMatchObject([{ lastIn: 2600, pendingMovements: [] }]);
+  });
+
+  test('is followed by a pending one if the collector changed it before learning that', async () => {
+    const { runtime, office, visitId, movementId } = await createSyncedMovement();
+    await office.putVenue(buildVenue({ id: 'V002' }));
+    await office.rejectVisit(visitId, REJECTION);
+    await requestSync(runtime, 'foreground');
+    await office[officeAction](movementId);
+    const transfer = { id: movementId, machineId: 'M001', action: 'transfer', targetVenueId: 'V002' };
+    saveRecord(runtime, visitId, 'movements', transfer);
+    closeTestVisit(runtime, visitId);
+
+    await requestSync(runtime, 'newRecord');
+
+    expect((await office.getMachine('M001')).pendingMovements).toMatchObject([
+      { destinationVenueId: 'V002' },
+    ]);
   });
 });

@@ -12,6 +12,7 @@ import {
   type RevisionHeader,
 } from '../../domain/visit/closing';
 import { serializeFigures } from '../../domain/visit/signature';
+import { reassignChangedMovementIds } from '../../domain/visit/records';
 import type { Visit } from '../../domain/visit/types';
 import type { Runtime } from '../runtime';
 import { updateEditableVisit } from './editing';
@@ -31,7 +32,11 @@ export function closeVisit(runtime: Runtime, visitId: string, request: CloseVisi
 
   const { expectedAmountDueCents, signedFigures, ...closing } = request;
   updateEditableVisit(runtime, visitId, (storedVisit) => {
-    const visit = { ...storedVisit, snapshot: getEffectiveSnapshot(runtime, storedVisit) };
+    const visit = {
+      ...storedVisit,
+      snapshot: getEffectiveSnapshot(runtime, storedVisit),
+      records: reassignChangedMovementIds(storedVisit, runtime.adapters.createUuid),
+    };
     assertAmountDue(visit, closing, expectedAmountDueCents);
     assertSignedFigures(visit, closing, signedFigures);
     const { receiptSequence, ...header } = allocateRevision(runtime, visit);
