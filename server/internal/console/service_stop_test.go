@@ -33,7 +33,7 @@ func TestServiceStopWithOnlyBaselineShowsNoProfitSharing(t *testing.T) {
 	server, office := openConsoleWithMachine(t)
 	visit := newServiceStop(server).SetBaseline("M001", 1000).Submit()
 
-	require.NotContains(t, office.openVisit(visit).getText("#settlement"), "Tax")
+	require.NotContains(t, office.openVisit(visit).getText(".visit-layout"), "Tax")
 }
 
 func TestServiceStopWithClosingReadingShowsProfitSharing(t *testing.T) {

@@ -1,7 +1,6 @@
 package console
 
 import (
-	"slices"
 	"strings"
 
 	"tallyroute/server/internal/domain"
@@ -9,7 +8,7 @@ import (
 
 // buildSettlement returns a section for each of several terms groups, then one for the whole visit.
 func (f visitFormatter) buildSettlement(visit domain.Visit, groups []domain.TermsGroup) []amountSection {
-	if !hasProfitSharing(visit) {
+	if !visit.HasProfitSharing() {
 		groups = nil
 	}
 	var sections []amountSection
@@ -29,12 +28,6 @@ func (f visitFormatter) buildSettlement(visit domain.Visit, groups []domain.Term
 	addAmountDueLines(&visitSection, visit)
 	addResidualDebtLines(&visitSection, visit)
 	return append(sections, visitSection)
-}
-
-// hasProfitSharing is false for a service stop whose readings, if any, are all baselines.
-func hasProfitSharing(visit domain.Visit) bool {
-	return visit.Kind != domain.VisitKindService ||
-		slices.ContainsFunc(visit.Readings, func(reading domain.Reading) bool { return reading.PrevIn != nil })
 }
 
 func (f visitFormatter) buildGroupSection(group domain.TermsGroup, basis domain.TaxBasis) amountSection {

@@ -197,8 +197,10 @@
     <dt>{{t "visits.closed"}}</dt> <dd>{{formatDateTime .ClosedAt}}</dd>
     <dt>{{t "visits.received"}}</dt> <dd>{{formatDateTime .ReceivedAt}}</dd>
     <dt>{{t "visits.coordinates"}}</dt> <dd>{{with .FormatCoordinates}}<span class="selectable">{{.}}</span>{{else}}{{t "visits.noCoordinates"}}{{end}}</dd>
+    {{if .HasProfitSharing}}
     <dt>{{t "field.taxBasis"}}</dt> <dd>{{t (print "taxBasis." .TaxBasis)}}</dd>
     <dt>{{t "field.taxRemitter"}}</dt> <dd>{{t (print "taxRemitter." .TaxRemitter)}}</dd>
+    {{end}}
     {{with .SignatureSVGPath}}
     <dt>{{t "visits.signature"}}</dt> <dd><svg class="signature" viewBox="0 0 600 300" role="img" aria-label="{{t "visits.signature"}}"><path d="{{.}}"/></svg></dd>
     {{end}}
