@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"context"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
@@ -32,4 +33,13 @@ func QueryColumn[T any](s *Server, query string, args ...any) []T {
 	values, err := pgx.CollectRows(rows, pgx.RowTo[T])
 	require.NoError(s.t, err)
 	return values
+}
+
+// WaitUntilBlocking returns once another connection waits for a lock that transaction holds.
+func (s *Server) WaitUntilBlocking(transaction pgx.Tx) {
+	s.t.Helper()
+	require.Eventually(s.t, func() (isBlocking bool) {
+		const query = "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+		return transaction.QueryRow(s.t.Context(), query).Scan(&isBlocking) == nil && isBlocking
+	}, time.Minute, 10*time.Millisecond)
 }

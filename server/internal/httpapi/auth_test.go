@@ -64,6 +64,24 @@ func TestLogOutRevokesToken(t *testing.T) {
 	server.Collector.Get("/master").RequireProblem(http.StatusUnauthorized, domain.CodeTokenInvalid)
 }
 
+func TestLogInFailsWhenPasswordIsResetAfterItsCheck(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	// A login writes its device after it has verified the password.
+	transaction, err := server.ConnectDatabase().Begin(t.Context())
+	require.NoError(t, err)
+	_, err = transaction.Exec(t.Context(), "SELECT FROM devices FOR UPDATE")
+	require.NoError(t, err)
+	responses := make(chan apitest.Response, 1)
+	go func() { responses <- server.LogIn("collector", apitest.Password, "device-collector") }()
+	server.WaitUntilBlocking(transaction)
+
+	require.NoError(t, server.Service.ResetPassword(t.Context(), domain.Actor{}, "collector", "new-password"))
+	require.NoError(t, transaction.Rollback(t.Context()))
+
+	(<-responses).RequireProblem(http.StatusUnauthorized, domain.CodeInvalidCredentials)
+}
+
 func TestTokenExpiresAfterThirtyDays(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

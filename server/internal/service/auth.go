@@ -35,7 +35,7 @@ func (s *Service) LogIn(ctx context.Context, credentials domain.Credentials, cli
 		if result.Company, err = tx.GetCompany(ctx); err != nil {
 			return err
 		}
-		result.Token, err = s.createSession(ctx, tx, domain.Session{UserID: user.ID, DeviceID: &device.ID, ExpiresAt: result.ExpiresAt})
+		result.Token, err = s.createSession(ctx, tx, user, domain.Session{DeviceID: &device.ID, ExpiresAt: result.ExpiresAt})
 		return err
 	})
 	return result, err
@@ -91,13 +91,21 @@ func (s *Service) verifyCredentials(ctx context.Context, credentials domain.Cred
 	return user, nil
 }
 
-// createSession stores session under a new random token, and returns the token.
-func (s *Service) createSession(ctx context.Context, tx *storage.Store, session domain.Session) (string, error) {
-	if err := tx.DeleteExpiredSessions(ctx, session.UserID, s.now()); err != nil {
+// createSession stores session for the result of verifyCredentials under a new random token, and returns
+// the token. The user's row lock keeps a concurrent password reset from missing the session.
+func (s *Service) createSession(ctx context.Context, tx *storage.Store, verified domain.User, session domain.Session) (string, error) {
+	user, err := tx.LockUser(ctx, verified.ID)
+	if err != nil {
+		return "", err
+	}
+	if user.PasswordHash != verified.PasswordHash {
+		return "", errInvalidCredentials
+	}
+	if err := tx.DeleteExpiredSessions(ctx, user.ID, s.now()); err != nil {
 		return "", err
 	}
 	token := rand.Text()
-	session.TokenHash = hashToken(token)
+	session.UserID, session.TokenHash = user.ID, hashToken(token)
 	return token, tx.InsertSession(ctx, session)
 }
 

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"tallyroute/server/internal/domain"
+	"tallyroute/server/internal/storage"
 )
 
 const browserSessionLifetime = 12 * time.Hour
@@ -18,5 +19,7 @@ func (s *Service) LogInBrowser(ctx context.Context, username, password, clientIP
 	if user.Role != domain.RoleOffice {
 		return "", domain.Errorf(domain.CodeForbidden, "role=%q cannot use the console", user.Role)
 	}
-	return s.createSession(ctx, s.store, domain.Session{UserID: user.ID, ExpiresAt: s.now().Add(browserSessionLifetime)})
+	return runTransaction(ctx, s.store, func(tx *storage.Store) (string, error) {
+		return s.createSession(ctx, tx, user, domain.Session{ExpiresAt: s.now().Add(browserSessionLifetime)})
+	})
 }

@@ -3,7 +3,6 @@ package service_test
 import (
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -178,10 +177,7 @@ func TestImportConflictsWithConcurrentCreation(t *testing.T) {
 		_, err := server.Service.ImportTable(t.Context(), domain.Actor{}, importer.ParseTable(importer.Venues, []byte(venueFile)), "Opening debt")
 		importErrors <- err
 	}()
-	require.Eventually(t, func() (isImportBlocked bool) {
-		const query = "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
-		return creation.QueryRow(t.Context(), query).Scan(&isImportBlocked) == nil && isImportBlocked
-	}, time.Minute, 20*time.Millisecond)
+	server.WaitUntilBlocking(creation)
 
 	require.NoError(t, creation.Commit(t.Context()))
 
