@@ -3,7 +3,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"os"
 	"os/signal"
@@ -55,7 +54,7 @@ func newMigrateCommand() *cobra.Command {
 }
 
 // runApplication opens and migrates the database, runs callback and closes the database.
-func runApplication(command *cobra.Command, callback func(app application) error) (err error) {
+func runApplication(command *cobra.Command, callback func(app application) error) error {
 	settings, err := config.Load()
 	if err != nil {
 		return err
@@ -65,7 +64,7 @@ func runApplication(command *cobra.Command, callback func(app application) error
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, store.Close()) }()
+	defer store.Close()
 
 	migrationCount, err := store.Migrate(command.Context())
 	if err != nil {

@@ -43,7 +43,7 @@ func TestMigrateLeavesNoPendingMigration(t *testing.T) {
 
 	store, err := storage.Open(databaseURL, 2)
 	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, store.Close()) })
+	t.Cleanup(store.Close)
 	pendingCount, err := store.Migrate(t.Context())
 	require.NoError(t, err)
 	require.Zero(t, pendingCount)

@@ -1,11 +1,12 @@
 package apitest
 
 import (
-	"context"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
+
+	"tallyroute/server/internal/testdb"
 )
 
 // ConnectDatabase opens a connection that lasts until the test ends, for state that no route exposes.
@@ -13,7 +14,7 @@ func (s *Server) ConnectDatabase() *pgx.Conn {
 	s.t.Helper()
 	connection, err := pgx.Connect(s.t.Context(), s.DatabaseURL)
 	require.NoError(s.t, err)
-	s.t.Cleanup(func() { require.NoError(s.t, connection.Close(context.WithoutCancel(s.t.Context()))) })
+	s.t.Cleanup(func() { testdb.CloseConnection(connection) })
 	return connection
 }
 

@@ -52,9 +52,10 @@ func Open(databaseURL string, maxConnections int) (*Store, error) {
 	return &Store{db: db, pool: pool}, nil
 }
 
-// Close closes the connection pool.
-func (s *Store) Close() error {
-	return s.pool.Close()
+// Close closes the connection pool. It reports no error, because a normal close can return one:
+// PostgreSQL can close the socket before the driver has sent its TLS close_notify.
+func (s *Store) Close() {
+	_ = s.pool.Close()
 }
 
 // Ping reports whether the database answers.

@@ -5,7 +5,6 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
-	"errors"
 	"fmt"
 	"net/url"
 	"os"
@@ -36,8 +35,13 @@ func OpenStore(t testing.TB, databaseURL string) *storage.Store {
 	t.Helper()
 	store, err := storage.Open(databaseURL, maxConnections)
 	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, store.Close()) })
+	t.Cleanup(store.Close)
 	return store
+}
+
+// CloseConnection reports no error, for the same reason as storage.Store.Close.
+func CloseConnection(connection *pgx.Conn) {
+	_ = connection.Close(context.Background())
 }
 
 func createDatabase(t testing.TB) *Database {
@@ -60,6 +64,7 @@ func executeSQL(databaseURL, statements string) error {
 	if err != nil {
 		return fmt.Errorf("PostgreSQL does not answer; set DATABASE_URL to a server whose role can create databases: %w", err)
 	}
+	defer CloseConnection(connection)
 	_, err = connection.Exec(ctx, statements)
-	return errors.Join(err, connection.Close(ctx))
+	return err
 }
