@@ -2,7 +2,7 @@ import { applyBreakdowns, getMachinePlacement, type MachinePlacement } from '../
 import { calculateReading, getMeter, isBelowPrevious, METER_NAMES, type ReadingAmounts } from '../meter';
 import { sumBy } from '../money';
 import type { Machine, Movement, Reading } from '../types';
-import type { MeterEntry, Visit } from './types';
+import type { MeterEntry, SavedMeterEntry, Visit } from './types';
 
 /** One row of a visit's machine list. */
 export interface VisitMachine {
@@ -35,7 +35,8 @@ export function listVisitMachines(visit: Visit): VisitMachine[] {
       ...(isInstall && { lastIn: null, lastOut: null }), // The opening reading is a baseline.
     };
     const placement = isInstall ? 'present' : getMachinePlacement(machine, visit.venueId);
-    const entry = entriesByMachineId.get(machine.id) ?? null;
+    const savedEntry = entriesByMachineId.get(machine.id);
+    const entry = savedEntry ? omitOutdatedRollovers(savedEntry, machine) : null;
     const result = entry && calculateReading(buildReading(machine, entry));
     return {
       machine,
@@ -79,6 +80,17 @@ export function buildReading(machine: Machine, { rolloverMeters, ...entry }: Met
   const rollover =
     metersBelowPrevious.length > 0 && metersBelowPrevious.every((name) => rolloverMeters.includes(name));
   return { ...reading, rollover };
+}
+
+export function getPreviousValues(machine: Machine | undefined): SavedMeterEntry['previousValues'] {
+  return { in: machine?.lastIn ?? null, out: machine?.lastOut ?? null };
+}
+
+/** From another previous reading, the same rollover could count a whole extra cycle of the meter. */
+function omitOutdatedRollovers({ previousValues, ...entry }: SavedMeterEntry, machine: Machine): MeterEntry {
+  const currentValues = getPreviousValues(machine);
+  const rolloverMeters = entry.rolloverMeters.filter((name) => previousValues[name] === currentValues[name]);
+  return { ...entry, rolloverMeters };
 }
 
 function isReadingRequired(visit: Visit, machine: Machine, movement: Movement | null): boolean {

@@ -26,8 +26,13 @@ export interface MeterEntry extends Pick<
   rolloverMeters: MeterName[];
 }
 
+export interface SavedMeterEntry extends MeterEntry {
+  /** The previous readings that the collector saw when saving. */
+  previousValues: Record<MeterName, number | null>;
+}
+
 export interface VisitRecords {
-  meterEntries: MeterEntry[];
+  meterEntries: SavedMeterEntry[];
   cashOps: CashOp[];
   breakdowns: Breakdown[];
   /** Sync sets each `state` here, never in `submission`. An absent state is pending. */

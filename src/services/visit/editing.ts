@@ -1,5 +1,7 @@
 import { findVisit, saveVisit } from '../../db/repositories/visitRepository';
 import { RuleError } from '../../domain/errors';
+import type { Machine } from '../../domain/types';
+import { getPreviousValues } from '../../domain/visit/machines';
 import {
   assertOneMovementPerMachine,
   type EntryRecordType,
@@ -19,11 +21,12 @@ import { getEffectiveSnapshot, getSnapshotWithCurrentTerms } from './loading';
 
 /** Replaces the machine's entry if the visit has one. */
 export function saveMeterEntry(runtime: Runtime, visitId: string, entry: Omit<MeterEntry, 'id'>): void {
-  updateRecords(runtime, visitId, (records) => {
+  updateRecords(runtime, visitId, (records, machines) => {
     const existingEntry = records.meterEntries.find(({ machineId }) => machineId === entry.machineId);
     return upsertRecord(records, 'meterEntries', {
       ...entry,
       id: existingEntry?.id ?? runtime.adapters.createUuid(),
+      previousValues: getPreviousValues(machines.find(({ id }) => id === entry.machineId)),
     });
   });
 }
@@ -79,15 +82,15 @@ export function updateEditableVisit(
 function updateRecords(
   runtime: Runtime,
   visitId: string,
-  update: (records: VisitRecords) => VisitRecords,
+  update: (records: VisitRecords, effectiveMachines: Machine[]) => VisitRecords,
 ): void {
   updateEditableVisit(runtime, visitId, (visit) => {
-    const records = update(visit.records);
+    const { machines: effectiveMachines, optionalMachineIds } = getEffectiveSnapshot(runtime, visit);
+    const records = update(visit.records, effectiveMachines);
     assertOneMovementPerMachine(records);
     const installedIds = listInstalledMachineIds(records);
     const withdrawnIds = listInstalledMachineIds(visit.records).filter((id) => !installedIds.includes(id));
 
-    const { machines: effectiveMachines, optionalMachineIds } = getEffectiveSnapshot(runtime, visit);
     const machines = [
       ...visit.snapshot.machines,
       ...excludeMachines(effectiveMachines, visit.snapshot.machines),

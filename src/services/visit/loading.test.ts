@@ -52,6 +52,15 @@ describe('an open visit', () => {
     expect(getVisitDetail(runtime, visitId).progress).toEqual({ readCount: 0, machineCount: 1, netCents: 0 });
   });
 
+  test('withdraws a confirmed rollover when its previous reading changes', async () => {
+    const { runtime } = await createOfflinePhone({ machines: [buildMachine({ lastIn: 99_999_900 })] });
+    const visitId = createOpenVisit(runtime, { in: 50, out: 400, rolloverMeters: ['in'] });
+
+    storeMasterRows(runtime, { machines: [buildMachine({ lastIn: 60 })] });
+
+    expect(getVisitDetail(runtime, visitId).progress).toEqual({ readCount: 0, machineCount: 1, netCents: 0 });
+  });
+
   test.each([
     ['removed', (runtime) => storeMasterRows(runtime, { machines: [buildMachine({ status: 'removed' })] })],
     ['moved', (runtime) => storeMasterRows(runtime, { machines: [buildMachine({ venueId: 'V002' })] })],
