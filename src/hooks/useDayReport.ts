@@ -6,6 +6,7 @@ import { useAction } from './useAction';
 import { useAutosavedForm } from './useAutosavedForm';
 import { useQuery } from './useQuery';
 import { useRuntime } from './useRuntime';
+import { cashCountSchema, EMPTY_CASH_COUNT } from '../domain/cashCount';
 import { calculateDayReportFigures } from '../domain/dayReport/dayReport';
 import { handOverFormSchema, type HandOverInput } from '../domain/dayReport/handOverForm';
 import { parseValidCents } from '../domain/money';
@@ -33,7 +34,7 @@ export function useDayReport() {
     useQuery(listUnreportedEntries),
     parseValidCents(openingFloat) ?? 0,
   );
-  const countedCashCents = parseValidCents(countedCash);
+  const countedCashCents = cashCountSchema.safeParse(countedCash).data ?? null;
 
   function askForConfirmation(input: HandOverInput): void {
     const id = runtime.adapters.createUuid();
@@ -43,6 +44,9 @@ export function useDayReport() {
   const requestHandOver = useAction(() => {
     // An invalid field scrolls into view when it gains the focus, so it must not have the focus already.
     Keyboard.dismiss();
+    // Only the total field can take the focus, and so show a missing count.
+    if (countedCash.mode === 'denominations' && cashCountSchema.safeParse(countedCash).data === null)
+      form.setValue('countedCash', EMPTY_CASH_COUNT);
     return form.handleSubmit(askForConfirmation, () => runtime.adapters.playHaptic('warning'))();
   }).run;
 

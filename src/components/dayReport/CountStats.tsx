@@ -5,16 +5,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { Row } from '../ui/Row';
 import { Stat } from '../ui/Stat';
 
-interface DifferenceStatProps {
-  cents: number;
-  currency?: string;
-  align?: 'right';
-}
-
-export function DifferenceStat({ cents, currency, align }: DifferenceStatProps) {
+export function DifferenceStat({ cents, currency }: { cents: number; currency?: string }) {
   const { t } = useTranslation();
   const { label, tone } = describeDifference(t, useFormatter(currency), cents);
-  return <Stat label={t('dayReport.difference.label')} value={label} tone={tone} align={align} />;
+  return <Stat label={t('dayReport.difference.label')} value={label} tone={tone} />;
 }
 
 interface CountStatsProps {
@@ -28,7 +22,7 @@ export function CountStats({ label, countedCents, expectedCents, currency }: Cou
   return (
     <Row spread>
       <Stat label={label} value={useFormatter(currency).formatMoney(countedCents)} />
-      <DifferenceStat cents={countedCents - expectedCents} currency={currency} align="right" />
+      <DifferenceStat cents={countedCents - expectedCents} currency={currency} />
     </Row>
   );
 }

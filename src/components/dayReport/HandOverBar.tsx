@@ -36,6 +36,6 @@ export function HandOverBar({ cashInHandCents, differenceCents, onHandOver }: Ha
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.lg },
+  row: { columnGap: spacing.lg, rowGap: spacing.xs },
   button: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { cashCountSchema, EMPTY_CASH_COUNT } from '../cashCount';
 import { amountCentsSchema, noteSchema } from '../fieldSchemas';
 
 export const handOverFormSchema = z
@@ -8,7 +9,7 @@ export const handOverFormSchema = z
       .string()
       .transform((text) => text.trim() || '0')
       .pipe(amountCentsSchema),
-    countedCash: amountCentsSchema,
+    countedCash: cashCountSchema.pipe(z.number('amount.required')),
     note: noteSchema,
   })
   .transform(({ openingFloat, countedCash, note }) => ({
@@ -20,4 +21,8 @@ export const handOverFormSchema = z
 export type HandOverFormValues = z.input<typeof handOverFormSchema>;
 export type HandOverInput = z.output<typeof handOverFormSchema>;
 
-export const EMPTY_HAND_OVER_FORM: HandOverFormValues = { openingFloat: '', countedCash: '', note: '' };
+export const EMPTY_HAND_OVER_FORM: HandOverFormValues = {
+  openingFloat: '',
+  countedCash: EMPTY_CASH_COUNT,
+  note: '',
+};

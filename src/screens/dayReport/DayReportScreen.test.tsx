@@ -4,7 +4,14 @@ import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
 import { createCashVisit, createHandOver } from '../../../dev/testing/dayReports';
 import { createOfflinePhone } from '../../../dev/testing/phone';
-import { enterText, flushUpdates, openTab, pressButton, renderApp } from '../../../dev/testing/screens';
+import {
+  enterText,
+  flushUpdates,
+  openTab,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '../../../dev/testing/screens';
 import { createOpenVisit, markVisitVoided } from '../../../dev/testing/visits';
 import { listPastDayReports } from '../../services/dayReport/loading';
 import { requestSync } from '../../services/sync/scheduler';
@@ -52,8 +59,21 @@ test.each([
   expect(screen.getByLabelText(`Difference ${expectedDifference}`)).toBeVisible();
 });
 
-test('the cash must be counted', async () => {
+test('hands over a count by denomination', async () => {
   await renderDayReport();
+  await selectOption('Notes and coins');
+  await enterText('Number of €50.00', '5');
+  await enterText('Number of €2.00', '24');
+
+  await pressButton('Hand over');
+  await pressButton('Yes, hand over');
+
+  expect(screen.getByRole('heading', { name: 'Handed over €298.00' })).toBeVisible();
+});
+
+test.each(['Total', 'Notes and coins'])('the cash must be counted with "%s" selected', async (mode) => {
+  await renderDayReport();
+  await selectOption(mode);
 
   await pressButton('Hand over');
 

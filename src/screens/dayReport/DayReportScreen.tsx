@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormCashCountField } from '../../components/cash/FormCashCountField';
 import { CoveredVisits } from '../../components/dayReport/CoveredVisits';
 import { FigureCards } from '../../components/dayReport/FigureCards';
 import { HandOverBar } from '../../components/dayReport/HandOverBar';
@@ -10,6 +11,7 @@ import { Hint } from '../../components/ui/Hint';
 import { IconButton } from '../../components/ui/IconButton';
 import { StackScreen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { MAX_DAY_REPORT_ENTRIES } from '../../domain/limits';
 import { useDayReport } from '../../hooks/useDayReport';
 import type { RootScreenProps } from '../../navigation/types';
@@ -53,12 +55,8 @@ export function DayReportScreen({ navigation }: RootScreenProps<'DayReport'>) {
         <FormAmountField control={form.control} name="openingFloat" label={t('dayReport.openingFloat')} />
         <Hint text={t('dayReport.openingFloatHint')} />
         <FigureCards figures={figures} />
-        <FormAmountField
-          control={form.control}
-          name="countedCash"
-          label={t('dayReport.countedCash')}
-          size="large"
-        />
+        <SectionHeader title={t('dayReport.section.count')} />
+        <FormCashCountField control={form.control} name="countedCash" label={t('dayReport.countedCash')} />
         <FormNoteField control={form.control} name="note" label={t('common.noteOptional')} />
         {figures.entries.length === 0 && <Hint text={t('dayReport.noVisits')} />}
         <CoveredVisits entries={figures.entries} />

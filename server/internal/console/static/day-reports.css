@@ -18,15 +18,17 @@ th.number {
 }
 
 @media screen and (max-width: 1249px) {
-  :is(th, td):not(:first-child) {
+  :is(th, td).number {
     padding-left: 0;
   }
 
   .stats {
     grid-template-columns: 1fr 1fr;
   }
+}
 
+@media (min-width: 1250px) {
   #confirmation {
-    order: -1;
+    order: 1;
   }
 }

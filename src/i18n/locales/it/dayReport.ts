@@ -28,7 +28,7 @@ export const dayReport: typeof english = {
     operatorRefillsCents: 'Ricariche dalla tua cassa',
     expensesCents: 'Spese',
   },
-  countedCash: 'Contanti contati',
+  countedCash: 'Importo contato',
   difference: {
     label: 'Differenza',
     none: 'In pari',

@@ -24,11 +24,11 @@
 </dl>
 {{with .Note}}<p class="card"><strong>{{$.UserDisplayName}}:</strong> <q>{{.}}</q></p>{{end}}
 <div class="visit-layout">
+  {{template "confirmationForm" .}}
   <div class="stack">
     {{template "figures" .}}
     {{template "entries" .}}
   </div>
-  {{template "confirmationForm" .}}
 </div>
 {{end}}
 
