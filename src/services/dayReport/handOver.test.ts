@@ -1,7 +1,7 @@
 import { getCashInHandCents, loadHandOverDraft, saveHandOverDraft } from './handOver';
 import { listPastDayReports, listUnreportedEntries } from './loading';
-import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
 import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
+import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
 import { createCashVisit, createHandOver } from '../../../dev/testing/dayReports';
 import { createOfflinePhone } from '../../../dev/testing/phone';
 import { buildCashPayment } from '../../../dev/testing/submissions';

@@ -1,7 +1,7 @@
 import { countPendingRecords } from './overview';
 import { requestSync, startSyncScheduler } from './scheduler';
-import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createCollectorClient } from '../../../dev/api-client/collectorClient';
+import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
 import { createCashVisit, createHandOver, getStoredDayReport } from '../../../dev/testing/dayReports';
 import { DAY_MS, interceptResponses, listStoredOutboxItems, waitForSync } from '../../../dev/testing/sync';
