@@ -5,6 +5,9 @@ const STORED_COUNTS_QUERY = `
   SELECT 'visits ' || state AS name, count(*) FROM visits GROUP BY state
   UNION ALL SELECT 'revisions after the first', count(*) FROM visit_revisions WHERE revision > 1
   UNION ALL SELECT 'revisions after a void', count(*) FROM failed_submissions
+  UNION ALL SELECT 'service stops', count(*) FROM visits WHERE kind = 'service'
+  UNION ALL SELECT 'day reports', count(*) FROM day_reports
+  UNION ALL SELECT 'day report entries', count(*) FROM day_report_entries
   UNION ALL SELECT 'readings', count(*) FROM readings
   UNION ALL SELECT 'photos', count(*) FROM photos
   UNION ALL SELECT 'payments ' || direction, count(*) FROM payments GROUP BY direction

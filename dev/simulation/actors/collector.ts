@@ -1,6 +1,7 @@
 import { confirmVisit } from './closing';
 import type { CollectorContext } from './collectorContext';
 import { addRecord, capturePhoto, editRecord, enterReading } from './entries';
+import { handOverCash } from './handOver';
 import { listVisitsByState } from '../../../src/db/repositories/visitRepository';
 import { listUnreadMachines } from '../../../src/domain/visit/machines';
 import { isEditable } from '../../../src/domain/visit/records';
@@ -25,6 +26,7 @@ export async function runCollector(context: CollectorContext): Promise<never> {
       phone.scheduleDeviceFaults(runtime.deviceId);
       await completeVisit(context, visitId);
     }
+    if (!faults.isEnabled || random.getBoolean(0.2)) handOverCash(context);
     if (faults.isEnabled && random.getBoolean(0.015)) {
       phone.swapUsers(); // The visit that has just closed is still unsent.
       continue;
@@ -62,7 +64,10 @@ function selectVisit({ model, random, route, runtime, visitCount }: CollectorCon
   const venueId = (random.getBoolean(0.1) && model.lastStartedVenueId) || random.selectItem(route.venues).id;
   if (!findCurrentVenue(runtime, venueId)?.active) return null;
   model.lastStartedVenueId = venueId;
-  return startVisit(runtime, venueId);
+  const kind = random.getBoolean(0.15) ? 'service' : 'collection';
+  const visitId = startVisit(runtime, venueId, kind);
+  model.visitKinds.set(visitId, kind);
+  return visitId;
 }
 
 /** Sync runs between the steps, so each one starts from what the screen shows then. */

@@ -1,5 +1,6 @@
 // Compares a phone's storage with the model, and its master data with the server's.
 import { selectDocuments } from '../../../src/db/database';
+import { listUnsentDayReports } from '../../../src/db/repositories/dayReportRepository';
 import type { Schemas } from '../../../src/domain/types';
 import type { Visit } from '../../../src/domain/visit/types';
 import { findCurrentVenue, listCurrentMachines } from '../../../src/services/currentMasterData';
@@ -15,11 +16,13 @@ export function findPendingWork({ runtime, users }: Phone): object | null {
 
   const visit = runtime.db.getFirstSync<object>(
     `SELECT id AS visitId, state, revision, acknowledged_revision, missing_photo_count FROM visits
-     WHERE company_id = ? AND user_id = ? AND state IN ('open', 'closed', 'rejected')`,
+     WHERE company_id = ? AND user_id = ?
+       AND (state IN ('open', 'closed', 'rejected') OR cash_flows IS NOT reported_cash_flows)`,
     [session.company.id, session.user.id],
   );
+  const [dayReport] = listUnsentDayReports(runtime.db, session);
   const { activeSync, retryDelayMs, lastError } = runtime.syncStore.getState();
-  return visit ?? (activeSync || retryDelayMs !== null ? { retryDelayMs, lastError } : null);
+  return visit ?? dayReport ?? (activeSync || retryDelayMs !== null ? { retryDelayMs, lastError } : null);
 }
 
 export function checkStoredMasterData({ name, runtime }: Phone, masterData: Schemas['MasterData']): void {

@@ -1,6 +1,7 @@
 // Compares PostgreSQL's tables with the model.
 import type { SimulationContext } from '../context';
 import { assertEqualRows } from '../difference';
+import { calculateCollectedAmounts, hasCashEntries } from '../model/cash';
 import { calculateExpectedDebts, calculateVisitEffectCents } from '../model/debt';
 import { buildHistories, listExpectedFlags } from '../model/meterHistory';
 import { getStoredRevision, listRevisionPhotoIds } from '../model/model';
@@ -12,6 +13,7 @@ export async function checkServer(context: SimulationContext): Promise<void> {
     checkDebts,
     checkMachineRecords,
     checkCashRecords,
+    checkDayReports,
     checkPhotos,
     checkMeters,
   ]) {
@@ -26,6 +28,7 @@ async function checkVisits(context: SimulationContext): Promise<void> {
     const revision = visit.state === 'voided' ? visit.storedRevision : closedRevisions.length;
     return {
       id: visit.id,
+      kind: context.model.visitKinds.get(visit.id),
       venueId: visit.venueId,
       username: visit.username,
       state: visit.state === 'voided' ? 'voided' : 'accepted',
@@ -39,7 +42,7 @@ async function checkVisits(context: SimulationContext): Promise<void> {
     context,
     'visits',
     expectedVisits,
-    `SELECT v.id, venue_id AS "venueId", username, state, revision,
+    `SELECT v.id, kind, venue_id AS "venueId", username, state, revision,
             ARRAY(SELECT revision FROM visit_revisions WHERE visit_id = v.id ORDER BY 1) AS "storedRevisions",
             ARRAY(SELECT revision FROM failed_submissions WHERE visit_id = v.id ORDER BY 1) AS "failedRevisions",
             extract(epoch FROM effective_at) * 1000 AS "effectiveTimeMs"
@@ -103,9 +106,7 @@ async function checkMachineRecords(context: SimulationContext): Promise<void> {
 }
 
 async function checkCashRecords(context: SimulationContext): Promise<void> {
-  const visits = context.model.arrivedVisits.filter(
-    ({ state, keepCashEntries }) => state !== 'voided' || keepCashEntries,
-  );
+  const visits = context.model.arrivedVisits.filter(hasCashEntries);
   const cashOps = listRecords(visits, (revision) => revision.cashOps);
   await compareRows(
     context,
@@ -118,6 +119,42 @@ async function checkCashRecords(context: SimulationContext): Promise<void> {
     'payments',
     listRecords(visits, ({ payments }) => payments),
     'SELECT id, visit_id AS "visitId", method, direction, amount_cents AS "amountCents" FROM payments',
+  );
+}
+
+async function checkDayReports(context: SimulationContext): Promise<void> {
+  const { arrivedVisits, handOvers } = context.model;
+  await compareRows(
+    context,
+    'day_reports',
+    handOvers,
+    `SELECT r.id, username, content -> 'openingFloatCents' AS "openingFloatCents",
+            content -> 'countedCashCents' AS "countedCashCents"
+     FROM day_reports r JOIN users ON users.id = user_id`,
+  );
+  // Whether a visit that was voided without its cash is in a hand-over depends on when the phone fetched the void.
+  const visits = arrivedVisits.filter(hasCashEntries).map(({ id, handOverId }) => ({ id, handOverId }));
+  await compareRows(
+    context,
+    'hand-over by visit',
+    visits,
+    `SELECT entry ->> 'visitId' AS id, id AS "handOverId"
+     FROM day_reports, json_array_elements(content -> 'entries') entry
+     WHERE entry ->> 'isCorrection' = 'false' AND entry ->> 'visitId' = ANY ($1)`,
+    [visits.map(({ id }) => id)],
+  );
+  await compareRows(
+    context,
+    'day report sum by visit',
+    arrivedVisits.map((visit) => ({ id: visit.id, ...calculateCollectedAmounts(visit) })),
+    `WITH amounts AS (
+       SELECT visit_id, key IN ('chequeCents', 'transferCents', 'nonCashToVenuesCents') AS is_non_cash,
+              CASE WHEN key IN ('cashCents', 'repaymentCents', 'chequeCents', 'transferCents')
+                   THEN value::bigint ELSE -value::bigint END AS cents
+       FROM day_report_entries, jsonb_each_text(flows))
+     SELECT id, coalesce(sum(cents) FILTER (WHERE NOT is_non_cash), 0) AS "cashCents",
+            coalesce(sum(cents) FILTER (WHERE is_non_cash), 0) AS "nonCashCents"
+     FROM visits LEFT JOIN amounts ON visit_id = id GROUP BY id`,
   );
 }
 

@@ -1,4 +1,5 @@
-import type { HistoryPosition, ModelCorrection, ModelRevision, ModelVisit, TypedRecords } from './types';
+import type { HistoryPosition, ModelCorrection, ModelHandOver, ModelRevision, ModelVisit, TypedRecords } from './types';
+import type { VisitKind } from '../../../src/domain/types';
 
 export interface SubmissionKey {
   id: string;
@@ -13,6 +14,9 @@ export class Model {
   readonly visits = new Map<string, ModelVisit>();
   /** In order of first arrival. */
   readonly arrivedVisits: ModelVisit[] = [];
+  /** By visit id. */
+  readonly visitKinds = new Map<string, VisitKind>();
+  readonly handOvers: ModelHandOver[] = [];
   readonly debtAdjustments: { venueId: string; amountCents: number }[] = [];
   readonly meterCorrections: ModelCorrection[] = [];
   readonly movementStates = new Map<string, 'pending' | 'applied' | 'cancelled'>();
@@ -49,9 +53,17 @@ export class Model {
       state: 'accepted',
       keepCashEntries: false,
       position: null,
+      handOverId: null,
     };
     visit.revisions.push(revision);
     this.visits.set(visit.id, visit);
+  }
+
+  recordHandOver(handOver: ModelHandOver, phoneName: string): void {
+    this.handOvers.push(handOver);
+    for (const visit of this.visits.values()) {
+      if (visit.phoneName === phoneName && visit.username === handOver.username) visit.handOverId ??= handOver.id;
+    }
   }
 
   isNewRevision({ id, revision }: SubmissionKey): boolean {

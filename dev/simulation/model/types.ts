@@ -43,6 +43,15 @@ export interface ModelVisit {
   state: 'accepted' | 'rejected' | 'voided';
   keepCashEntries: boolean;
   position: HistoryPosition | null;
+  /** The collector's first hand-over on that phone after the visit closed. */
+  handOverId: string | null;
+}
+
+export interface ModelHandOver {
+  id: string;
+  username: string;
+  openingFloatCents: number;
+  countedCashCents: number;
 }
 
 export interface HistoryPosition {
