@@ -1,10 +1,13 @@
 import { useEffect, useImperativeHandle } from 'react';
 
 import { SAMPLE_PICTURE_URI } from './samplePicture';
-import type { CameraAdapter, ViewfinderProps } from '../../src/adapters/types';
+import type { BarcodeScannerProps, CameraAdapter, ViewfinderProps } from '../../src/adapters/types';
 
 /** `isAllowed` gives the user's answer to the permission request, and the phone's setting after it. */
-export function createFakeCamera(isAllowed: () => boolean): CameraAdapter {
+export function createFakeCamera(
+  isAllowed: () => boolean,
+  scanListeners: Set<(text: string) => void>,
+): CameraAdapter {
   let wasRequested = false;
   return {
     async getPermission() {
@@ -17,6 +20,13 @@ export function createFakeCamera(isAllowed: () => boolean): CameraAdapter {
     },
     openSettings: async () => undefined,
     Viewfinder: createFakeViewfinder(async () => ({ uri: SAMPLE_PICTURE_URI })),
+    BarcodeScanner: function FakeBarcodeScanner({ onScan }: BarcodeScannerProps) {
+      useEffect(() => {
+        scanListeners.add(onScan);
+        return () => void scanListeners.delete(onScan);
+      }, [onScan]);
+      return null;
+    },
   };
 }
 

@@ -34,6 +34,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
   }));
 
   const sharedItems: SharedItem[] = [];
+  const scanListeners = new Set<(text: string) => void>();
 
   const adapters: Adapters = {
     openDatabase: () => db,
@@ -47,7 +48,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
         }),
     },
     location: { getPosition: async () => (conditions.getState().locationAllowed ? FAKE_POSITION : null) },
-    camera: createFakeCamera(() => conditions.getState().cameraAllowed),
+    camera: createFakeCamera(() => conditions.getState().cameraAllowed, scanListeners),
     photoFiles: createFakePhotoFiles(),
     subscribeToForeground: (listener) =>
       conditions.subscribe(({ isInForeground }, previous) => {
@@ -76,5 +77,6 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     allowsHttp: true,
     ...overrides,
   };
-  return { adapters, conditions, sharedItems };
+  const scanBarcode = (text: string) => scanListeners.forEach((listener) => listener(text));
+  return { adapters, conditions, scanBarcode, sharedItems };
 }

@@ -49,6 +49,11 @@ export interface ViewfinderProps {
   onError: (error: Error) => void;
 }
 
+export interface BarcodeScannerProps extends Pick<ViewfinderProps, 'isTorchOn' | 'onError'> {
+  /** Called repeatedly while a QR code or barcode is in view. */
+  onScan: (text: string) => void;
+}
+
 export interface CameraAdapter {
   /** Shows no prompt. `blocked` means that only the phone's settings can grant the permission. */
   getPermission(): Promise<'granted' | 'requestable' | 'blocked'>;
@@ -58,6 +63,8 @@ export interface CameraAdapter {
   openSettings(): Promise<void>;
   /** The back camera's live picture. It fills its parent. */
   Viewfinder: ComponentType<ViewfinderProps>;
+  /** A viewfinder that reads codes and takes no picture. */
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
 }
 
 /** One `<photoId>.jpg` for each photo, in a directory that the system never clears. */

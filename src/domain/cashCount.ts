@@ -11,19 +11,19 @@ const DENOMINATIONS_BY_CURRENCY: Record<string, number[]> = {
   USD: [10_000, 5000, 2000, 1000, 500, 200, 100, 50, 25, 10, 5, 1],
 };
 
-const valuesSchema = z.object({
+export const cashCountValuesSchema = z.object({
   mode: z.enum(['total', 'denominations']),
   total: z.string(),
   /** The typed number of notes or coins, by their value in cents. */
   quantities: z.record(z.string(), z.string()),
 });
 
-export type CashCount = z.input<typeof valuesSchema>;
+export type CashCount = z.input<typeof cashCountValuesSchema>;
 
 export const EMPTY_CASH_COUNT: CashCount = { mode: 'total', total: '', quantities: {} };
 
 /** Converts a cash count to cents, or to null when nothing was entered. */
-export const cashCountSchema = valuesSchema
+export const cashCountSchema = cashCountValuesSchema
   .transform(({ mode, total, quantities }) => {
     if (mode === 'total') return total.trim() || null;
     return Object.values(quantities).some(Boolean) ? (sumQuantities(quantities) / 100).toFixed(2) : null;

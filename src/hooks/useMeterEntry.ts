@@ -2,51 +2,92 @@ import { useMemo, useState } from 'react';
 
 import { useAction } from './useAction';
 import { useDraftForm } from './useDraftForm';
+import { useFormatter } from './useFormatter';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useRuntime } from './useRuntime';
-import type { VisitMachine } from '../domain/visit/machines';
+import { checkReadingPlausibility, type Plausibility } from '../domain/plausibility/plausibility';
+import type { NextStep, VisitMachine } from '../domain/visit/machines';
 import {
-  createMeterFormSchema,
-  getMeterFormValues,
   listRolloverCandidates,
+  parseMeterValues,
   type RolloverCandidate,
-} from '../domain/visit/meterForm';
-import type { MeterEntry } from '../domain/visit/types';
+} from '../domain/visit/meterFields';
+import { createMeterFormSchema, getMeterFormValues } from '../domain/visit/meterForm';
+import type { MeterEntry, MeterValues } from '../domain/visit/types';
 import { useRootNavigation } from '../navigation/types';
 import { deleteRecord, saveMeterEntry } from '../services/visit/editing';
+import type { VisitDetail } from '../services/visit/loading';
 
-export function useMeterEntry(visitId: string, { machine, entry }: VisitMachine) {
+/** A save that waits for the collector's answer about a rollover or an unusual reading. */
+interface PendingSave {
+  nextStep: NextStep | null;
+  rolloverCandidates: RolloverCandidate[];
+  plausibility: Plausibility;
+}
+
+export function useMeterEntry({ visit, machines }: VisitDetail, { machine, entry }: VisitMachine) {
   const runtime = useRuntime();
   const navigation = useRootNavigation();
-  const [rolloverCandidates, setRolloverCandidates] = useState<RolloverCandidate[]>([]);
+  const visitId = visit.id;
+  const [pendingSave, setPendingSave] = useState<PendingSave | null>(null);
   const { form, hasUnsavedInput, discardDraft } = useDraftForm({
     visitId,
     formKey: `meter/${machine.id}`,
     schema: useMemo(() => createMeterFormSchema(machine), [machine]),
-    savedValues: getMeterFormValues(entry),
+    savedValues: getMeterFormValues(entry, useFormatter().formatAmountInput),
   });
   const leaveGuard = useLeaveGuard(hasUnsavedInput, discardDraft);
 
-  function storeEntry(newEntry: Omit<MeterEntry, 'id'>): void {
-    saveMeterEntry(runtime, visitId, newEntry);
-    runtime.adapters.playHaptic('success');
-    leaveGuard.leaveWithoutAsking(navigation.goBack);
+  function checkPlausibility(values: MeterValues): Plausibility {
+    return checkReadingPlausibility(values, {
+      machine,
+      otherMachines: machines.filter((item) => item.machine.id !== machine.id),
+      // A correction describes the meters as they were when the visit first closed.
+      readAt: visit.submission ? new Date(visit.submission.closedAt) : runtime.adapters.getCurrentTime(),
+    });
   }
 
-  function handleInvalidInput(): void {
-    runtime.adapters.playHaptic('warning');
-    setRolloverCandidates(listRolloverCandidates(machine, form.getValues()));
+  function openStep(step: NextStep | null): void {
+    if (!step) navigation.goBack();
+    else if (step.type === 'totalCount') navigation.replace('TotalCount', { visitId });
+    else navigation.replace('MeterEntry', { visitId, machineId: step.machineId });
   }
 
-  const saveEntry = useAction(() => form.handleSubmit(storeEntry, handleInvalidInput)()).run;
+  const submitForm = useAction((nextStep: NextStep | null, isConfirmed: boolean) => {
+    function handleValidInput(newEntry: Omit<MeterEntry, 'id'>): void {
+      const plausibility = checkPlausibility(newEntry);
+      if (!plausibility.isPlausible && !isConfirmed) {
+        runtime.adapters.playHaptic('warning');
+        setPendingSave({ nextStep, rolloverCandidates: [], plausibility });
+        return;
+      }
+      saveMeterEntry(runtime, visitId, newEntry);
+      runtime.adapters.playHaptic('success');
+      leaveGuard.leaveWithoutAsking(() => openStep(nextStep));
+    }
 
-  function confirmRollover(): void {
-    form.setValue(
-      'rolloverMeters',
-      rolloverCandidates.map(({ meterName }) => meterName),
-    );
-    setRolloverCandidates([]);
-    void saveEntry();
+    function handleInvalidInput(): void {
+      runtime.adapters.playHaptic('warning');
+      const rolloverCandidates = listRolloverCandidates(machine, form.getValues());
+      if (rolloverCandidates.length === 0) return;
+      const plausibility = checkPlausibility(parseMeterValues(machine, form.getValues()));
+      setPendingSave({ nextStep, rolloverCandidates, plausibility });
+    }
+
+    return form.handleSubmit(handleValidInput, handleInvalidInput)();
+  }).run;
+
+  function confirmSave({ nextStep, rolloverCandidates }: PendingSave): void {
+    const meterNames = rolloverCandidates.map(({ meterName }) => meterName);
+    form.setValue('rolloverMeters', [...form.getValues('rolloverMeters'), ...meterNames]);
+    setPendingSave(null);
+    void submitForm(nextStep, true);
+  }
+
+  function addReset(): void {
+    setPendingSave(null);
+    form.setValue('rolloverMeters', []);
+    form.setValue('hasReset', true, { shouldDirty: true });
   }
 
   const deleteEntry = useAction((entryId: string) => {
@@ -57,10 +98,13 @@ export function useMeterEntry(visitId: string, { machine, entry }: VisitMachine)
   return {
     form,
     leaveGuard,
-    saveEntry,
+    checkPlausibility,
+    saveEntry: (nextStep: NextStep | null) => submitForm(nextStep, false),
+    pendingSave,
+    confirmSave,
+    cancelSave: () => setPendingSave(null),
+    addReset,
+    addCashCount: () => form.setValue('hasCashCount', true, { shouldDirty: true }),
     deleteEntry,
-    rolloverCandidates,
-    confirmRollover,
-    declineRollover: () => setRolloverCandidates([]),
   };
 }

@@ -34,6 +34,7 @@ export function useVisit({ visit, machines }: VisitDetail) {
     dismissCloseBlocked: () => setIsCloseBlocked(false),
     unreadMachines,
     openMeterEntry,
+    openScanner: () => navigation.navigate('Scanner', { visitId }),
     openTotalCount,
     dismissChanges: useAction(() => dismissAppliedChanges(runtime, visitId)).run,
     adoptTerms: useAction(() => adoptCurrentTerms(runtime, visitId)).run,

@@ -14,6 +14,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { VenueDetailScreen } from '../screens/venues/VenueDetailScreen';
 import { MeterEntryScreen } from '../screens/visit/MeterEntryScreen';
 import { ReceiptScreen } from '../screens/visit/ReceiptScreen';
+import { ScannerScreen } from '../screens/visit/ScannerScreen';
 import { TotalCountScreen } from '../screens/visit/TotalCountScreen';
 import { VisitEntryScreen } from '../screens/visit/VisitEntryScreen';
 import { VisitScreen } from '../screens/visit/VisitScreen';
@@ -45,6 +46,7 @@ export function RootNavigator() {
           <Stack.Screen name="HandOverList" component={HandOverListScreen} />
           <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
           <Stack.Screen name="Visit" component={VisitScreen} />
+          <Stack.Screen name="Scanner" component={ScannerScreen} />
           <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
           <Stack.Screen name="TotalCount" component={TotalCountScreen} />
           <Stack.Screen name="Receipt" component={ReceiptScreen} />

@@ -19,6 +19,7 @@ export type RootParamList = {
   HandOverList: undefined;
   VenueDetail: { venueId: string };
   Visit: { visitId: string };
+  Scanner: { visitId: string };
   MeterEntry: { visitId: string; machineId: string };
   VisitEntry: { visitId: string; entryKind: EntryKind; recordId?: string; fixedBreakdownId?: string };
   PhotoViewer: { photoId: string; caption: string };

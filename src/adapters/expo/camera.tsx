@@ -1,7 +1,11 @@
-import { Camera, CameraView } from 'expo-camera';
+import { type BarcodeSettings, Camera, CameraView } from 'expo-camera';
 import { Linking, StyleSheet } from 'react-native';
 
-import type { CameraAdapter, ViewfinderProps } from '../types';
+import type { BarcodeScannerProps, CameraAdapter, ViewfinderProps } from '../types';
+
+const BARCODE_SETTINGS: BarcodeSettings = {
+  barcodeTypes: ['qr', 'datamatrix', 'code128', 'code39', 'code93', 'ean13', 'ean8', 'itf14', 'upc_a'],
+};
 
 export const camera: CameraAdapter = {
   async getPermission() {
@@ -12,6 +16,7 @@ export const camera: CameraAdapter = {
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   openSettings: () => Linking.openSettings(),
   Viewfinder,
+  BarcodeScanner,
 };
 
 function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps) {
@@ -22,6 +27,19 @@ function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps) {
       enableTorch={isTorchOn}
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
+      onMountError={({ message }) => onError(new Error(message))}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function BarcodeScanner({ isTorchOn, onScan, onError }: BarcodeScannerProps) {
+  return (
+    <CameraView
+      facing="back"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={BARCODE_SETTINGS}
+      onBarcodeScanned={({ data }) => onScan(data)}
       onMountError={({ message }) => onError(new Error(message))}
       style={StyleSheet.absoluteFill}
     />

@@ -1,60 +1,82 @@
+import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MeterName } from '../../domain/meter';
-import { joinCaption } from '../../domain/text';
 import type { Machine } from '../../domain/types';
-import type { MeterFieldResult, MeterFormValues } from '../../domain/visit/meterForm';
+import {
+  findFieldError,
+  type MeterFieldErrorCode,
+  type MeterFieldName,
+} from '../../domain/visit/meterFields';
+import type { MeterFormValues } from '../../domain/visit/meterForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing, typography } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
 import { TextField } from '../ui/TextField';
 
+/** More digits can clear these errors, so they show only after Save. */
+const DEFERRED_ERROR_CODES: MeterFieldErrorCode[] = ['required', 'reading_below_previous', 'belowInitial'];
+
 export type MeterForm = UseFormReturn<MeterFormValues, unknown, unknown>;
 
-interface MeterFieldProps extends Pick<
-  TextInputProps,
-  'autoFocus' | 'onFocus' | 'onBlur' | 'onSubmitEditing'
-> {
+/** What all the meter fields of one form share. */
+export interface MeterFieldBinding {
   form: MeterForm;
   machine: Machine;
-  meterName: MeterName;
-  result: MeterFieldResult;
+  values: MeterFormValues;
+  onFocusChange: (name: MeterFieldName | null) => void;
+  onSubmit: () => void;
 }
 
-export function MeterField({ form, machine, meterName, result, ...inputProps }: MeterFieldProps) {
+interface MeterFieldProps extends MeterFieldBinding {
+  name: MeterFieldName;
+  meterName: MeterName;
+  /** For screen readers. The visible label is the meter's name. */
+  label: string;
+  previous: number | null;
+  caption?: string;
+  autoFocus: boolean;
+  selectTextOnFocus?: boolean;
+}
+
+export function MeterField({
+  form,
+  machine,
+  values,
+  name,
+  meterName,
+  previous,
+  caption,
+  onFocusChange,
+  onSubmit,
+  ...inputProps
+}: MeterFieldProps) {
   const { t } = useTranslation();
   const { formatNumber, groupSeparator } = useFormatter();
   const {
     field: { ref, value, onChange },
     formState,
-  } = useController({ control: form.control, name: meterName });
-  const previous = meterName === 'in' ? machine.lastIn : machine.lastOut;
+  } = useController({ control: form.control, name });
+  // A reset's fields can appear after a refused save, and must not start with an error.
+  const [submitCountAtMount] = useState(formState.submitCount);
+  const wasSubmitted = formState.submitCount > submitCountAtMount;
 
   function changeText(text: string): void {
     // A rollover is confirmed for one value, so an edit asks again.
     form.setValue(
       'rolloverMeters',
-      form.getValues('rolloverMeters').filter((name) => name !== meterName),
+      form.getValues('rolloverMeters').filter((confirmedName) => confirmedName !== name),
     );
     onChange(text.replaceAll(groupSeparator, '').trim());
   }
 
   function getError(): string | undefined {
-    if (result.ok) return undefined;
-    const canBeUnfinished = result.errorCode === 'required' || result.errorCode === 'reading_below_previous';
-    if (canBeUnfinished && !formState.isSubmitted) return undefined;
-    return t(`meter.errors.${result.errorCode}`, { meterDigits: machine.meterDigits });
-  }
-
-  function getCaption(): string {
-    if (!result.ok || previous === null) return t(`meter.hint.${machine.kind}.${meterName}`);
-    return joinCaption(
-      t(`meter.delta.${machine.kind}.${meterName}`, { delta: formatNumber(result.delta) }),
-      form.getValues('rolloverMeters').includes(meterName) && t('meter.rollover.confirmed'),
-    );
+    const errorCode = findFieldError(machine, values, name);
+    if (!errorCode || (DEFERRED_ERROR_CODES.includes(errorCode) && !wasSubmitted)) return undefined;
+    return t(`meter.errors.${errorCode}`, { meterDigits: machine.meterDigits });
   }
 
   const error = getError();
@@ -70,21 +92,23 @@ export function MeterField({ form, machine, meterName, result, ...inputProps }: 
       </Row>
       <TextField
         ref={ref}
-        label={t(`meter.${meterName}`)}
         isLabelHidden
         inputMode="numeric"
         submitBehavior="submit"
         value={value.replace(/\B(?=(\d{3})+$)/g, groupSeparator)}
         onChangeText={changeText}
+        onFocus={() => onFocusChange(name)}
+        onBlur={() => onFocusChange(null)}
+        onSubmitEditing={() => onSubmit()}
         error={error}
         style={styles.input}
         {...inputProps}
       />
-      {!error && (
+      {caption && !error ? (
         <AppText variant="caption" tone="secondary" align="center">
-          {getCaption()}
+          {caption}
         </AppText>
-      )}
+      ) : null}
     </View>
   );
 }

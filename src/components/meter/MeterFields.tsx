@@ -1,59 +1,72 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { MeterField, type MeterForm } from './MeterField';
+import { MeterField, type MeterFieldBinding } from './MeterField';
+import { MeterPair } from './MeterPair';
 import { NetCard } from './NetCard';
-import { METER_NAMES, type MeterName } from '../../domain/meter';
-import type { Machine } from '../../domain/types';
-import { evaluateMeterField, type MeterFormValues } from '../../domain/visit/meterForm';
-import { spacing } from '../../theme';
+import { ResetCard } from './ResetCard';
+import type { MeterName } from '../../domain/meter';
+import type { Plausibility } from '../../domain/plausibility/plausibility';
+import { joinCaption } from '../../domain/text';
+import { getPreviousValues } from '../../domain/visit/machines';
+import { evaluateMeterField, isResetActive, parseMeterValues } from '../../domain/visit/meterFields';
+import type { MeterFormValues } from '../../domain/visit/meterForm';
+import type { MeterValues } from '../../domain/visit/types';
+import { useFormatter } from '../../hooks/useFormatter';
 
-/** The width of one digit in a meter field, with its part of the group separators. */
-const DIGIT_WIDTH = 18;
-
-interface MeterFieldsProps {
-  form: MeterForm;
-  machine: Machine;
-  onFocusChange: (meterName: MeterName | null) => void;
-  onSubmit: () => void;
+interface MeterFieldsProps extends Omit<MeterFieldBinding, 'values'> {
+  checkPlausibility: (values: MeterValues) => Plausibility;
 }
 
-/** The two readings and the net that they give. A keystroke renders this component only. */
-export function MeterFields({ form, machine, onFocusChange, onSubmit }: MeterFieldsProps) {
+/** The readings and the net that they give. */
+export function MeterFields({ checkPlausibility, ...props }: MeterFieldsProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { form, machine } = props;
   const values = useWatch({ control: form.control }) as MeterFormValues;
+  const hasReset = isResetActive(machine, values);
+  const previousValues = getPreviousValues(machine);
   const results = {
     in: evaluateMeterField(machine, values, 'in'),
     out: evaluateMeterField(machine, values, 'out'),
   };
-  const { width, fontScale } = useWindowDimensions();
-  const columnWidth = (width - 2 * spacing.lg - spacing.md) / 2;
-  const isStacked = machine.meterDigits * DIGIT_WIDTH * fontScale > columnWidth;
+
+  function getCaption(meterName: MeterName): string {
+    const result = results[meterName];
+    if (!result.ok && hasReset) return t('meter.reset.current');
+    if (!result.ok || machine.lastIn === null) return t(`meter.hint.${machine.kind}.${meterName}`);
+    return joinCaption(
+      t(`meter.delta.${machine.kind}.${meterName}`, { delta: formatNumber(result.delta) }),
+      values.rolloverMeters.includes(meterName) && t('meter.rollover.confirmed'),
+    );
+  }
 
   return (
     <>
-      <View style={[styles.fields, !isStacked && styles.row]}>
-        {METER_NAMES.map((meterName) => (
-          <View key={meterName} style={!isStacked && styles.column}>
-            <MeterField
-              form={form}
-              machine={machine}
-              meterName={meterName}
-              result={results[meterName]}
-              autoFocus={meterName === 'in'}
-              onFocus={() => onFocusChange(meterName)}
-              onBlur={() => onFocusChange(null)}
-              onSubmitEditing={onSubmit}
-            />
-          </View>
-        ))}
-      </View>
-      <NetCard machine={machine} inResult={results.in} outResult={results.out} />
+      <MeterPair
+        meterDigits={machine.meterDigits}
+        renderField={(meterName) => (
+          <MeterField
+            {...props}
+            values={values}
+            name={meterName}
+            meterName={meterName}
+            label={t(`meter.${meterName}`)}
+            previous={hasReset ? null : previousValues[meterName]}
+            caption={getCaption(meterName)}
+            autoFocus={meterName === 'in'}
+          />
+        )}
+      />
+      {hasReset && <ResetCard {...props} values={values} />}
+      <NetCard
+        machine={machine}
+        inResult={results.in}
+        outResult={results.out}
+        plausibility={
+          results.in.ok && results.out.ok ? checkPlausibility(parseMeterValues(machine, values)) : null
+        }
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
-});

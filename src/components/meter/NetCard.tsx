@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { hasMedians, type Plausibility, roundDayCount } from '../../domain/plausibility/plausibility';
+import { joinCaption } from '../../domain/text';
 import type { Machine } from '../../domain/types';
-import type { MeterFieldResult } from '../../domain/visit/meterForm';
+import type { MeterFieldResult } from '../../domain/visit/meterFields';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Tone } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -15,9 +17,11 @@ interface NetCardProps {
   machine: Machine;
   inResult: MeterFieldResult;
   outResult: MeterFieldResult;
+  /** Null until both readings are valid. */
+  plausibility: Plausibility | null;
 }
 
-export function NetCard({ machine, inResult, outResult }: NetCardProps) {
+export function NetCard({ machine, inResult, outResult, plausibility }: NetCardProps) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatter();
   const isChangeMachine = machine.kind === 'changeMachine';
@@ -25,7 +29,16 @@ export function NetCard({ machine, inResult, outResult }: NetCardProps) {
   function getContent(): { value: string; caption: string; tone: Tone } {
     if (machine.lastIn === null)
       return { value: formatMoney(0), caption: t('meter.baseline'), tone: 'primary' };
-    if (!inResult.ok || !outResult.ok) return { value: '–', caption: t('meter.enterBoth'), tone: 'primary' };
+    if (!inResult.ok || !outResult.ok) {
+      const isResetIncomplete = [inResult, outResult].some(
+        (result) => !result.ok && result.errorCode === null,
+      );
+      return {
+        value: '–',
+        caption: t(isResetIncomplete ? 'meter.reset.incomplete' : 'meter.enterBoth'),
+        tone: 'primary',
+      };
+    }
 
     const netCents = inResult.grossCents - outResult.grossCents;
     if (isChangeMachine) {
@@ -43,8 +56,17 @@ export function NetCard({ machine, inResult, outResult }: NetCardProps) {
     };
   }
 
+  function describePlausibility(): string | null {
+    if (!plausibility) return null;
+    if (!plausibility.isPlausible) return t('plausibility.unusual');
+    if (machine.lastIn === null || !hasMedians(machine) || plausibility.dayCount === null) return null;
+    return t('plausibility.usual', { count: roundDayCount(plausibility.dayCount) });
+  }
+
   const label = t(isChangeMachine ? 'meter.difference' : 'meter.net');
-  const { value, caption, tone } = getContent();
+  const { value, ...content } = getContent();
+  const caption = joinCaption(content.caption, describePlausibility());
+  const tone = plausibility?.isPlausible === false ? 'warning' : content.tone;
   return (
     <Card tone={tone}>
       <View accessible aria-label={`${label} ${value}`} accessibilityHint={caption}>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { TorchSwitch } from './TorchSwitch';
 import type { PhotoCapture } from '../../hooks/usePhotoCapture';
 import { useColors, useStyles } from '../../hooks/useTheme';
-import { type Colors, radius, sizes, spacing } from '../../theme';
-import { Icon } from '../ui/Icon';
+import { type Colors, radius, spacing } from '../../theme';
 import { Touchable } from '../ui/Touchable';
 
 const SHUTTER_SIZE = 76;
@@ -18,15 +18,9 @@ export function ShutterBar({ capture }: { capture: PhotoCapture }) {
 
   return (
     <View style={styles.bar}>
-      <Touchable
-        role="switch"
-        label={t('photo.camera.torch')}
-        aria-checked={isTorchOn}
-        onPress={capture.toggleTorch}
-        style={[styles.torch, isTorchOn && styles.activeTorch]}
-      >
-        <Icon name={isTorchOn ? 'flash' : 'flash-off'} tone={isTorchOn ? 'onPrimary' : 'text'} size={24} />
-      </Touchable>
+      <View style={styles.torch}>
+        <TorchSwitch isOn={isTorchOn} onToggle={capture.toggleTorch} />
+      </View>
       <Touchable
         label={t('photo.camera.shutter')}
         aria-busy={isBusy}
@@ -43,17 +37,7 @@ export function ShutterBar({ capture }: { capture: PhotoCapture }) {
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     bar: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
-    torch: {
-      position: 'absolute',
-      left: spacing.lg,
-      width: sizes.mainButton,
-      height: sizes.mainButton,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radius.round,
-      backgroundColor: colors.field,
-    },
-    activeTorch: { backgroundColor: colors.warning },
+    torch: { position: 'absolute', left: spacing.lg },
     shutter: {
       width: SHUTTER_SIZE,
       height: SHUTTER_SIZE,

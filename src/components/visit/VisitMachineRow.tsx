@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { DoneMark } from './DoneMark';
+import { joinCaption } from '../../domain/text';
 import type { VisitMachine } from '../../domain/visit/machines';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Tone } from '../../theme';
+import { getVarianceBadge } from '../cash/getVarianceBadge';
 import { getMachineBadge } from '../machines/getMachineBadge';
 import { MachineTile } from '../machines/MachineTile';
 import { ListRow } from '../ui/ListRow';
@@ -37,14 +39,16 @@ export function VisitMachineRow({ item, onPress }: { item: VisitMachine; onPress
   }
 
   const result = getResult();
+  const machineBadge = getMachineBadge(t, machine, placement);
+  const varianceBadge = getVarianceBadge(t, formatMoney, item.cashVarianceCents);
   return (
     <ListRow
       title={machine.code}
-      subtitle={getSubtitle()}
+      subtitle={joinCaption(machineBadge && varianceBadge?.label, getSubtitle())}
       maxSubtitleLines={2}
       subtitleIcon={entry?.photoId ? { name: 'camera', label: t('photo.attached') } : undefined}
       leading={<MachineTile kind={machine.kind} />}
-      badge={getMachineBadge(t, machine, placement)}
+      badge={machineBadge ?? varianceBadge}
       value={result}
       trailing={result && <DoneMark isDone={amounts !== null} />}
       stateLabel={amounts ? t('visit.read') : undefined}

@@ -44,6 +44,16 @@ export function listMachineIdsByVenue(db: Database, venueId: string | null): str
     .map(({ id }) => id);
 }
 
+/** Ignores the case of ASCII letters. It reads the whole table. */
+export function listMachineIdsByCodeOrSerial(db: Database, text: string): string[] {
+  return db
+    .getAllSync<{ id: string }>(
+      "SELECT id FROM machines WHERE ? COLLATE NOCASE IN (data ->> 'code', data ->> 'serial')",
+      [text],
+    )
+    .map(({ id }) => id);
+}
+
 export function countInstalledMachines(db: Database): number {
   return selectCount(
     db,

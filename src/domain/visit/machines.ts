@@ -1,3 +1,4 @@
+import { calculateCashVarianceCents } from '../cashVariance';
 import { applyBreakdowns, getMachinePlacement, type MachinePlacement } from '../machine';
 import { calculateReading, getMeter, isBelowPrevious, METER_NAMES, type ReadingAmounts } from '../meter';
 import { sumBy } from '../money';
@@ -14,7 +15,10 @@ export interface VisitMachine {
   entry: MeterEntry | null;
   /** Null without an entry, and when the machine's values changed so that the entry is invalid. */
   amounts: ReadingAmounts | null;
+  cashVarianceCents: number | null;
 }
+
+export type NextStep = { type: 'machine'; machineId: string } | { type: 'totalCount' };
 
 export interface VisitProgress {
   readCount: number;
@@ -24,7 +28,7 @@ export interface VisitProgress {
 }
 
 export function listVisitMachines(visit: Visit): VisitMachine[] {
-  const { meterEntries, breakdowns, movements } = visit.records;
+  const { meterEntries, cashOps, breakdowns, movements } = visit.records;
   const entriesByMachineId = new Map(meterEntries.map((entry) => [entry.machineId, entry]));
 
   return visit.snapshot.machines.map((snapshotMachine) => {
@@ -45,6 +49,8 @@ export function listVisitMachines(visit: Visit): VisitMachine[] {
       needsReading: placement === 'present' && isReadingRequired(visit, machine, movement),
       entry,
       amounts: result?.ok ? result.amounts : null,
+      cashVarianceCents:
+        entry && result?.ok ? calculateCashVarianceCents(entry, result.amounts.netCents, cashOps) : null,
     };
   });
 }
@@ -52,6 +58,17 @@ export function listVisitMachines(visit: Visit): VisitMachine[] {
 /** The machines that block closing: a required reading is missing, or an entry is invalid. */
 export function listUnreadMachines(machines: VisitMachine[]): VisitMachine[] {
   return machines.filter(({ needsReading, entry, amounts }) => (needsReading || entry) && !amounts);
+}
+
+/**
+ * What follows the reading of `current`: the next unread machine, wrapping around the list, or Total count
+ * when this reading completes a collection. A service stop goes on with its entries, so it has no last step.
+ */
+export function findNextStep(visit: Visit, machines: VisitMachine[], current: VisitMachine): NextStep | null {
+  const index = machines.indexOf(current);
+  const [next] = listUnreadMachines([...machines.slice(index + 1), ...machines.slice(0, index)]);
+  if (next) return { type: 'machine', machineId: next.machine.id };
+  return visit.kind === 'collection' && !current.amounts ? { type: 'totalCount' } : null;
 }
 
 export function calculateProgress(machines: VisitMachine[]): VisitProgress {
@@ -63,7 +80,10 @@ export function calculateProgress(machines: VisitMachine[]): VisitProgress {
   };
 }
 
-export function buildReading(machine: Machine, { rolloverMeters, ...entry }: MeterEntry): Reading {
+export function buildReading(
+  machine: Machine,
+  { rolloverMeters, cashQuantities, ...entry }: MeterEntry,
+): Reading {
   const reading: Reading = {
     ...entry,
     machineKind: machine.kind,

@@ -1,97 +1,77 @@
 import { z } from 'zod';
 
-import type { ReadingErrorCode } from '../errors';
+import { cashCountSchema, cashCountValuesSchema } from '../cashCount';
 import { noteSchema } from '../fieldSchemas';
-import {
-  calculateMeter,
-  getMeter,
-  isBelowPrevious,
-  type Meter,
-  METER_NAMES,
-  type MeterName,
-  type MeterResult,
-} from '../meter';
+import { METER_NAMES } from '../meter';
 import type { Machine } from '../types';
-import { buildReading } from './machines';
+import { findFieldError, listFieldNames, parseMeterValues } from './meterFields';
 import type { MeterEntry } from './types';
 
 const valuesSchema = z.object({
   in: z.string(),
   out: z.string(),
   rolloverMeters: z.array(z.enum(METER_NAMES)),
+  hasReset: z.boolean(),
+  finalIn: z.string(),
+  finalOut: z.string(),
+  initialIn: z.string(),
+  initialOut: z.string(),
+  hasCashCount: z.boolean(),
+  cashCount: cashCountValuesSchema,
   photoId: z.string().nullable(),
   note: noteSchema,
 });
 
 export type MeterFormValues = z.input<typeof valuesSchema>;
-export type MeterFieldErrorCode = ReadingErrorCode | 'required' | 'notInteger';
-export type MeterFieldResult = MeterResult | { ok: false; errorCode: MeterFieldErrorCode };
 
-/** A meter below its previous reading, with what a rollover would count. */
-export interface RolloverCandidate {
-  meterName: MeterName;
-  previous: number;
-  current: number;
-  grossCents: number;
-}
-
-export function getMeterFormValues(entry: MeterEntry | null): MeterFormValues {
+export function getMeterFormValues(
+  entry: MeterEntry | null,
+  formatAmountInput: (cents: number) => string,
+): MeterFormValues {
+  const { meterReset, countedCashCents = null, cashQuantities }: Partial<MeterEntry> = entry ?? {};
   return {
-    in: entry ? String(entry.in) : '',
-    out: entry ? String(entry.out) : '',
+    in: String(entry?.in ?? ''),
+    out: String(entry?.out ?? ''),
     rolloverMeters: entry?.rolloverMeters ?? [],
+    hasReset: Boolean(meterReset),
+    finalIn: String(meterReset?.finalIn ?? ''),
+    finalOut: String(meterReset?.finalOut ?? ''),
+    initialIn: String(meterReset?.initialIn ?? 0),
+    initialOut: String(meterReset?.initialOut ?? 0),
+    hasCashCount: countedCashCents !== null,
+    cashCount: {
+      mode: cashQuantities ? 'denominations' : 'total',
+      total: countedCashCents === null ? '' : formatAmountInput(countedCashCents),
+      quantities: cashQuantities ?? {},
+    },
     photoId: entry?.photoId ?? null,
     note: entry?.note ?? '',
   };
 }
 
-/** The messages of the `in` and `out` issues are MeterFieldErrorCode values. */
+/** The message of a meter field's issue is a MeterFieldErrorCode. */
 export function createMeterFormSchema(machine: Machine) {
   return valuesSchema
     .superRefine((values, context) => {
-      for (const meterName of METER_NAMES) {
-        const result = evaluateMeterField(machine, values, meterName);
-        if (!result.ok) context.addIssue({ code: 'custom', path: [meterName], message: result.errorCode });
-      }
+      const addIssue = (name: keyof MeterFormValues, message?: string | null) => {
+        if (message) context.addIssue({ code: 'custom', path: [name], message });
+      };
+      for (const name of listFieldNames(machine, values))
+        addIssue(name, findFieldError(machine, values, name));
+      addIssue('cashCount', cashCountSchema.safeParse(values.cashCount).error?.issues[0]?.message);
     })
     .transform((values) => buildMeterEntry(machine, values));
 }
 
-export function evaluateMeterField(
-  machine: Machine,
-  values: MeterFormValues,
-  meterName: MeterName,
-): MeterFieldResult {
-  const text = values[meterName];
-  if (text === '') return { ok: false, errorCode: 'required' };
-  if (!/^\d+$/.test(text)) return { ok: false, errorCode: 'notInteger' };
-  return calculateMeter(getFormMeter(machine, values, meterName));
-}
-
-/** Empty unless confirming a rollover is all that the values need. */
-export function listRolloverCandidates(machine: Machine, values: MeterFormValues): RolloverCandidate[] {
-  const confirmedValues = { ...values, rolloverMeters: [...METER_NAMES] };
-  const candidates: RolloverCandidate[] = [];
-  for (const meterName of METER_NAMES) {
-    const result = evaluateMeterField(machine, confirmedValues, meterName);
-    if (!result.ok) return [];
-    const meter = getFormMeter(machine, values, meterName);
-    if (isBelowPrevious(meter) && !meter.rollover) {
-      candidates.push({
-        meterName,
-        previous: meter.previous,
-        current: meter.current,
-        grossCents: result.grossCents,
-      });
-    }
-  }
-  return candidates;
-}
-
 function buildMeterEntry(machine: Machine, values: MeterFormValues): Omit<MeterEntry, 'id'> {
-  return { ...values, machineId: machine.id, in: Number(values.in), out: Number(values.out) };
-}
-
-function getFormMeter(machine: Machine, values: MeterFormValues, meterName: MeterName): Meter {
-  return getMeter(buildReading(machine, { ...buildMeterEntry(machine, values), id: '' }), meterName);
+  const { rolloverMeters, cashCount, photoId, note } = values;
+  return {
+    ...parseMeterValues(machine, values),
+    machineId: machine.id,
+    rolloverMeters,
+    countedCashCents: cashCountSchema.parse(cashCount),
+    ...(cashCount.mode === 'denominations' && { cashQuantities: cashCount.quantities }),
+    photoId,
+    note,
+  };
 }

@@ -1,3 +1,4 @@
+import type { CashCount } from '../cashCount';
 import type { MeterName } from '../meter';
 import type {
   Breakdown,
@@ -24,12 +25,16 @@ export interface MeterEntry extends Pick<
 > {
   /** The meters whose rollover the collector confirmed. */
   rolloverMeters: MeterName[];
+  /** The notes and coins behind `countedCashCents`. They stay on this phone. */
+  cashQuantities?: CashCount['quantities'];
 }
 
 export interface SavedMeterEntry extends MeterEntry {
   /** The previous readings that the collector saw when saving. */
   previousValues: Record<MeterName, number | null>;
 }
+
+export type MeterValues = Pick<MeterEntry, 'in' | 'out' | 'meterReset'>;
 
 export interface VisitRecords {
   meterEntries: SavedMeterEntry[];

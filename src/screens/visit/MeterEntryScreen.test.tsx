@@ -1,23 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMachine } from '../../../dev/testing/builders';
+import { renderMeterEntry } from '../../../dev/testing/meterEntry';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
-import { enterText, flushUpdates, pressButton, renderVisitScreen } from '../../../dev/testing/screens';
+import {
+  enterReadings,
+  enterText,
+  flushUpdates,
+  pressButton,
+  renderVisitScreen,
+} from '../../../dev/testing/screens';
 import { startVisit } from '../../services/visit/opening';
-
-async function renderMeterEntry(machineOverrides) {
-  const phone = await createOfflinePhone({
-    machines: [buildMachine({ lastIn: 1000, lastOut: 400, ...machineOverrides })],
-  });
-  await renderVisitScreen(phone.device);
-  await pressButton(/^SL-001/);
-  return phone;
-}
-
-async function enterReadings(inText, outText) {
-  await enterText('In', inText);
-  await enterText('Out', outText);
-}
 
 test('shows the net while the readings are typed', async () => {
   await renderMeterEntry();

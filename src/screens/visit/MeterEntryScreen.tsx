@@ -1,24 +1,23 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MachineNotice } from '../../components/meter/MachineNotice';
 import { MeterFields } from '../../components/meter/MeterFields';
-import { RolloverDialog } from '../../components/meter/RolloverDialog';
-import { FormPhotoField } from '../../components/photos/FormPhotoField';
+import { OptionalFields } from '../../components/meter/OptionalFields';
+import { PlausibilityDialog } from '../../components/meter/PlausibilityDialog';
+import { RolloverDialog, type RolloverDialogProps } from '../../components/meter/RolloverDialog';
+import { SaveBar } from '../../components/meter/SaveBar';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { DeleteButton } from '../../components/ui/DeleteButton';
-import { FormNoteField } from '../../components/ui/FormFields';
 import { LeaveDialog } from '../../components/ui/LeaveDialog';
 import { StackScreen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { EditableVisit } from '../../components/visit/EditableVisit';
-import type { MeterName } from '../../domain/meter';
 import { joinCaption } from '../../domain/text';
-import type { VisitMachine } from '../../domain/visit/machines';
+import { findNextStep, type VisitMachine } from '../../domain/visit/machines';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMeterEntry } from '../../hooks/useMeterEntry';
+import { useMeterFocus } from '../../hooks/useMeterFocus';
 import type { RootScreenProps } from '../../navigation/types';
 import type { VisitDetail } from '../../services/visit/loading';
 
@@ -37,23 +36,18 @@ export function MeterEntryScreen({ route }: RootScreenProps<'MeterEntry'>) {
 function MeterEntryForm({ detail, item }: { detail: VisitDetail; item: VisitMachine }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { form, leaveGuard, saveEntry, deleteEntry, rolloverCandidates, confirmRollover, declineRollover } =
-    useMeterEntry(detail.visit.id, item);
+  const { form, leaveGuard, pendingSave, checkPlausibility, ...actions } = useMeterEntry(detail, item);
+  const { setFocusedField, focusNextField } = useMeterFocus(form, item.machine);
+  const { visit, machines } = detail;
   const { machine, entry } = item;
 
-  // iOS's number pad has no return key, so the main button moves from In to Out.
-  const [focusedMeter, setFocusedMeter] = useState<MeterName | null>(null);
-  const isOutEmpty = useWatch({ control: form.control, name: 'out', compute: (text) => text === '' });
-  const mainAction =
-    focusedMeter === 'in' && isOutEmpty
-      ? ({ label: t('common.next'), icon: 'arrow-forward', onPress: () => form.setFocus('out') } as const)
-      : ({ label: t('common.save'), icon: 'checkmark', onPress: () => saveEntry() } as const);
-
   const unitValue = t('meter.unitValue', { amount: formatMoney(Math.round(machine.meterMultiplier * 100)) });
-  const position = t('meter.position', {
-    position: detail.machines.indexOf(item) + 1,
-    total: detail.machines.length,
-  });
+  const position = t('meter.position', { position: machines.indexOf(item) + 1, total: machines.length });
+  const footer = focusNextField ? (
+    <Button label={t('common.next')} icon="arrow-forward" onPress={focusNextField} />
+  ) : (
+    <SaveBar nextStep={findNextStep(visit, machines, item)} onSave={actions.saveEntry} />
+  );
   return (
     <StackScreen
       title={machine.code}
@@ -64,35 +58,46 @@ function MeterEntryForm({ detail, item }: { detail: VisitDetail; item: VisitMach
         </AppText>
       }
     >
-      <ScreenBody footer={<Button {...mainAction} />}>
+      <ScreenBody footer={footer}>
         <MachineNotice item={item} />
         <MeterFields
           form={form}
           machine={machine}
-          onFocusChange={setFocusedMeter}
-          onSubmit={mainAction.onPress}
+          checkPlausibility={checkPlausibility}
+          onFocusChange={setFocusedField}
+          onSubmit={focusNextField ?? (() => actions.saveEntry(null))}
         />
-        <FormPhotoField
-          control={form.control}
-          name="photoId"
-          label={t('meter.photo')}
-          caption={machine.code}
+        <OptionalFields
+          form={form}
+          machine={machine}
+          cashOps={visit.records.cashOps}
+          onAddCashCount={actions.addCashCount}
+          onAddReset={actions.addReset}
         />
-        <FormNoteField control={form.control} name="note" label={t('common.noteOptional')} />
         {entry && (
           <DeleteButton
             label={t('meter.delete.action')}
             question={t('meter.delete.title', { code: machine.code })}
-            onDelete={() => deleteEntry(entry.id)}
+            onDelete={() => actions.deleteEntry(entry.id)}
           />
         )}
       </ScreenBody>
-      <RolloverDialog
-        candidates={rolloverCandidates}
-        onConfirm={confirmRollover}
-        onDecline={declineRollover}
-      />
+      {pendingSave && (
+        <SaveQuestion
+          machine={machine}
+          plausibility={pendingSave.plausibility}
+          candidates={pendingSave.rolloverCandidates}
+          onConfirm={() => actions.confirmSave(pendingSave)}
+          onDecline={actions.cancelSave}
+          onReset={actions.addReset}
+        />
+      )}
       <LeaveDialog guard={leaveGuard} />
     </StackScreen>
   );
+}
+
+function SaveQuestion({ candidates, onReset, ...props }: RolloverDialogProps) {
+  if (candidates.length === 0) return <PlausibilityDialog {...props} />;
+  return <RolloverDialog {...props} candidates={candidates} onReset={onReset} />;
 }

@@ -38,7 +38,9 @@ export function ReceiptScreen({ route }: RootScreenProps<'Receipt'>) {
         }
         items={submission.readings}
         getKey={({ id }) => id}
-        renderRow={(reading) => <ReceiptReading reading={reading} snapshot={visit.snapshot} />}
+        renderRow={(reading) => (
+          <ReceiptReading reading={reading} cashOps={submission.cashOps} snapshot={visit.snapshot} />
+        )}
         footer={<RecordedEntries visit={visit} />}
       />
       <ScreenFooter>

@@ -7,6 +7,7 @@ import { CardFlatList } from '../../components/ui/CardFlatList';
 import { DeleteButton } from '../../components/ui/DeleteButton';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Hint } from '../../components/ui/Hint';
+import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { StackScreen } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -52,7 +53,19 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
   );
 
   return (
-    <StackScreen title={visit.snapshot.venue.name} subtitle={subtitle}>
+    <StackScreen
+      title={visit.snapshot.venue.name}
+      subtitle={subtitle}
+      trailing={
+        <IconButton
+          icon="scan"
+          iconSize={26}
+          tone="primary"
+          label={t('scanner.title')}
+          onPress={actions.openScanner}
+        />
+      }
+    >
       <CardFlatList
         header={
           <>

@@ -20,8 +20,8 @@ export interface ReadingRow {
   meters: MeterRow[];
   unitValue: string;
   net: string;
-  /** Explains a delta that is not `current` minus `previous`. */
-  remark: string | null;
+  /** Lines that explain a delta that is not `current` minus `previous`. */
+  remarks: string[];
 }
 
 export function formatReading(context: FormatContext, reading: Reading): ReadingRow {
@@ -35,7 +35,7 @@ export function formatReading(context: FormatContext, reading: Reading): Reading
     meters: METER_NAMES.map((meterName) => formatMeter(context, line, meterName)),
     unitValue: formatter.formatMoney(Math.round(reading.meterMultiplier * 100)),
     net: formatter.formatMoney(line.netCents),
-    remark: formatRemark(context, reading),
+    remarks: listRemarks(context, reading),
   };
 }
 
@@ -50,16 +50,27 @@ function formatMeter({ t, formatter }: FormatContext, line: SettlementLine, mete
   };
 }
 
-function formatRemark(
-  { t, formatter }: FormatContext,
-  { prevIn, meterReset, rollover }: Reading,
-): string | null {
-  if (prevIn === null) return t('meter.baseline');
-  if (meterReset) {
-    return t('receipt.readings.reset', {
+function listRemarks(context: FormatContext, reading: Reading): string[] {
+  const { t, formatter } = context;
+  const { prevIn, meterReset, rollover } = reading;
+  if (prevIn === null) return [t('meter.baseline')];
+  if (!meterReset) return rollover ? [t('receipt.readings.rollover')] : [];
+  return [
+    t('receipt.readings.reset', {
       finalValues: [meterReset.finalIn, meterReset.finalOut].map(formatter.formatNumber).join(' / '),
       initialValues: [meterReset.initialIn, meterReset.initialOut].map(formatter.formatNumber).join(' / '),
-    });
-  }
-  return rollover ? t('receipt.readings.rollover') : null;
+    }),
+    ...listResetSums(context, calculateLine(reading)),
+  ];
+}
+
+/** For each meter, the units of the old one plus those of the new one. */
+function listResetSums({ t, formatter: { formatNumber } }: FormatContext, line: SettlementLine): string[] {
+  const formatDifference = (end: number, start: number) => `(${formatNumber(end)} − ${formatNumber(start)})`;
+  return METER_NAMES.flatMap((meterName) => {
+    const { previous, current, reset } = getMeter(line.reading, meterName);
+    if (previous === null || reset === null) return [];
+    const terms = [formatDifference(reset.final, previous), formatDifference(current, reset.initial)];
+    return `${t(`meter.${meterName}`)}: ${terms.join(' + ')} = ${formatNumber(line[`${meterName}Delta`])}`;
+  });
 }

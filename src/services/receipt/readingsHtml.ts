@@ -4,7 +4,7 @@ import { type Markup, markup } from './markup';
 import type { ReadingRow } from './readingRows';
 import type { VenueCopy } from './venueCopy';
 
-// A reading is two units high, and its remark one more. The first page also holds the letterhead.
+// A reading is two units high, and each remark one more. The first page also holds the letterhead.
 const FIRST_PAGE_CAPACITY = 32;
 const PAGE_CAPACITY = 42;
 const VOID_NOTICE_HEIGHT = 6;
@@ -32,7 +32,7 @@ export function renderReadings(t: TFunction, { readings, title, voidNotice }: Ve
   );
 }
 
-function renderReading({ code, description, meters, unitValue, net, remark }: ReadingRow): Markup {
+function renderReading({ code, description, meters, unitValue, net, remarks }: ReadingRow): Markup {
   const renderCell = (lines: string[]) =>
     markup`<td class="number">${lines.map((line) => markup`<div>${line}</div>`)}</td>`;
 
@@ -45,7 +45,7 @@ function renderReading({ code, description, meters, unitValue, net, remark }: Re
         ${renderCell(meters.map(({ gross }) => gross))}
         <td class="number"><strong>${net}</strong></td>
       </tr>
-      ${remark && markup`<tr><td colspan="8"><small>${remark}</small></td></tr>`}
+      ${remarks.length > 0 && markup`<tr><td colspan="8">${remarks.map((remark) => markup`<div><small>${remark}</small></div>`)}</td></tr>`}
     </tbody>`;
 }
 
@@ -53,7 +53,7 @@ function paginateReadings(rows: ReadingRow[], firstPageCapacity: number): Readin
   const pages: ReadingRow[][] = [];
   let remainingCapacity = 0;
   for (const row of rows) {
-    const height = row.remark ? 3 : 2;
+    const height = 2 + row.remarks.length;
     if (height > remainingCapacity) {
       remainingCapacity = pages.length === 0 ? firstPageCapacity : PAGE_CAPACITY;
       pages.push([]);

@@ -117,7 +117,7 @@ test.each([
     'a reset',
     {},
     { meterReset: { finalIn: 1200, finalOut: 450, initialIn: 0, initialOut: 0 } },
-    'ended at 1,200 / 450 and restarted from 0 / 0',
+    'ended at 1,200 / 450 and restarted from 0 / 0\nIn: (1,200 − 1,000) + (2,500 − 0) = 2,700',
   ],
 ])('describes %s', async (_, machine, entry, expectedText) => {
   const phone = await createOfflinePhone({ machines: [buildMachine(machine)] });

@@ -24,11 +24,11 @@ export function renderReceiptText(context: FormatContext, receipt: Receipt): str
     .join('\n\n');
 }
 
-function listReadingLines({ t }: FormatContext, row: ReadingRow): (string | null)[] {
+function listReadingLines({ t }: FormatContext, row: ReadingRow): string[] {
   return [
     `${row.code} (${row.description})`,
     ...row.meters.map(({ name, previous, current, gross }) => `${name}: ${previous} → ${current} (${gross})`),
-    row.remark,
+    ...row.remarks,
     `${t('meter.net')}: ${row.net}`,
   ];
 }

@@ -10,7 +10,7 @@
   gap: 12px;
 }
 
-.label-position #firstPosition {
+.label-position .field {
   width: 80px;
 }
 
@@ -64,6 +64,7 @@
     padding-bottom: 15.15mm;
     background: var(--card);
     outline: 1px solid var(--border);
+    zoom: 0.9;
   }
 
   .label-sheet li {

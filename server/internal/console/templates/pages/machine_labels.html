@@ -12,7 +12,7 @@
 <form class="label-position screen-only">
   {{range $name, $text := .Filter.Values}}{{if and $text (ne $name "firstPosition")}}<input type="hidden" name="{{$name}}" value="{{$text}}">{{end}}{{end}}
   <label for="firstPosition">{{t "labels.firstPosition"}}</label>
-  <input id="firstPosition" name="firstPosition" type="number" min="1" max="{{.LabelsPerSheet}}" value="{{.FirstPosition}}" required>
+  <div class="field"><input id="firstPosition" name="firstPosition" type="number" min="1" max="{{.LabelsPerSheet}}" value="{{.FirstPosition}}" required></div>
   <button class="button">{{t "labels.update"}}</button>
 </form>
 {{template "pager" .}}

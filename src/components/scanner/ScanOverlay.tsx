@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useStyles } from '../../hooks/useTheme';
+import type { ScanFailure } from '../../services/visit/scanning';
+import { type Colors, radius, spacing } from '../../theme';
+import { Banner } from '../ui/Banner';
+
+/** The frame to aim with, and why the last code opened no machine. */
+export function ScanOverlay({ failure }: { failure: ScanFailure | null }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.frame} />
+      {failure && (
+        <View accessible role="alert" aria-live="polite" style={styles.failure}>
+          <Banner
+            tone="warning"
+            icon="alert-circle"
+            title={t(`scanner.${failure.type}.title`, { replace: failure })}
+            message={t(`scanner.${failure.type}.message`)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const createStyles = (colors: Colors) =>
+  StyleSheet.create({
+    overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+    frame: {
+      width: '62%',
+      aspectRatio: 1,
+      borderRadius: radius.card,
+      borderWidth: 3,
+      borderColor: colors.text,
+    },
+    failure: {
+      position: 'absolute',
+      left: spacing.lg,
+      right: spacing.lg,
+      bottom: spacing.lg,
+      borderRadius: radius.card,
+      backgroundColor: colors.background,
+    },
+  });

@@ -1,0 +1,25 @@
+import type { plausibility as english } from '../en/plausibility';
+
+export const plausibility: typeof english = {
+  usual_one: 'nella norma per {{count}} giorno',
+  usual_other: 'nella norma per {{count}} giorni',
+  unusual: 'insolito, controlla i contatori',
+  title: 'La lettura è giusta?',
+  decline: 'Controllo la lettura',
+  confirm: 'Salva comunque',
+  swapped: 'In e Out sembrano invertiti',
+  otherMachine: 'Sembrano i contatori di {{code}}',
+  in: { high: 'In sembra troppo alto', low: 'In sembra troppo basso' },
+  out: { high: 'Out sembra troppo alto rispetto a In', low: 'Out sembra troppo basso rispetto a In' },
+  unlikelyRollover: 'Il giro è improbabile',
+  amountInDays_one: '{{amount}} in {{count}} giorno.',
+  amountInDays_other: '{{amount}} in {{count}} giorni.',
+  amountSincePrevious: '{{amount}} dalla lettura precedente.',
+  usualAmount: 'Di solito sono circa {{amount}}.',
+  usualDailyAmount: 'Di solito sono circa {{amount}} al giorno.',
+  defaultDailyAmount: 'Di solito sono meno di {{amount}} al giorno.',
+  outForIn: '{{amountOut}} in uscita su {{amountIn}} in entrata.',
+  payout: '{{amountOut}} in uscita su {{amountIn}} in entrata: payout {{percent}}.',
+  usualPayout: 'Di solito è circa {{percent}}.',
+  defaultPayout: 'Di solito è tra {{min}} e {{max}}.',
+};
