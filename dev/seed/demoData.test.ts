@@ -64,6 +64,14 @@ test("Sala Aurora's VLTs have their own terms", () => {
   );
 });
 
+test('every change machine has 0% tax and a 0% share', () => {
+  const percentages = master.machines
+    .filter(({ kind }) => kind === 'changeMachine')
+    .flatMap(({ taxRatePct, managerSharePct }) => [taxRatePct, managerSharePct]);
+
+  expect(new Set(percentages)).toEqual(new Set([0]));
+});
+
 test('Osteria Vecchia was never visited and has a machine with no reading', () => {
   expect(getVenueByName('Osteria Vecchia')).toMatchObject({
     lastVisitAt: null,

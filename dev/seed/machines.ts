@@ -12,6 +12,7 @@ interface KindProfile {
   meterDigits: number;
   weeklyInEuros: Range;
   payoutPerMille: Range;
+  ownTerms?: Pick<Machine, 'taxRatePct' | 'managerSharePct'>;
 }
 
 const PROFILES: Record<MachineKind, KindProfile> = {
@@ -38,6 +39,7 @@ const PROFILES: Record<MachineKind, KindProfile> = {
     meterDigits: 7,
     weeklyInEuros: [1200, 3000],
     payoutPerMille: [1000, 1000],
+    ownTerms: { taxRatePct: 0, managerSharePct: 0 },
   },
 };
 
@@ -69,7 +71,7 @@ export function deriveMeterDeltas(machine: Machine, key: string, weekCount = 1) 
 }
 
 function buildNextMachine(existing: Machine[], kind: MachineKind, overrides: Partial<Machine>): Machine {
-  const { codePrefix, serialPrefix, meterMultiplier, meterDigits } = PROFILES[kind];
+  const { codePrefix, serialPrefix, meterMultiplier, meterDigits, ownTerms } = PROFILES[kind];
   const id = `M${formatNextNumber(existing)}`;
   const machine = buildMachine({
     id,
@@ -78,6 +80,7 @@ function buildNextMachine(existing: Machine[], kind: MachineKind, overrides: Par
     serial: serialPrefix + deriveInteger(`${id}/serial`, 100_000, 999_999),
     meterMultiplier,
     meterDigits,
+    ...ownTerms,
     ...overrides,
   });
   const { inDelta, outDelta } = deriveMeterDeltas(machine, id, deriveInteger(`${id}/ageWeeks`, 20, 200));

@@ -106,10 +106,7 @@ const DETAILS_BY_VENUE_ID: Record<string, Partial<RouteVenue>> = {
   V002: { terms: ITALIAN_TERMS },
   V003: {
     terms: ITALIAN_TERMS,
-    machineOverrides: {
-      vlt: { taxRatePct: 8.6, managerSharePct: 45 },
-      changeMachine: { taxRatePct: 0, managerSharePct: 0 },
-    },
+    machineOverrides: { vlt: { taxRatePct: 8.6, managerSharePct: 45 } },
     paymentMethod: 'transfer',
     events: { 8: { signatureSvgPath: SIGNATURE_SVG_PATH } },
   },
