@@ -2,6 +2,7 @@ package console_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -71,6 +72,47 @@ func TestStatementBalanceContinuesAcrossPages(t *testing.T) {
 	require.Equal(t, []string{"€2.00", "€1.00"}, firstPage.followLink("Next").listTexts("#statement td:last-child"))
 }
 
+func TestStatementOfDayRangeHasThatRangesBalances(t *testing.T) {
+	t.Parallel()
+	office, days := postDailyAdjustments(t, 100, 2000, 30000)
+
+	result := showStatement(office, days[1], days[1])
+
+	require.Equal(t, days[1].Format("Statement from 2 Jan 2006 to 2 Jan 2006"), result.getText("#statement h2"))
+	require.Equal(t, []string{"Debt raised by the office Opening balance €20.00 €21.00"}, result.listUndatedRows("#statement"))
+	require.Equal(t, "Balance brought forward €1.00", result.getText("#statement tfoot"))
+}
+
+func TestStatementOfDayRangeWithoutEntriesStatesTheBalance(t *testing.T) {
+	t.Parallel()
+	office, days := postDailyAdjustments(t, 100)
+	nextDay := days[0].AddDate(0, 0, 1)
+
+	result := showStatement(office, nextDay, nextDay)
+
+	require.Equal(t, "Nothing was charged or paid in this period. Balance: €1.00", result.getText("#statement .empty-note"))
+}
+
+func TestStatementOfDayRangeIsOnePage(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	for range 52 {
+		server.AdjustDebt("V001", 100)
+	}
+
+	require.Len(t, office.openPage(venuePath+"?from=2020-01-01").listUndatedRows("#statement"), 52)
+}
+
+func TestStatementRefusesReversedDayRange(t *testing.T) {
+	t.Parallel()
+	office, days := postDailyAdjustments(t, 100, 2000)
+
+	result := showStatement(office, days[1], days[0])
+
+	require.NotEmpty(t, result.getFieldError("to"))
+	require.Empty(t, result.getText("#statement"))
+}
+
 func TestVenuePageListsOnlyItsMachines(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
@@ -104,4 +146,23 @@ func TestDeactivatedVenueCanBeReactivated(t *testing.T) {
 	deactivated.followLink("Reactivate").submitForm("Reactivate venue", nil)
 
 	require.True(t, server.GetVenue("V001").Active)
+}
+
+// postDailyAdjustments posts each amount to V001 on its own day, and returns those days.
+func postDailyAdjustments(t *testing.T, amountsCents ...int64) (office *browser, days []time.Time) {
+	t.Helper()
+	server, office := openConsoleWithMachine(t)
+	office.openPage("/console/company").submitForm("Save", fieldValues{"name": "Adria Giochi", "timeZone": "UTC"})
+	for _, amountCents := range amountsCents {
+		server.AdvanceClock(24 * time.Hour)
+		server.AdjustDebt("V001", amountCents)
+		days = append(days, server.Now().UTC())
+	}
+	office.signIn("office", apitest.Password)
+	return office, days
+}
+
+func showStatement(office *browser, firstDay, lastDay time.Time) page {
+	dayRange := fieldValues{"from": firstDay.Format(time.DateOnly), "to": lastDay.Format(time.DateOnly)}
+	return office.openPage(venuePath).submitForm("Show statement", dayRange)
 }

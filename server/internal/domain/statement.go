@@ -1,5 +1,12 @@
 package domain
 
+import "time"
+
+// StatementFilter selects ledger entries. From is inclusive, To is exclusive, and nil sets no limit.
+type StatementFilter struct {
+	From, To *time.Time
+}
+
 // StatementLine is a LedgerEntry with the debt after it. The visit fields are zero for an adjustment.
 type StatementLine struct {
 	LedgerEntry
@@ -29,4 +36,6 @@ type VenueDetail struct {
 	VenueSummary
 	Machines  []Machine
 	Statement Page[StatementLine]
+	// ClosingBalanceCents is the debt at StatementFilter.To.
+	ClosingBalanceCents int64
 }

@@ -15,7 +15,9 @@ func (s *Service) GetVenue(ctx context.Context, id string) (domain.Venue, error)
 }
 
 // GetVenueDetail is GetVenue with the venue's machines and one page of its statement.
-func (s *Service) GetVenueDetail(ctx context.Context, id string, page domain.PageRequest) (domain.VenueDetail, error) {
+func (s *Service) GetVenueDetail(
+	ctx context.Context, id string, filter domain.StatementFilter, page domain.PageRequest,
+) (domain.VenueDetail, error) {
 	return readSnapshot(ctx, s.store, func(tx *storage.Store) (detail domain.VenueDetail, err error) {
 		if detail.VenueSummary, err = tx.GetVenueSummary(ctx, id, s.now()); err != nil {
 			return detail, err
@@ -24,7 +26,12 @@ func (s *Service) GetVenueDetail(ctx context.Context, id string, page domain.Pag
 			return detail, err
 		}
 		slices.SortFunc(detail.Machines, func(a, b domain.Machine) int { return strings.Compare(a.SearchText, b.SearchText) })
-		detail.Statement, err = tx.ListStatementLines(ctx, detail.Venue, page)
+		laterCents, err := tx.SumLedgerCentsSince(ctx, id, filter.To)
+		if err != nil {
+			return detail, err
+		}
+		detail.ClosingBalanceCents = detail.ResidualDebtCents - laterCents
+		detail.Statement, err = tx.ListStatementLines(ctx, id, detail.ClosingBalanceCents, filter, page)
 		return detail, err
 	})
 }

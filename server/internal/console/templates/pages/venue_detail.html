@@ -1,5 +1,7 @@
 {{define "title"}}{{.Name}}{{end}}
 
+{{define "head"}}<link rel="stylesheet" href="/console/static/visits.css">{{end}}
+
 {{define "subtitle"}}
 <span class="screen-only">{{template "venueStatus" .}}</span>
 <span>{{with .Town}}{{.}} · {{end}}{{.ID}}</span>
@@ -15,7 +17,8 @@
 {{end}}
 
 {{define "content"}}
-{{if not .Statement.PreviousURL}}
+{{$isFiltered := or .HasDayRange .Statement.Filter.HasErrors}}
+{{if not (or .Statement.PreviousURL $isFiltered)}}
 <dl class="stats screen-only">
   {{template "debtStat" .ResidualDebtCents}}
   <div class="card"><dt>{{t "terms.managerSharePct"}}</dt><dd>{{formatPercent .ManagerSharePct}}</dd></div>
@@ -27,8 +30,17 @@
   {{template "venueMachines" .}}
 </div>
 {{end}}
-{{template "venueStatement" .}}
+{{if or .Statement.Rows $isFiltered}}
+<form class="filters period-form" aria-label="{{t "statement.title"}}">
+  {{template "dayRangeFields" .Statement.Filter}}
+  <button class="button">{{t "statement.show"}}</button>
+  {{if $isFiltered}}<a class="button" href="?">{{t "common.clearFilters"}}</a>{{end}}
+</form>
+{{end}}
+{{if not .Statement.Filter.HasErrors}}
+{{if or .Statement.Rows (not .Statement.PreviousURL)}}{{template "venueStatement" .}}{{else}}{{template "noResults"}}{{end}}
 {{template "pager" .Statement}}
+{{end}}
 {{end}}
 
 {{define "venueContract"}}
@@ -89,14 +101,18 @@
 {{define "venueStatement"}}
 <section class="card table-card" id="statement">
   <header>
-    <h2>{{t "statement.title"}}</h2>
+    <h2>
+      {{t "statement.title"}}
+      {{with .From}}{{t "statement.from" "Date" (formatDate .)}}{{end}}
+      {{if .To}}{{t "statement.to" "Date" (formatDate .GetLastDay)}}{{end}}
+    </h2>
     <p class="print-only letterhead">
       {{with .Company.Name}}<strong>{{.}}</strong>{{end}}
       {{with .Company.Address}}<span>{{.}}</span>{{end}}
       {{with .Company.TaxID}}<span>{{t "field.taxId"}} {{.}}</span>{{end}}
       <span>{{t "statement.printedAt" "Time" (formatDateTime .Now)}}</span>
     </p>
-    {{if .Statement.Rows}}<div class="actions">{{template "printButton"}}</div>{{end}}
+    {{if or .Statement.Rows .HasDayRange}}<div class="actions">{{template "printButton"}}</div>{{end}}
   </header>
   {{if .Statement.Rows}}
   <table>
@@ -120,7 +136,7 @@
       </tr>
       {{end}}
     </tbody>
-    {{if .Statement.NextURL}}
+    {{if or .Statement.NextURL .From}}
     <tfoot>
       <tr class="text-secondary">
         <td></td>
@@ -130,6 +146,8 @@
     </tfoot>
     {{end}}
   </table>
+  {{else if .HasDayRange}}
+  <p class="empty-note">{{t "statement.emptyRange"}} <strong>{{template "debt" .ClosingBalanceCents}}</strong></p>
   {{else}}
   <p class="empty-note">{{t "statement.empty"}} <a href="{{buildPath "venues" .ID "debt"}}">{{t "statement.enterOpeningBalance"}}</a></p>
   {{end}}
