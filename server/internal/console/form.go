@@ -1,6 +1,7 @@
 package console
 
 import (
+	"encoding/json"
 	"net/http"
 	"net/url"
 
@@ -16,6 +17,8 @@ const (
 	originalField = "original"
 	// requestIDField is the hidden field whose UUID makes a repeated submit change nothing.
 	requestIDField = "requestId"
+	// recordVersionField is the hidden field that identifies the debt or the reading that the form showed.
+	recordVersionField = "recordVersion"
 
 	ruleNoSelection domain.Rule = "noSelection"
 )
@@ -82,12 +85,24 @@ func (f *form) getStatus() int {
 	}
 }
 
-func (f *form) parseRequestID() (uuid.UUID, error) {
+// deriveRecordID returns the same id for a repeated submit, and another one if input differs.
+// With the form's own id, a submit that corrects an earlier one would be ignored as a repeat.
+func (f *form) deriveRecordID(input any) (uuid.UUID, error) {
 	id, err := uuid.Parse(f.Values[requestIDField])
 	if err != nil {
 		return id, domain.Errorf(domain.CodeMalformedRequest, "%s=%q is not a UUID", requestIDField, f.Values[requestIDField])
 	}
-	return id, nil
+	encoded, err := json.Marshal(input)
+	return uuid.NewSHA1(id, encoded), err
+}
+
+// setRecordVersion marks a submitted form as stale if it showed another version. It does so also
+// beside field errors, since the form's next submit counts version as seen.
+func (f *form) setRecordVersion(version string) {
+	if seenVersion, isSubmitted := f.Values[recordVersionField]; isSubmitted && seenVersion != version {
+		f.IsStale = true
+	}
+	f.Values[recordVersionField] = version
 }
 
 // showRefusedForm renders submitted again if err names invalid fields or is a state conflict.

@@ -7,9 +7,6 @@ import (
 	"tallyroute/server/internal/textform"
 )
 
-// meterVersionField is the hidden field that identifies the last reading that the form's user has seen.
-const meterVersionField = "meterVersion"
-
 type meterFormView struct {
 	Machine domain.MachineSummary
 	Form    *form
@@ -21,16 +18,15 @@ func (h *handler) showMeterForm(r *request) error {
 
 func (h *handler) correctMeters(r *request) error {
 	submitted := r.parseForm()
-	requestID, err := submitted.parseRequestID()
-	if err != nil {
-		return err
-	}
 	machine, err := h.getMachine(r)
 	if err != nil {
 		return err
 	}
 	correction, parseErr := readInput(submitted, readMeterCorrection)
-	correction.ID, correction.ExpectedMeterVersion = requestID, new(submitted.Values[meterVersionField])
+	if correction.ID, err = submitted.deriveRecordID(correction); err != nil {
+		return err
+	}
+	correction.ExpectedMeterVersion = new(submitted.Values[recordVersionField])
 	if err = domain.JoinFieldErrors(parseErr, correction.Validate(machine.MeterDigits)); err == nil {
 		_, err = h.service.CorrectMeters(r, r.actor, machine.ID, correction)
 	}
@@ -46,15 +42,11 @@ func readMeterCorrection(reader *textform.Reader) domain.MeterCorrection {
 	}
 }
 
-// renderMeterForm reports a newer reading also beside field errors, since the form then counts it as seen.
 func (h *handler) renderMeterForm(r *request, f *form) error {
 	machine, err := h.getMachine(r)
 	if err != nil {
 		return err
 	}
-	if seenVersion, isSubmitted := f.Values[meterVersionField]; isSubmitted && seenVersion != machine.GetMeterVersion() {
-		f.IsStale = true
-	}
-	f.Values[meterVersionField] = machine.GetMeterVersion()
+	f.setRecordVersion(machine.GetMeterVersion())
 	return r.renderPage(f.getStatus(), "machine_meters", meterFormView{machine, f})
 }

@@ -64,6 +64,17 @@ func TestMeterFormSubmittedTwiceCorrectsOnce(t *testing.T) {
 	require.Equal(t, []string{"Corrected by the office", "Opening values"}, result.listTexts("#history strong"))
 }
 
+func TestMeterFormResubmittedWithAnotherValueIsNotReportedAsSaved(t *testing.T) {
+	t.Parallel()
+	_, office := openConsoleWithMachine(t)
+	form := openMeterForm(office)
+	submitInMeter(form, "1200")
+
+	result := submitInMeter(form, "1250")
+
+	require.Contains(t, result.getText("[role=alert]"), "Nothing was saved")
+}
+
 func openMeterForm(office *browser) page {
 	return office.openPage(machinePath).followLink("Correct meters")
 }

@@ -24,14 +24,13 @@ func (h *handler) showDebtForm(r *request) error {
 	return h.renderDebtForm(r, r.newForm(textform.Values{requestIDField: uuid.NewString()}))
 }
 
-func (h *handler) adjustDebt(r *request) error {
+func (h *handler) adjustDebt(r *request) (err error) {
 	submitted := r.parseForm()
-	requestID, err := submitted.parseRequestID()
-	if err != nil {
+	adjustment, parseErr := readInput(submitted, readDebtAdjustment)
+	if adjustment.ID, err = submitted.deriveRecordID(adjustment); err != nil {
 		return err
 	}
-	adjustment, parseErr := readInput(submitted, readDebtAdjustment)
-	adjustment.ID = requestID
+	adjustment.ExpectedDebtVersion = new(submitted.Values[recordVersionField])
 	if err = domain.JoinFieldErrors(parseErr, adjustment.Validate()); err == nil {
 		_, err = h.service.AdjustDebt(r, r.actor, r.Param("id"), adjustment)
 	}
@@ -60,6 +59,7 @@ func (h *handler) renderDebtForm(r *request, f *form) error {
 	if err != nil {
 		return err
 	}
+	f.setRecordVersion(venue.GetDebtVersion())
 	directions := buildHintedOptions(r.locale, "debt.direction", debtDirections)
 	return r.renderPage(f.getStatus(), "venue_debt", debtFormView{venue, f, directions})
 }

@@ -29,6 +29,31 @@ func TestDebtFormSubmittedTwicePostsOnce(t *testing.T) {
 	require.EqualValues(t, 2500, server.GetVenue("V001").ResidualDebtCents)
 }
 
+func TestDebtFormResubmittedWithAnotherAmountIsNotReportedAsSaved(t *testing.T) {
+	t.Parallel()
+	_, office := openConsoleWithMachine(t)
+	form := openDebtForm(office)
+	form.submitForm("Adjust debt", fieldValues{"direction": "increase", "amountCents": "25", "reason": "Bounced cheque"})
+
+	result := form.submitForm("Adjust debt", fieldValues{"direction": "increase", "amountCents": "250", "reason": "Bounced cheque"})
+
+	require.Contains(t, result.getText("[role=alert]"), "Nothing was saved: the debt changed")
+	require.Equal(t, "€25.00", result.getText(".stats dd"))
+}
+
+func TestStaleDebtFormPostsOnlyWhenSavedAgain(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	staleForm := openDebtForm(office)
+	server.AdjustDebt("V001", 5000)
+
+	refusedForm := staleForm.submitForm("Adjust debt", fieldValues{"direction": "increase", "amountCents": "25", "reason": "Bounced cheque"})
+	require.EqualValues(t, 5000, server.GetVenue("V001").ResidualDebtCents)
+
+	refusedForm.submitForm("Adjust debt", nil)
+	require.EqualValues(t, 7500, server.GetVenue("V001").ResidualDebtCents)
+}
+
 func TestEmptyDebtFormNamesEveryField(t *testing.T) {
 	t.Parallel()
 	_, office := openConsoleWithMachine(t)

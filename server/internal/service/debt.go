@@ -20,6 +20,9 @@ func (s *Service) AdjustDebt(ctx context.Context, actor domain.Actor, venueID st
 		if isKnown, err := tx.HasDebtAdjustment(ctx, adjustment.ID); err != nil || isKnown {
 			return stored, err
 		}
+		if err := adjustment.CheckDebtVersion(stored); err != nil {
+			return domain.Venue{}, err
+		}
 		venues, err := tx.PostLedgerEntries(ctx, domain.BuildAdjustmentEntry(venueID, adjustment, s.now()))
 		if err != nil {
 			return domain.Venue{}, err

@@ -5,7 +5,7 @@
 <form class="form" method="post">
   {{template "formHeader" .}}
   {{template "hiddenField" .Field "requestId"}}
-  {{template "hiddenField" .Field "meterVersion"}}
+  {{template "hiddenField" .Field "recordVersion"}}
   {{if .IsStale}}<p class="banner danger" role="alert">{{template "icon" "alert"}}{{t "machines.meters.stale"}}</p>{{end}}
   <dl class="stats">{{template "lastReadingStats" $.Machine}}</dl>
   <section class="card field-grid">

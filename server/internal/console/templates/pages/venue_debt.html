@@ -5,6 +5,8 @@
 <form class="form" method="post">
   {{template "formHeader" .}}
   {{template "hiddenField" .Field "requestId"}}
+  {{template "hiddenField" .Field "recordVersion"}}
+  {{if .IsStale}}<p class="banner danger" role="alert">{{template "icon" "alert"}}{{t "debt.stale"}}</p>{{end}}
   <dl class="stats">{{template "debtStat" $.Venue.ResidualDebtCents}}</dl>
   <section class="card field-grid">
     <div class="full-row">{{template "radioField" ((.Field "direction").WithLabel "debt.direction").WithOptions $.Directions}}</div>
