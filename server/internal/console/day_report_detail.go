@@ -38,10 +38,6 @@ func showDayReport(r *request, report domain.DayReportDetail) error {
 func (h *handler) confirmDayReport(r *request, report domain.DayReportDetail) error {
 	submitted := r.parseForm()
 	err := h.service.EditConfirmation(r, r.actor, report.ID, func(stored domain.StoredDayReport) (domain.ConfirmationInput, error) {
-		// A repeated submit is no conflict, although its "300" is now stored as "300.00".
-		if input, err := readInput(submitted, readConfirmation); err == nil && stored.IsConfirmedAs(input) {
-			return input, nil
-		}
 		return mergeInput(submitted, formatConfirmation(r.locale, stored), readConfirmation)
 	})
 	if err != nil {

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"net/http"
 	"net/url"
+	"reflect"
 
 	"github.com/google/uuid"
 
@@ -139,6 +140,10 @@ func mergeInput[Input any](f *form, stored textform.Values, read func(*textform.
 	f.original = stored
 
 	input, err := readInput(f, read)
+	// A repeated submit is no conflict, although its "60%" is now stored as "60".
+	if err == nil && reflect.DeepEqual(input, read(textform.NewReader(stored))) {
+		return input, nil
+	}
 	return input, domain.JoinFieldErrors(validator.Err(), err)
 }
 

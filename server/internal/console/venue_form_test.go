@@ -98,3 +98,14 @@ func openVenueFormThenSetShare(t *testing.T, managerSharePct float64) (*apitest.
 	server.PutVenue("V001", input)
 	return server, form
 }
+
+func TestVenueFormSubmittedTwiceIsNoConflict(t *testing.T) {
+	t.Parallel()
+	_, office := openConsoleWithMachine(t)
+	form := office.openPage(venuePath).followLink("Edit")
+	form.submitForm("Save", fieldValues{"managerSharePct": "60%"})
+
+	result := form.submitForm("Save", fieldValues{"managerSharePct": "60%"})
+
+	require.Equal(t, "Saved.", result.getText("[role=status]"))
+}
