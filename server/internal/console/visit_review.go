@@ -41,6 +41,7 @@ func (h *handler) rejectVisit(r *request) error {
 	}
 	submitted := r.parseForm()
 	request, err := readInput(submitted, readRejectRequest)
+	request.KeepsEarlierReason = true
 	if err == nil {
 		_, err = h.service.RejectVisit(r, r.actor, id, request)
 	}
@@ -117,7 +118,7 @@ func readRejectRequest(reader *textform.Reader) domain.RejectRequest {
 func readVoidRequest(reader *textform.Reader) domain.VoidRequest {
 	keepCashEntries, err := strconv.ParseBool(reader.ReadText("keepCashEntries"))
 	if err != nil {
-		reader.Addf(domain.FieldError{Field: "keepCashEntries", Rule: domain.RuleRequired}, " must be true or false")
+		addMissingSelection(&reader.Validator, "keepCashEntries")
 	}
 	return domain.VoidRequest{RejectRequest: readRejectRequest(reader), KeepCashEntries: keepCashEntries}
 }

@@ -90,7 +90,7 @@ func TestVoidRequiresChoiceAboutCash(t *testing.T) {
 
 	result := office.openVisit(visit).followLink("Void").submitForm("Void visit", fieldValues{"reason": "Entered twice"})
 
-	require.NotEmpty(t, result.getFieldError("keepCashEntries"))
+	require.Equal(t, "Choose one of these.", result.getFieldError("keepCashEntries"))
 	require.Equal(t, domain.VisitAccepted, server.GetVisit(visit.ID).State)
 }
 
@@ -117,4 +117,16 @@ func TestVoidFormReportsAnotherUsersVoid(t *testing.T) {
 	result := staleForm.submitForm("Void visit", fieldValues{"reason": "Wrong venue", "keepCashEntries": "true"})
 
 	require.Equal(t, "This visit has already been voided. Nothing was changed.", result.getText("[role=alert]"))
+}
+
+func TestStaleRejectFormKeepsEarlierReason(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	visit := server.Collector.NewVisit("V001").Submit()
+	staleForm := office.openPage("/console/visits/" + visit.ID.String() + "/reject")
+	server.RejectVisit(visit)
+
+	result := staleForm.submitForm("Reject visit", fieldValues{"reason": "Wrong payment"})
+
+	require.Equal(t, "This visit has already been rejected. Reason: Check the meters", result.getText("[role=alert]"))
 }

@@ -59,6 +59,8 @@ type VisitPage struct {
 type RejectRequest struct {
 	Revision int    `json:"revision"`
 	Reason   string `json:"reason"`
+	// KeepsEarlierReason makes it a conflict to replace the reason of an earlier rejection.
+	KeepsEarlierReason bool `json:"-"`
 }
 
 // VoidRequest removes the effects of Revision, except its cash entries when KeepCashEntries is set.
@@ -76,6 +78,9 @@ func (visit StoredVisit) Reject(request RejectRequest) (rejected StoredVisit, ch
 		return visit, false, Errorf(CodeStateConflict, "visit %s is voided and cannot be rejected", visit.ID)
 	}
 	changed = visit.State != VisitRejected || *visit.RejectReason != request.Reason
+	if changed && visit.State == VisitRejected && request.KeepsEarlierReason {
+		return visit, false, Errorf(CodeStateConflict, "visit %s is already rejected with another reason", visit.ID)
+	}
 	visit.State, visit.RejectReason = VisitRejected, &request.Reason
 	return visit, changed, nil
 }

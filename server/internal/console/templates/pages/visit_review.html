@@ -4,9 +4,12 @@
 
 {{define "content"}}
 {{$messagePrefix := print "visits." .Action}}
-{{$isBlocked := or .IsOutdated (eq .State "voided")}}
+{{$isAlreadyRejected := and (eq .Action "reject") (eq .State "rejected")}}
+{{$isBlocked := or .IsOutdated (eq .State "voided") $isAlreadyRejected}}
 <form class="form" method="post" action="{{buildPath "visits" .ID.String (print .Action)}}">
-  {{if $isBlocked}}
+  {{if $isAlreadyRejected}}
+  <p class="banner warning" role="alert">{{template "icon" "alert"}}<span>{{t "visits.alreadyRejected"}} {{t "field.reason"}}: <q>{{.RejectReason}}</q></span></p>
+  {{else if $isBlocked}}
   <p class="banner warning" role="alert">{{template "icon" "alert"}}{{if eq .State "voided"}}{{t "visits.alreadyVoided"}}{{else}}{{t "visits.outdatedRevision" "Number" .Revision}}{{end}}</p>
   {{else}}
   {{template "formHeader" .Form}}
