@@ -39,6 +39,7 @@ func (plan *Plan) addNewMachine(source *record) {
 	reader := textform.NewReaderWithFallback(source.values, plan.Schema.defaults)
 	machine, validationErr := domain.NewMachine(source.id, textform.ReadMachine(reader))
 	if source.addFieldErrors(reader.Err(), validationErr); source.isValid() {
+		checkChangeMachineTerms(source, machine.MachineFields)
 		plan.addRow(source, PlannedRow{Name: machine.Code, after: machine.MachineInput})
 		plan.NewMachines = append(plan.NewMachines, machine)
 	}
@@ -60,6 +61,13 @@ func (plan *Plan) addStoredMachine(source *record, stored domain.Machine) {
 	checkOpeningMeter(source, "lastOut", input.LastOut, stored.OpeningOut, stored.LastOut)
 	if plan.addRow(source, PlannedRow{Name: machine.Code, before: stored.MachineFields, after: machine.MachineFields}) == OutcomeChanged {
 		plan.ChangedMachines = append(plan.ChangedMachines, machine)
+	}
+}
+
+// checkChangeMachineTerms warns if a change machine inherits a percentage, which its form would start at 0.
+func checkChangeMachineTerms(source *record, fields domain.MachineFields) {
+	if fields.Kind == domain.MachineKindChange && (fields.TaxRatePct == nil || fields.ManagerSharePct == nil) {
+		source.addWarning("kind", Problem{Cause: CauseChangeMachineTerms})
 	}
 }
 

@@ -43,6 +43,12 @@ func TestNewMachineTakesDefaults(t *testing.T) {
 	require.Equal(t, domain.MachineInput{MachineFields: expected}, requireValid(t, plan).NewMachines[0].MachineInput)
 }
 
+func TestNewChangeMachineOnVenueTermsGetsWarning(t *testing.T) {
+	plan := planMachines(machineHeader + ",taxRatePct,managerSharePct\nM1,CH-1,changeMachine,1,0,0\nM2,CH-2,changeMachine,1,0,\nM3,SL-1,slot,1,,")
+
+	require.Equal(t, []string{"C3 changeMachineTerms"}, describeProblems(t, plan.Warnings))
+}
+
 func TestInvalidMachineNamesRowColumnAndCause(t *testing.T) {
 	for row, expectedProblem := range map[string]string{
 		"M1,1.23457E+11,slot,1,0001,0,0":    "B2 numericCode",

@@ -51,6 +51,7 @@ const (
 	CauseTotalRow             Cause = "totalRow"
 	CauseRowAboveHeader       Cause = "rowAboveHeader"
 	CauseSimilarID            Cause = "similarId"
+	CauseChangeMachineTerms   Cause = "changeMachineTerms"
 	CauseIgnoredOpeningDebt   Cause = "ignoredOpeningDebt"
 	CauseIgnoredOpeningMeters Cause = "ignoredOpeningMeters"
 )
