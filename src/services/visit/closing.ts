@@ -1,3 +1,5 @@
+import { updateEditableVisit } from './editing';
+import { getEffectiveSnapshot } from './loading';
 import { deleteVisitDrafts } from '../../db/repositories/draftRepository';
 import { indexSubmissionMachines } from '../../db/repositories/overlayRepository';
 import { incrementReceiptCounter } from '../../db/repositories/receiptCounterRepository';
@@ -11,12 +13,10 @@ import {
   formatReceiptNumber,
   type RevisionHeader,
 } from '../../domain/visit/closing';
-import { serializeFigures } from '../../domain/visit/signature';
 import { reassignChangedMovementIds } from '../../domain/visit/records';
+import { serializeFigures } from '../../domain/visit/signature';
 import type { Visit } from '../../domain/visit/types';
 import type { Runtime } from '../runtime';
-import { updateEditableVisit } from './editing';
-import { getEffectiveSnapshot } from './loading';
 
 export interface CloseVisitRequest extends ClosingInput {
   /** The amount due that the collector saw. A sync can change the terms just before the tap. */
