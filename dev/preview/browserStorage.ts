@@ -3,7 +3,9 @@ import type { KeyValueStorage } from '../../src/adapters/types';
 import { MemoryDatabase } from '../fakes/database';
 import type { PhotoStore, StoredPhoto } from '../fakes/photoFiles';
 
-const DATABASE_KEY = 'database';
+export const DATABASE_KEY = 'database';
+export const KEY_VALUE_PREFIX = 'keyValue/';
+export const SECURE_PREFIX = 'secure/';
 
 export function createBrowserStorage(prefix: string): KeyValueStorage {
   return {
@@ -33,11 +35,10 @@ function listKeys(prefix: string): string[] {
 export async function openBrowserDatabase(): Promise<MemoryDatabase> {
   const storedBytes = localStorage.getItem(DATABASE_KEY) ?? '';
   const db = await MemoryDatabase.open(Uint8Array.from(storedBytes, (character) => character.charCodeAt(0)));
-  window.addEventListener('pagehide', () => {
-    localStorage.setItem(
-      DATABASE_KEY,
-      Array.from(db.exportFile(), (byte) => String.fromCharCode(byte)).join(''),
-    );
-  });
+  window.addEventListener('pagehide', () => localStorage.setItem(DATABASE_KEY, serializeDatabase(db)));
   return db;
+}
+
+export function serializeDatabase(db: MemoryDatabase): string {
+  return Array.from(db.exportFile(), (byte) => String.fromCharCode(byte)).join('');
 }

@@ -2,7 +2,13 @@ import { registerRootComponent } from 'expo';
 
 import { BrowserCalendar } from './BrowserCalendar';
 import { openSharedItem } from './browserSharing';
-import { createBrowserPhotoStore, createBrowserStorage, openBrowserDatabase } from './browserStorage';
+import {
+  createBrowserPhotoStore,
+  createBrowserStorage,
+  KEY_VALUE_PREFIX,
+  openBrowserDatabase,
+  SECURE_PREFIX,
+} from './browserStorage';
 import { createPreviewCamera } from './camera';
 import { connectControls } from './controls';
 import { App } from '../../src/App';
@@ -15,8 +21,8 @@ async function startPreview(): Promise<void> {
   const db = await openBrowserDatabase();
   const { adapters, conditions } = await createFakeDevice({
     openDatabase: () => db,
-    keyValueStorage: createBrowserStorage('keyValue/'),
-    secureStorage: createBrowserStorage('secure/'),
+    keyValueStorage: createBrowserStorage(KEY_VALUE_PREFIX),
+    secureStorage: createBrowserStorage(SECURE_PREFIX),
     photoFiles: createFakePhotoFiles(createBrowserPhotoStore('photo/')),
     ...createFakeSharing(openSharedItem),
     datePicker: { type: 'inline', Calendar: BrowserCalendar },
