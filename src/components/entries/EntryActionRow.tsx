@@ -12,14 +12,19 @@ import { Touchable } from '../ui/Touchable';
 /** One button for each entry form. The row wraps when large text makes it too wide. */
 export function EntryActionRow({ onSelect }: { onSelect: (entryKind: EntryKind) => void }) {
   const { t } = useTranslation();
-  const tileSize = useCompactLayout() ? 'regular' : 'button';
+  const isCompact = useCompactLayout();
   return (
     <View style={styles.row}>
       {ENTRY_KINDS.map((entryKind) => {
         const label = t(`entries.kind.${entryKind}`);
         return (
-          <Touchable key={entryKind} label={label} onPress={() => onSelect(entryKind)} style={styles.action}>
-            <IconTile icon={ICONS_BY_ENTRY_KIND[entryKind]} size={tileSize} />
+          <Touchable
+            key={entryKind}
+            label={label}
+            onPress={() => onSelect(entryKind)}
+            style={[styles.action, isCompact && styles.compactAction]}
+          >
+            <IconTile icon={ICONS_BY_ENTRY_KIND[entryKind]} size={isCompact ? 'regular' : 'button'} />
             <AppText variant="badge" align="center">
               {label.replace('/', ' /\n')}
             </AppText>
@@ -38,5 +43,6 @@ const styles = StyleSheet.create({
     columnGap: 2,
     marginHorizontal: -spacing.xs,
   },
-  action: { flexGrow: 1, minWidth: '16.5%', alignItems: 'center', gap: spacing.xs },
+  action: { flexGrow: 1, minWidth: '18.5%', alignItems: 'center', gap: spacing.xs },
+  compactAction: { minWidth: '16.5%' },
 });

@@ -59,6 +59,6 @@ export function ConfirmBar({
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.xl },
+  row: { columnGap: spacing.xl, rowGap: spacing.xs },
   button: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useStyles } from '../../hooks/useTheme';
 import { type Colors, spacing } from '../../theme';
 
@@ -15,7 +16,12 @@ interface DialogProps extends EmptyStateProps {
 export function Dialog({ onDismiss, ...contentProps }: PropsWithChildren<DialogProps>) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const verticalPadding = { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.xl };
+  const margin = useCompactLayout() ? spacing.md : spacing.xl;
+  const padding = {
+    paddingTop: insets.top + margin,
+    paddingBottom: insets.bottom + margin,
+    paddingHorizontal: margin,
+  };
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -28,7 +34,7 @@ export function Dialog({ onDismiss, ...contentProps }: PropsWithChildren<DialogP
     >
       <ScrollView
         style={styles.backdrop}
-        contentContainerStyle={[styles.content, verticalPadding]}
+        contentContainerStyle={[styles.content, padding]}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
       >
@@ -41,5 +47,5 @@ export function Dialog({ onDismiss, ...contentProps }: PropsWithChildren<DialogP
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     backdrop: { backgroundColor: colors.backdrop },
-    content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl },
+    content: { flexGrow: 1, justifyContent: 'center' },
   });

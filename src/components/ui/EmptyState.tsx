@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -19,14 +19,16 @@ export function EmptyState({ icon, tone, title, message, children }: PropsWithCh
   return (
     <Card style={styles.card}>
       <IconTile icon={icon} tone={tone} size="large" />
-      <AppText role="heading" variant="heading" align="center">
-        {title}
-      </AppText>
-      {message ? (
-        <AppText tone="secondary" align="center">
-          {message}
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
         </AppText>
-      ) : null}
+        {message ? (
+          <AppText tone="secondary" align="center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
       {children}
     </Card>
   );
@@ -34,4 +36,5 @@ export function EmptyState({ icon, tone, title, message, children }: PropsWithCh
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xl, gap: spacing.md },
+  text: { gap: 6, marginBottom: spacing.xs },
 });

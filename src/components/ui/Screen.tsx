@@ -115,7 +115,12 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    tabHeader: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+    tabHeader: {
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.xs,
+      paddingTop: spacing.md,
+      paddingBottom: spacing.xs,
+    },
     stackHeader: {
       paddingLeft: spacing.xs,
       paddingRight: spacing.lg,

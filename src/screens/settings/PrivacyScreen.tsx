@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../components/ui/Banner';
@@ -46,7 +46,11 @@ export function PrivacyScreen() {
                   key={name}
                   title={t(`privacy.${name}.title`)}
                   subtitle={t(`privacy.${name}.text`)}
-                  leading={<IconTile icon={icon} tone={tone} />}
+                  leading={
+                    <View style={styles.tile}>
+                      <IconTile icon={icon} tone={tone} />
+                    </View>
+                  }
                 />
               ))}
             </CardList>
@@ -57,3 +61,7 @@ export function PrivacyScreen() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { alignSelf: 'flex-start', marginTop: 2 },
+});

@@ -7,7 +7,7 @@ export const settings: typeof english = {
   display: 'Aspetto',
   language: 'Lingua',
   theme: 'Tema',
-  themeMode: { dark: 'Scuro', light: 'Chiaro', system: 'Come il telefono' },
+  themeMode: { dark: 'Scuro', light: 'Chiaro', system: 'Di sistema' },
   switchUser: {
     action: 'Cambia utente',
     hint: 'Le tue visite restano su questo telefono',
