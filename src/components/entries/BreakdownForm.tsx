@@ -51,6 +51,7 @@ export function BreakdownForm(props: EntryFormProps) {
         control={control}
         name="description"
         label={t(fixedBreakdown ? 'entries.breakdown.repairNote' : 'entries.breakdown.description')}
+        placeholder={fixedBreakdown ? undefined : t('entries.breakdown.descriptionExample')}
       />
       {!fixedBreakdown && (
         <FormChipField

@@ -14,6 +14,7 @@ import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/ChipGroup';
+import { Field } from '../ui/Field';
 import { FormAmountField, FormTextField } from '../ui/FormFields';
 import { Row } from '../ui/Row';
 
@@ -36,6 +37,7 @@ export function PaymentEditor({
 }: PaymentEditorProps) {
   const { t } = useTranslation();
   const isCompact = useCompactLayout();
+  const hasDirectionField = canPayVenue || payment.direction === 'toVenue';
 
   function changeDirection(direction: PaymentFormValues['direction']): void {
     form.setValue(`payments.${index}.direction`, direction);
@@ -51,15 +53,17 @@ export function PaymentEditor({
         <AppText variant="row">{t('totalCount.payment.title', { position: index + 1 })}</AppText>
         {removeButton}
       </Row>
-      <View>
-        {(canPayVenue || payment.direction === 'toVenue') && (
+      {hasDirectionField && (
+        <Field label={t('totalCount.payment.direction')}>
           <ChipGroup
             label={t('totalCount.payment.direction')}
             options={PAYMENT_DIRECTIONS.map((value) => ({ value, label: t(`statement.direction.${value}`) }))}
             value={payment.direction}
             onChange={changeDirection}
           />
-        )}
+        </Field>
+      )}
+      <Field label={hasDirectionField ? t('totalCount.payment.method') : undefined}>
         <ChipGroup
           label={t('totalCount.payment.method')}
           options={PAYMENT_METHODS_BY_DIRECTION[payment.direction].map((value) => ({
@@ -69,7 +73,7 @@ export function PaymentEditor({
           value={payment.method}
           onChange={(method) => form.setValue(`payments.${index}.method`, method)}
         />
-      </View>
+      </Field>
       <View style={[styles.fields, !isCompact && styles.row]}>
         <View style={!isCompact && styles.column}>
           <FormAmountField

@@ -33,6 +33,7 @@ export const entries = {
   },
   breakdown: {
     description: 'Fault description',
+    descriptionExample: 'For example: coin acceptor jammed',
     repairNote: 'Repair note (optional)',
     statusLabel: 'Status',
     status: { open: 'Open', fixed: 'Fixed' },

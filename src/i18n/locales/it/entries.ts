@@ -35,6 +35,7 @@ export const entries: typeof english = {
   },
   breakdown: {
     description: 'Descrizione del guasto',
+    descriptionExample: 'Ad esempio: gettoniera inceppata',
     repairNote: 'Nota sulla riparazione (facoltativa)',
     statusLabel: 'Stato',
     status: { open: 'Aperto', fixed: 'Riparato' },
