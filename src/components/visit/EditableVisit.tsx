@@ -2,8 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isEditable } from '../../domain/visit/records';
+import type { Visit } from '../../domain/visit/types';
+import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
+import { useRootNavigation } from '../../navigation/types';
 import { findVisitDetail, type VisitDetail } from '../../services/visit/loading';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { StackScreen } from '../ui/Screen';
 import { ScreenBody } from '../ui/ScreenBody';
@@ -15,18 +19,28 @@ interface EditableVisitProps {
 
 /** Loads the visit of a screen that edits it. The office can void a rejected visit at any moment. */
 export function EditableVisit({ visitId, children }: EditableVisitProps) {
-  const { t } = useTranslation();
   const detail = useQuery(findVisitDetail, visitId);
   if (!detail) return null;
-  if (isEditable(detail.visit)) return children(detail);
+  return isEditable(detail.visit) ? children(detail) : <ReadOnlyVisit visit={detail.visit} />;
+}
+
+function ReadOnlyVisit({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const openReceipt = useAction(() => {
+    navigation.popToTop();
+    navigation.navigate('Receipt', { visitId: visit.id });
+  }).run;
 
   return (
-    <StackScreen title={detail.visit.snapshot.venue.name}>
-      <ScreenBody>
+    <StackScreen title={visit.snapshot.venue.name}>
+      <ScreenBody
+        footer={<Button label={t('visit.readOnly.showReceipt')} icon="receipt" onPress={openReceipt} />}
+      >
         <EmptyState
           icon="lock-closed"
-          title={t('errors.visit_not_editable')}
-          message={detail.visit.rejection?.reason ?? undefined}
+          title={t('visit.readOnly.title')}
+          message={visit.rejection?.reason ?? undefined}
         />
       </ScreenBody>
     </StackScreen>

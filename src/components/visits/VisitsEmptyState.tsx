@@ -8,7 +8,7 @@ import { getRouteSize } from '../../services/venues';
 import { DayReportLink } from '../dayReport/DayReportLink';
 import { SyncNowButton } from '../sync/SyncNowButton';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 
 /** Leads to the first step that is still missing: an account, venues, or a visit. */
 export function VisitsEmptyState() {
@@ -27,8 +27,16 @@ export function VisitsEmptyState() {
     );
   }
   if (venueCount === 0) {
+    const content: EmptyStateProps = lastError
+      ? {
+          icon: 'cloud-offline',
+          tone: 'warning',
+          title: t('sync.runFailed'),
+          message: t(`sync.error.${lastError}`),
+        }
+      : { ...heading, message: t('visits.empty.noVenues') };
     return (
-      <EmptyState {...heading} message={t(lastError ? `sync.error.${lastError}` : 'visits.empty.noVenues')}>
+      <EmptyState {...content}>
         <SyncNowButton size="medium" />
       </EmptyState>
     );

@@ -34,7 +34,7 @@ export function VenueDetailScreen({ route }: RootScreenProps<'VenueDetail'>) {
           <>
             <VenueTermsCard venue={venue} debtCents={debtCents} />
             <RecentNetsCard nets={venue.recentNets} />
-            <SectionHeader title={t('machine.count', { count: machines.length })} />
+            {machines.length > 0 && <SectionHeader title={t('machine.count', { count: machines.length })} />}
           </>
         }
         items={machines}

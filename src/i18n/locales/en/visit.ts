@@ -31,6 +31,7 @@ export const visit = {
     refused:
       'The office’s system could not accept these figures. Check them and close the visit again, or call the office.',
   },
+  readOnly: { title: 'This visit can no longer be changed', showReceipt: 'Show receipt' },
   changes: {
     appliedTitle: 'Changed since you started',
     dismiss: 'Got it',

@@ -33,6 +33,7 @@ export const visit: typeof english = {
     refused:
       'Il sistema dell’ufficio non ha accettato questi dati. Controllali e chiudi di nuovo la visita, oppure chiama l’ufficio.',
   },
+  readOnly: { title: 'Questa visita non si può più modificare', showReceipt: 'Mostra la ricevuta' },
   changes: {
     appliedTitle: 'Cambiato dall’inizio della visita',
     dismiss: 'Ho capito',
