@@ -39,10 +39,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     rowGap: spacing.md,
     columnGap: 2,
     marginHorizontal: -spacing.xs,
   },
-  action: { flexGrow: 1, minWidth: '18.5%', alignItems: 'center', gap: spacing.xs },
-  compactAction: { minWidth: '16.5%' },
+  action: { minWidth: '18.5%', alignItems: 'center', gap: spacing.xs },
+  compactAction: { flexGrow: 1, minWidth: '16.5%' },
 });

@@ -56,5 +56,5 @@ export function ReceiptActions({ receipt }: { receipt: Receipt }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, minWidth: '46%' },
 });

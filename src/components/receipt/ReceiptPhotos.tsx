@@ -7,6 +7,7 @@ import { getMachineCode } from '../../services/receipt/statementRows';
 import { spacing } from '../../theme';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { Banner } from '../ui/Banner';
+import { SectionHeader } from '../ui/SectionHeader';
 
 export function ReceiptPhotos({ receipt: { visit, submission } }: { receipt: Receipt }) {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function ReceiptPhotos({ receipt: { visit, submission } }: { receipt: Rec
 
   return (
     <>
+      <SectionHeader title={t('receipt.photos')} />
       <FlatList
         horizontal
         data={photos}

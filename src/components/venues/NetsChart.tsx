@@ -1,13 +1,14 @@
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { RECENT_NET_COUNT, type RecentNet } from '../../domain/venue';
+import type { RecentNet } from '../../domain/venue';
 import { useColors } from '../../hooks/useTheme';
 
 const PLOT_HEIGHT = 52;
 /** Also the padding above and below the plot, so that a net near zero stays visible. */
 const MIN_BAR_HEIGHT = 2;
-const BAR_WIDTH_PCT = 8.2;
-const BAR_STEP_PCT = (100 - BAR_WIDTH_PCT) / (RECENT_NET_COUNT - 1);
+const BAR_GAP_PCT = 2;
+/** Fewer bars leave the left of the plot empty, instead of becoming wider than they are high. */
+const MIN_COLUMN_COUNT = 6;
 const EARLIER_BAR_OPACITY = 0.45;
 
 /** One bar for each net, with the latest at the right edge. A loss extends below the zero line. */
@@ -18,6 +19,8 @@ export function NetsChart({ nets }: { nets: RecentNet[] }) {
   const minCents = Math.min(0, ...amountsCents);
   const scale = PLOT_HEIGHT / (maxCents - minCents);
   const zeroY = MIN_BAR_HEIGHT + maxCents * scale;
+  const columnCount = Math.max(nets.length, MIN_COLUMN_COUNT);
+  const columnWidthPct = (100 + BAR_GAP_PCT) / columnCount;
 
   return (
     <Svg width="100%" height={PLOT_HEIGHT + 2 * MIN_BAR_HEIGHT}>
@@ -27,9 +30,9 @@ export function NetsChart({ nets }: { nets: RecentNet[] }) {
         return (
           <Rect
             key={visitId}
-            x={`${(RECENT_NET_COUNT - nets.length + index) * BAR_STEP_PCT}%`}
+            x={`${(columnCount - nets.length + index) * columnWidthPct}%`}
             y={netCents < 0 ? zeroY : zeroY - height}
-            width={`${BAR_WIDTH_PCT}%`}
+            width={`${columnWidthPct - BAR_GAP_PCT}%`}
             height={height}
             rx={3}
             fill={netCents < 0 ? colors.danger : colors.primary}

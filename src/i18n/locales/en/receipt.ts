@@ -23,10 +23,11 @@ export const receipt = {
     reset: 'Meters reset: in / out ended at {{finalValues}} and restarted from {{initialValues}}',
   },
   signature: { collector: 'Collector’s signature', manager: 'Manager’s signature' },
+  photos: 'Photos',
   meterPhotos: 'Meter photos',
   expensePhoto: 'Expense {{amount}}',
-  lostPhotos_one: 'This photo could not be sent to the office: {{captions}}',
-  lostPhotos_other: 'These photos could not be sent to the office: {{captions}}',
+  lostPhotos_one: 'This photo could not be sent to the office:\n{{captions}}',
+  lostPhotos_other: 'These photos could not be sent to the office:\n{{captions}}',
   voided: {
     heading: 'Visit voided',
     title: 'Voided by the office',

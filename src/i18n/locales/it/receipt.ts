@@ -25,10 +25,11 @@ export const receipt: typeof english = {
     reset: 'Contatori azzerati: in / out chiusi a {{finalValues}} e ripartiti da {{initialValues}}',
   },
   signature: { collector: 'Firma dell’esattore', manager: 'Firma dell’esercente' },
+  photos: 'Foto',
   meterPhotos: 'Foto dei contatori',
   expensePhoto: 'Spesa {{amount}}',
-  lostPhotos_one: 'Non è stato possibile inviare all’ufficio questa foto: {{captions}}',
-  lostPhotos_other: 'Non è stato possibile inviare all’ufficio queste foto: {{captions}}',
+  lostPhotos_one: 'Non è stato possibile inviare all’ufficio questa foto:\n{{captions}}',
+  lostPhotos_other: 'Non è stato possibile inviare all’ufficio queste foto:\n{{captions}}',
   voided: {
     heading: 'Visita annullata',
     title: 'Annullata dall’ufficio',
