@@ -73,9 +73,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** `color` at 14% opacity. */
+/** `color` at 14% opacity. The light theme's warning is a brown that would fade to grey, so it tints with amber. */
 export function getTint(color: string): string {
-  return `${color}24`;
+  return `${color === LIGHT_COLORS.warning ? DARK_COLORS.warning : color}24`;
 }
 
 /** A surface filled with the tint of `color`, with a border at 45% opacity. */
