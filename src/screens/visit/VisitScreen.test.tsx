@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildMachine, buildVenue } from '../../../dev/testing/builders';
+import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
-import { pressButton, renderVisitScreen } from '../../../dev/testing/screens';
-import { createOpenVisit } from '../../../dev/testing/visits';
+import { pressButton, renderApp, renderVisitScreen } from '../../../dev/testing/screens';
+import { createClosedVisit, createOpenVisit } from '../../../dev/testing/visits';
+import { requestSync } from '../../services/sync/scheduler';
 
 test('a blocked Close visit leads to the unread machine', async () => {
   const { device, runtime } = await createOfflinePhone({
@@ -54,4 +56,19 @@ test('a visit to a venue with no machines says what to do', async () => {
   await renderVisitScreen(device);
 
   expect(screen.getByText(/^Install one with Movement/)).toBeVisible();
+});
+
+test('a visit that the office voids during its correction leads to its receipt', async () => {
+  const { device, runtime, office } = await createConnectedPhone();
+  const visitId = createClosedVisit(runtime);
+  await requestSync(runtime, 'manual');
+  await office.rejectVisit(visitId, { revision: 1, reason: 'Check the in meter' });
+  await renderApp(device);
+  await pressButton(/^Bar Centrale was rejected/);
+
+  await office.voidVisit(visitId, { revision: 1, reason: 'Wrong venue', keepCashEntries: false });
+  await act(async () => device.conditions.setState({ networkType: 'mobile' }));
+  await pressButton('Show receipt');
+
+  expect(screen.getByRole('heading', { name: 'Visit voided' })).toBeVisible();
 });
