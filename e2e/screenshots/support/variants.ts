@@ -5,7 +5,7 @@ export const LOCALES: Record<Language, string> = { en: 'en-GB', it: 'it-IT' };
 
 const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
-const DESKTOP = { width: 1440, height: 900 };
+const DESKTOP = { width: 1440, height: 1000 };
 
 /** Consecutive entries differ in one property, because each change renders every mounted screen again. */
 const APP_APPEARANCES = [
