@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { useAction } from './useAction';
 import { useDraftForm } from './useDraftForm';
 import { useFormatter } from './useFormatter';
+import { useOpeningGuard } from './useOpeningGuard';
 import { usePaymentLines } from './usePaymentLines';
 import { useRuntime } from './useRuntime';
 import { useSignature } from './useSignature';
@@ -27,6 +28,7 @@ import { dismissAppliedChanges } from '../services/visit/editing';
 export function useTotalCount(visit: Visit) {
   const runtime = useRuntime();
   const navigation = useRootNavigation();
+  const isScreenOpening = useOpeningGuard();
   const [isAskingAboutPayment, setIsAskingAboutPayment] = useState(false);
   const { form } = useDraftForm({
     visitId: visit.id,
@@ -69,6 +71,11 @@ export function useTotalCount(visit: Visit) {
     return form.handleSubmit(onValid, () => runtime.adapters.playHaptic('warning'))();
   }).run;
 
+  // Confirm is at the same position as the buttons that open this screen.
+  function confirmClose(): void {
+    if (!isScreenOpening()) void submitForm(closeUnlessUnpaid);
+  }
+
   return {
     form,
     statement,
@@ -79,7 +86,7 @@ export function useTotalCount(visit: Visit) {
     signature,
     requestSignature: () => submitForm(signature.startSigning),
     dismissChanges: useAction(() => dismissAppliedChanges(runtime, visit.id)).run,
-    confirmClose: () => submitForm(closeUnlessUnpaid),
+    confirmClose,
     isAskingAboutPayment,
     closeWithoutPayment: () => submitForm(closeAndOpenReceipt),
     cancelClose: () => setIsAskingAboutPayment(false),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMachine, buildVenue } from '../../../dev/testing/builders';
 import { createOfflinePhone } from '../../../dev/testing/phone';
@@ -15,6 +15,7 @@ async function renderServiceStopTotalCount() {
   await pressButton(/^Bar Centrale/);
   await pressButton('Service stop');
   await pressButton('Close visit');
+  return device;
 }
 
 /** Removes SL-001 and leaves SL-002. */
@@ -83,3 +84,21 @@ test('the Visits tab names a closed service stop', async () => {
 
   expect(screen.getByRole('button', { name: /^Bar Centrale, .* · Service stop/ })).toBeVisible();
 });
+
+test.each([
+  { delayMs: 150, expectedHeading: 'Total count' },
+  { delayMs: 600, expectedHeading: 'Service stop closed' },
+])(
+  'Confirm tapped $delayMs ms after Close visit shows $expectedHeading',
+  async ({ delayMs, expectedHeading }) => {
+    const { adapters } = await renderServiceStopTotalCount();
+    const startTimeMs = adapters.getCurrentTime().getTime();
+    adapters.getCurrentTime = () => new Date(startTimeMs);
+    fireEvent(screen.getByRole('heading', { name: 'Total count' }), 'willAppear');
+
+    adapters.getCurrentTime = () => new Date(startTimeMs + delayMs);
+    await pressButton('Confirm');
+
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeVisible();
+  },
+);
