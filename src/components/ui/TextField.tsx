@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useContext, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { MAX_FONT_SCALE } from './AppText';
 import { Field } from './Field';
@@ -23,6 +23,7 @@ export function TextField({
   leading,
   trailing,
   style,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -42,6 +43,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.primary}
+          // Android selects the text again at the next layout, so the second digit would replace the first.
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'android'}
           style={[styles.input, style]}
           onFocus={(event) => {
             setIsFocused(true);
