@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAction } from './useAction';
 import { useFormatContext } from './useFormatContext';
@@ -14,23 +14,35 @@ export function useReceiptSharing(receipt: Receipt) {
   const context = useFormatContext(receipt.visit.snapshot);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [activeFormat, setActiveFormat] = useState<ShareFormat | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
 
   // The dialog closes last: iOS cannot present the share sheet while a modal is being dismissed.
   const shareReceipt = useAction(async (format: ShareFormat) => {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     setActiveFormat(format);
     try {
-      await SHARE_FUNCTIONS[format](runtime, context, receipt);
+      // On iOS, sharing text can stay pending after the user cancels inside the chosen app.
+      await Promise.race([
+        SHARE_FUNCTIONS[format](runtime, context, receipt, signal),
+        new Promise((resolve) => signal.addEventListener('abort', resolve)),
+      ]);
     } finally {
       setActiveFormat(null);
       setIsDialogOpen(false);
     }
   }).run;
 
+  function closeDialog(): void {
+    controllerRef.current?.abort();
+    setIsDialogOpen(false);
+  }
+
   return {
     isDialogOpen,
     activeFormat,
     openDialog: () => setIsDialogOpen(true),
-    closeDialog: () => setIsDialogOpen(false),
+    closeDialog,
     shareReceipt,
   };
 }

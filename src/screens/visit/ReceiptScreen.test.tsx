@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createOfflinePhone } from '../../../dev/testing/phone';
 import { createTestPhoto } from '../../../dev/testing/photos';
-import { pressButton, renderApp } from '../../../dev/testing/screens';
+import { flushUpdates, pressButton, renderApp } from '../../../dev/testing/screens';
 import {
   closeTestVisit,
   createClosedVisit,
@@ -121,4 +121,35 @@ test('a failure to create the PDF is reported', async () => {
   await pressButton('Share as PDF');
 
   expect(screen.getByText(/nothing was lost/)).toBeVisible();
+});
+
+test('Cancel while the PDF is rendered opens no share sheet', async () => {
+  const { device } = await renderPaidReceipt();
+  const { printToPdf } = device.adapters.printing;
+  let finishRendering;
+  device.adapters.printing.printToPdf = (request) =>
+    new Promise((resolve) => {
+      finishRendering = () => resolve(printToPdf(request));
+    });
+  await pressButton('Share');
+  await pressButton('Share as PDF');
+
+  await pressButton('Cancel');
+  finishRendering();
+  await flushUpdates();
+
+  expect(device.sharedItems).toEqual([]);
+});
+
+test('sharing works again after a share sheet that never reports its result', async () => {
+  const { device } = await renderPaidReceipt();
+  device.adapters.sharing.shareText = () => new Promise(() => undefined);
+  await pressButton('Share');
+  await pressButton('Share as text');
+  await pressButton('Cancel');
+
+  await pressButton('Share');
+  await pressButton('Share as PDF');
+
+  expect(device.sharedItems).toHaveLength(1);
 });

@@ -18,10 +18,12 @@ export function shareReceiptText(
   return adapters.sharing.shareText(renderReceiptText(context, receipt), formatTitle(context, receipt));
 }
 
+/** Opens no share sheet if `signal` is aborted while the PDF is rendered. */
 export async function shareReceiptPdf(
   runtime: Runtime,
   context: FormatContext,
   receipt: Receipt,
+  signal?: AbortSignal,
 ): Promise<void> {
   const { printing, sharing } = runtime.adapters;
   const html = renderReceiptHtml(context, receipt, await embedMeterPhotos(runtime, context, receipt));
@@ -30,7 +32,7 @@ export async function shareReceiptPdf(
     fileName: formatFileName(context, receipt),
     page: A4_PAGE,
   });
-  await sharing.sharePdf(fileUri, formatTitle(context, receipt));
+  if (!signal?.aborted) await sharing.sharePdf(fileUri, formatTitle(context, receipt));
 }
 
 function formatTitle({ t }: FormatContext, { submission }: Receipt): string {
