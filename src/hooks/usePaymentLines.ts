@@ -33,7 +33,10 @@ export function usePaymentLines(visit: Visit, form: ClosingForm) {
     return { paymentId: adapters.createUuid(), method: 'cash', direction, amount, reference: '' };
   }
 
+  // A second empty line would only block Confirm, so a double tap adds one.
   function addEmptyPayment(): void {
+    const emptyIndex = form.getValues('payments').findIndex(({ amount }) => amount === '');
+    if (emptyIndex >= 0) return form.setFocus(`payments.${emptyIndex}.amount`);
     const payment = createCashPayment(calculateCurrentTotals(), '');
     append(payment, { focusName: `payments.${fields.length}.amount` });
     expandPayment(payment.paymentId);

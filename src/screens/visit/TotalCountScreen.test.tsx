@@ -140,6 +140,14 @@ describe('payments', () => {
     expect(screen.getByLabelText('Collected €400.00')).toBeVisible();
   });
 
+  test('a double tap on Add payment adds one line', async () => {
+    await renderTotalCount();
+
+    await doublePressButton('Add payment');
+
+    expect(screen.getAllByLabelText('Amount')).toHaveLength(1);
+  });
+
   test('a venue in credit can be paid', async () => {
     const { getSubmission } = await renderTotalCount({ venue: { residualDebtCents: -50000 } });
 
