@@ -19,6 +19,7 @@ const SECTIONS = [
       { name: 'identity', icon: 'person', tone: 'primary' },
       { name: 'deviceId', icon: 'phone-portrait', tone: 'secondary' },
       { name: 'photos', icon: 'camera', tone: 'warning' },
+      { name: 'signature', icon: 'create', tone: 'accent' },
     ],
   },
   {

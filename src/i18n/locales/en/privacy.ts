@@ -19,6 +19,10 @@ export const privacy = {
     title: 'Photos',
     text: 'The ones you take of meters and expenses, as proof of what you entered. The app cannot see your gallery.',
   },
+  signature: {
+    title: 'Manager’s signature',
+    text: 'Only if the manager signs on the screen. It is stored with the visit and printed on its receipt.',
+  },
   phone: {
     title: 'On this phone',
     text: 'Visits stay here, also after you sign out. Their photos are deleted once the office has had them for 90 days.',

@@ -8,7 +8,7 @@ export const privacy: typeof english = {
   section: { recorded: 'Che cosa e perché', storage: 'Dove viene conservato' },
   location: {
     title: 'Posizione',
-    text: 'Letta una volta all’inizio della visita, per mostrare che si è svolta nel locale. Non viene mai seguita tra una visita e l’altra. Se la neghi, la visita inizia senza.',
+    text: 'Rilevata una volta all’inizio della visita, per mostrare che si è svolta nel locale. Non viene mai tracciata tra una visita e l’altra. Se neghi il permesso, la visita inizia comunque.',
   },
   identity: {
     title: 'Il tuo nome',
@@ -21,6 +21,10 @@ export const privacy: typeof english = {
   photos: {
     title: 'Foto',
     text: 'Quelle che scatti a contatori e spese, a prova di quanto hai inserito. L’app non vede la tua galleria.',
+  },
+  signature: {
+    title: 'Firma dell’esercente',
+    text: 'Solo se l’esercente firma sullo schermo. Viene salvata con la visita e stampata sulla ricevuta.',
   },
   phone: {
     title: 'Su questo telefono',
