@@ -12,7 +12,7 @@ export const common: typeof english = {
   clearSearch: 'Cancella ricerca',
   noResults: {
     title: 'Nessun risultato',
-    message: 'Niente corrisponde a “{{query}}”. Controlla come è scritto.',
+    message: 'Nessuna corrispondenza per “{{query}}”. Controlla il testo.',
   },
   noteOptional: 'Nota (facoltativa)',
   loading: 'Caricamento',

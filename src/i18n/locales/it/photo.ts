@@ -7,7 +7,7 @@ export const photo: typeof english = {
   zoomHint: 'Allarga le dita o tocca due volte per ingrandire',
   retake: 'Rifai la foto',
   remove: 'Rimuovi la foto',
-  denied: { title: 'Consenti la fotocamera nelle impostazioni', message: 'La foto è facoltativa' },
+  denied: { title: 'Abilita la fotocamera nelle impostazioni', message: 'La foto è facoltativa' },
   camera: {
     shutter: 'Scatta la foto',
     torch: 'Torcia',

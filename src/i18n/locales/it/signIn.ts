@@ -16,7 +16,7 @@ export const signIn: typeof english = {
     current: 'Ufficio: {{address}}',
     change: 'Cambia',
   },
-  noConnection: 'Nessuna connessione – serve per accedere',
+  noConnection: 'Nessuna connessione – per accedere serve la rete',
   noConnectionWithSession: 'Nessuna connessione – l’ultimo utente può continuare offline',
   notice: {
     invalid_credentials: 'Credenziali errate',

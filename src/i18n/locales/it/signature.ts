@@ -1,7 +1,7 @@
 import type { signature as english } from '../en/signature';
 
 export const signature: typeof english = {
-  status: { unsigned: 'Facoltativa', signed: 'Firmato', cleared: 'Cancellata. Tocca per firmare di nuovo' },
+  status: { unsigned: 'Facoltativa', signed: 'Acquisita', cleared: 'Cancellata. Tocca per firmare di nuovo' },
   pad: 'Riquadro per la firma',
   signHere: 'Firma qui per accettare il conteggio',
   clear: 'Cancella',

@@ -46,7 +46,7 @@ export const sync: typeof english = {
     timeout: 'L’ufficio non ha risposto in tempo.',
     invalid_response: 'La risposta non arriva dall’ufficio. Forse questo WiFi richiede un accesso.',
     conflict: 'L’ufficio ha un’altra versione di questa visita. Chiama e chiedi di respingerla.',
-    refused: 'L’ufficio ha rifiutato la richiesta. Se succede ancora, chiamalo.',
+    refused: 'L’ufficio ha rifiutato la richiesta. Se succede ancora, telefona in sede.',
     server_error: 'Il gestionale dell’ufficio ha un problema.',
     phone_error: 'Il telefono non ha potuto salvare l’esito. Controlla che abbia spazio libero.',
   },
