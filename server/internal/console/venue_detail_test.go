@@ -81,6 +81,7 @@ func TestStatementOfDayRangeHasThatRangesBalances(t *testing.T) {
 	require.Equal(t, days[1].Format("Statement from 2 Jan 2006 to 2 Jan 2006"), result.getText("#statement h2"))
 	require.Equal(t, []string{"Debt raised by the office Opening balance €20.00 €21.00"}, result.listUndatedRows("#statement"))
 	require.Equal(t, "Balance brought forward €1.00", result.getText("#statement tfoot"))
+	require.Contains(t, result.getText(".letterhead"), "Printed")
 }
 
 func TestStatementOfDayRangeWithoutEntriesStatesTheBalance(t *testing.T) {

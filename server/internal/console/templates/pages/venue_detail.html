@@ -110,7 +110,7 @@
       {{with .Company.Name}}<strong>{{.}}</strong>{{end}}
       {{with .Company.Address}}<span>{{.}}</span>{{end}}
       {{with .Company.TaxID}}<span>{{t "field.taxId"}} {{.}}</span>{{end}}
-      <span>{{t "statement.printedAt" "Time" (formatDateTime .Now)}}</span>
+      <span>{{t "reports.printedAt" "Time" (formatDateTime .Now)}}</span>
     </p>
     {{if or .Statement.Rows .HasDayRange}}<div class="actions">{{template "printButton"}}</div>{{end}}
   </header>
