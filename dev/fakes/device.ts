@@ -75,6 +75,7 @@ export async function createFakeDevice({ fetch: sendRequest = fetch, ...override
     logError: console.error,
     defaultApiUrl: '',
     allowsHttp: true,
+    allowsBackup: true,
     ...overrides,
   };
   const scanBarcode = (text: string) => scanListeners.forEach((listener) => listener(text));

@@ -166,4 +166,6 @@ export interface Adapters {
   defaultApiUrl: string;
   /** False in a release build. */
   allowsHttp: boolean;
+  /** Whether the system can copy the app's storage, except `secureStorage`, to another phone. */
+  allowsBackup: boolean;
 }

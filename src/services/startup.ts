@@ -1,11 +1,11 @@
-import type { Adapters, Database } from '../adapters/types';
+import type { Adapters } from '../adapters/types';
 import { prepareDatabase } from '../db/database';
-import { getMetadata, setMetadata } from '../db/repositories/metadataRepository';
 import { createAuthStore } from '../store/authStore';
 import { createCommitStore } from '../store/commitStore';
 import { createSettingsStore } from '../store/settingsStore';
 import { createSyncStore } from '../store/syncStore';
 import { restoreSession } from './auth/session';
+import { loadDeviceId } from './deviceId';
 import type { Runtime } from './runtime';
 import { loadSettings } from './settings';
 
@@ -33,7 +33,7 @@ export async function createRuntime(adapters: Adapters): Promise<Runtime> {
   const runtime: Runtime = {
     adapters,
     db,
-    deviceId: getOrCreateDeviceId(db, adapters),
+    deviceId: await loadDeviceId(db, adapters),
     authStore: createAuthStore(),
     commitStore: createCommitStore(),
     settingsStore: createSettingsStore(await loadSettings(adapters)),
@@ -41,14 +41,4 @@ export async function createRuntime(adapters: Adapters): Promise<Runtime> {
   };
   await restoreSession(runtime);
   return runtime;
-}
-
-// The id is in the same database as the receipt counter, so a counter that restarts gets a new series.
-function getOrCreateDeviceId(db: Database, adapters: Adapters): string {
-  const storedId = getMetadata(db, 'deviceId');
-  if (storedId) return storedId;
-
-  const deviceId = adapters.createUuid();
-  setMetadata(db, 'deviceId', deviceId);
-  return deviceId;
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { openDatabaseSync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import { startTimer } from '../timer';
 import type { Adapters } from '../types';
@@ -48,5 +49,6 @@ export function createExpoAdapters(): Adapters {
     logError: console.error,
     defaultApiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
     allowsHttp: __DEV__,
+    allowsBackup: Platform.OS === 'ios', // app.json turns Android's backup off.
   };
 }

@@ -10,7 +10,7 @@ export interface SyncCursor {
 }
 
 interface Metadata {
-  deviceId: string;
+  device: { id: string; hasSecureCopy: boolean };
   /** The company that the stored venues and machines belong to. */
   company: Company;
   masterCursor: SyncCursor;
