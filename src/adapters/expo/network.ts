@@ -17,7 +17,8 @@ export const network: NetworkAdapter = {
 };
 
 // isInternetReachable is ignored: Android reports false on an office LAN that has no internet access.
-function convertNetworkState({ isConnected, type }: NetworkState): NetworkType {
-  if (!isConnected) return 'none';
+// So is isConnected: Android reports false for a connection of type UNKNOWN, such as USB tethering.
+function convertNetworkState({ type }: NetworkState): NetworkType {
+  if (type === NetworkStateType.NONE) return 'none';
   return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET ? 'wifi' : 'mobile';
 }
