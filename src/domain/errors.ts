@@ -7,6 +7,7 @@ export type RuleErrorCode =
   | 'visit_not_editable'
   | 'visit_has_unread_machines'
   | 'visit_figures_changed'
+  | 'visit_too_large'
   | 'day_report_figures_changed'
   | 'adjustment_reason_required'
   | 'record_limit_exceeded';

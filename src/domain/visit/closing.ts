@@ -1,4 +1,5 @@
 import { RuleError } from '../errors';
+import { MAX_SUBMISSION_BYTES } from '../limits';
 import { calculateTotals, type SettlementInput } from '../settlement';
 import type { VisitSubmission } from '../types';
 import { buildReading, listUnreadMachines, listVisitMachines } from './machines';
@@ -50,7 +51,7 @@ export function buildSubmission(
     );
   }
 
-  return {
+  const submission: VisitSubmission = {
     id: visit.id,
     kind: visit.kind,
     venueId: visit.venueId,
@@ -63,6 +64,15 @@ export function buildSubmission(
     movements: visit.records.movements,
     totals,
   };
+  assertSubmissionSize(submission);
+  return submission;
+}
+
+function assertSubmissionSize(submission: VisitSubmission): void {
+  const { byteLength } = new TextEncoder().encode(JSON.stringify(submission));
+  if (byteLength > MAX_SUBMISSION_BYTES) {
+    throw new RuleError('visit_too_large', `byteLength=${byteLength} exceeds ${MAX_SUBMISSION_BYTES}`);
+  }
 }
 
 export function formatReceiptNumber(series: string, sequence: number): string {

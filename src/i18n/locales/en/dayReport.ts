@@ -6,7 +6,7 @@ export const dayReport = {
   openingFloatHint: 'The cash that you set out with.',
   openVisits_one: '{{count}} visit is still open. Its cash is counted only once you close it.',
   openVisits_other: '{{count}} visits are still open. Their cash is counted only once you close them.',
-  entryLimit: 'A day report holds up to 1,000 visits. Any later ones go in the next.',
+  entryLimit: 'A day report holds up to 500 visits. Any later ones go in the next.',
   section: { cash: 'Cash', nonCash: 'Other payments', count: 'Your count', office: 'The office’s count' },
   flow: {
     cashCents: 'Cash from venues',

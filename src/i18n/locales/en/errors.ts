@@ -9,6 +9,7 @@ export const errors = {
   visit_not_editable: 'This visit can no longer be changed.',
   visit_has_unread_machines: 'Some machines still need a reading.',
   visit_figures_changed: 'The office just changed this venue. Check the new figures, then confirm again.',
+  visit_too_large: 'This visit is too large to send. Shorten its notes, then confirm again.',
   day_report_figures_changed:
     'The office just changed one of these visits. Check the new figures, then hand over.',
   adjustment_reason_required: 'Give a reason for changing the residual debt.',

@@ -10,7 +10,7 @@ export const dayReport: typeof english = {
     '{{count}} visita è ancora aperta. I suoi contanti entrano nel conto solo quando la chiudi.',
   openVisits_other:
     '{{count}} visite sono ancora aperte. I loro contanti entrano nel conto solo quando le chiudi.',
-  entryLimit: 'Un rendiconto contiene al massimo 1.000 visite. Le altre passano al successivo.',
+  entryLimit: 'Un rendiconto contiene al massimo 500 visite. Le altre passano al successivo.',
   section: {
     cash: 'Contanti',
     nonCash: 'Altri pagamenti',

@@ -12,6 +12,7 @@ export const errors: typeof english = {
   visit_has_unread_machines: 'Alcuni apparecchi sono ancora da leggere.',
   visit_figures_changed:
     'L’ufficio ha appena modificato questo locale. Controlla i nuovi importi e conferma di nuovo.',
+  visit_too_large: 'Questa visita è troppo grande per l’invio. Accorcia le note e conferma di nuovo.',
   day_report_figures_changed:
     'L’ufficio ha appena modificato una di queste visite. Controlla i nuovi importi, poi consegna.',
   adjustment_reason_required: 'Indica il motivo della modifica al debito residuo.',
