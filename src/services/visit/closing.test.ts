@@ -114,3 +114,17 @@ test('a correction is the next revision, with the same receipt number and closed
 
   expect(getStoredVisit(runtime, visitId).submission).toMatchObject({ revision: 2, receiptNumber, closedAt });
 });
+
+test('full storage leaves the visit open, and it takes the first receipt number once there is space', async () => {
+  const { runtime } = await createOfflinePhone();
+  const visitId = createOpenVisit(runtime, { note: 'a'.repeat(2000) });
+  const openVisit = getStoredVisit(runtime, visitId);
+  runtime.db.execSync('PRAGMA max_page_count = 1'); // SQLite raises it to the current size.
+
+  expect(() => closeTestVisit(runtime, visitId)).toThrow();
+  expect(getStoredVisit(runtime, visitId)).toEqual(openVisit);
+
+  runtime.db.execSync('PRAGMA max_page_count = 10000');
+  closeTestVisit(runtime, visitId);
+  expect(getStoredVisit(runtime, visitId).submission.receiptNumber).toBe('07-000001');
+});
