@@ -17,6 +17,10 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
+export function createTestDatabaseName(): string {
+  return `tallyroute_test_${crypto.randomUUID().replaceAll('-', '')}`;
+}
+
 export async function hasDatabase(name: string): Promise<boolean> {
   const { rowCount } = await executeStatement('SELECT FROM pg_database WHERE datname = $1', [name]);
   return rowCount === 1;
@@ -26,12 +30,30 @@ export async function createDatabase(name: string): Promise<void> {
   await executeStatement(`CREATE DATABASE ${escapeIdentifier(name)}`);
 }
 
+/** `sourceName` must have no connections. */
+export async function copyDatabase(sourceName: string, name: string): Promise<void> {
+  await executeStatement(
+    `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE ${escapeIdentifier(sourceName)}`,
+  );
+}
+
 export async function dropDatabase(name: string): Promise<void> {
   await executeStatement(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`);
 }
 
 export async function renameDatabase(name: string, newName: string): Promise<void> {
   await executeStatement(`ALTER DATABASE ${escapeIdentifier(name)} RENAME TO ${escapeIdentifier(newName)}`);
+}
+
+/** Runs `statement` on its own connection to database `name`. */
+export async function queryDatabase<Row>(name: string, statement: string): Promise<Row[]> {
+  const client = new Client(getDatabaseUrl(name));
+  await client.connect();
+  try {
+    return (await client.query(statement)).rows as Row[];
+  } finally {
+    await client.end();
+  }
 }
 
 function getAdminUrl(): string {

@@ -4,7 +4,7 @@ import { copyFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { createDatabase, dropDatabase, getDatabaseUrl } from './database';
+import { createDatabase, createTestDatabaseName, dropDatabase, getDatabaseUrl } from './database';
 import type { ListenOptions, RunningServer } from '../api-client/types';
 import { PROJECT_DIRECTORY, startProcess, stopProcess, waitForSuccess } from '../childProcess';
 import { OFFICE_USER } from '../seed/users';
@@ -32,12 +32,14 @@ interface GoServerOptions extends ListenOptions, BinaryOptions {
 const binaryPathsByPackage = new Map<string, Promise<string>>();
 
 /** Starts the Go server on a new database that has only OFFICE_USER. `stop` drops the database. */
-export async function startTestServer(options: GoServerOptions = {}): Promise<RunningServer> {
-  const databaseName = `tallyroute_test_${crypto.randomUUID().replaceAll('-', '')}`;
+export async function startTestServer(
+  options: GoServerOptions = {},
+): Promise<RunningServer & { databaseName: string }> {
+  const databaseName = createTestDatabaseName();
   try {
     await initializeDatabase(databaseName, options.binaryPath);
     const server = await startGoServer(databaseName, options);
-    return { ...server, stop: () => server.stop().then(() => dropDatabase(databaseName)) };
+    return { ...server, databaseName, stop: () => server.stop().then(() => dropDatabase(databaseName)) };
   } catch (error) {
     await dropDatabase(databaseName);
     throw error;

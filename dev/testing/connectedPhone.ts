@@ -5,7 +5,7 @@ import { signIn } from '../../src/services/auth/signIn';
 import type { Runtime } from '../../src/services/runtime';
 import { createRuntime } from '../../src/services/startup';
 import { requestSync } from '../../src/services/sync/scheduler';
-import { createFakeDevice } from '../fakes/device';
+import { createFakeDevice, type FakeDevice } from '../fakes/device';
 import { COLLECTOR_USER } from '../seed/users';
 
 /** A phone with empty storage whose default office is a fake server. By default it has V001 and M001. */
@@ -21,11 +21,17 @@ export async function createFreshInstall(rows: MasterRows = {}) {
  */
 export async function createConnectedPhone(rows: MasterRows = {}) {
   const { server, office, device } = await createFreshInstall(rows);
-  const runtime = await createRuntime(device.adapters);
-  await signInTestUser(runtime);
-  await requestSync(runtime, 'signIn');
+  const runtime = await createSyncedRuntime(device);
   server.requests.length = 0;
   return { server, office, device, runtime };
+}
+
+/** Starts the app, signs in at the device's default office and syncs once. */
+export async function createSyncedRuntime({ adapters }: FakeDevice): Promise<Runtime> {
+  const runtime = await createRuntime(adapters);
+  await signInTestUser(runtime);
+  await requestSync(runtime, 'signIn');
+  return runtime;
 }
 
 /** Throws unless the sign-in succeeds. */

@@ -15,7 +15,8 @@ export function calculateCollectedAmounts(visit: ModelVisit): { cashCents: numbe
     amounts[amountName] += direction === 'toVenue' ? -amountCents : amountCents;
   }
   for (const { type, fundingSource, amountCents } of cashOps) {
-    if (type === 'loan' || type === 'expense' || fundingSource === 'operator') amounts.cashCents -= amountCents;
+    if (type === 'loan' || type === 'expense' || fundingSource === 'operator')
+      amounts.cashCents -= amountCents;
   }
   return amounts;
 }

@@ -1,4 +1,11 @@
-import type { HistoryPosition, ModelCorrection, ModelHandOver, ModelRevision, ModelVisit, TypedRecords } from './types';
+import type {
+  HistoryPosition,
+  ModelCorrection,
+  ModelHandOver,
+  ModelRevision,
+  ModelVisit,
+  TypedRecords,
+} from './types';
 import type { VisitKind } from '../../../src/domain/types';
 
 export interface SubmissionKey {
@@ -62,7 +69,8 @@ export class Model {
   recordHandOver(handOver: ModelHandOver, phoneName: string): void {
     this.handOvers.push(handOver);
     for (const visit of this.visits.values()) {
-      if (visit.phoneName === phoneName && visit.username === handOver.username) visit.handOverId ??= handOver.id;
+      if (visit.phoneName === phoneName && visit.username === handOver.username)
+        visit.handOverId ??= handOver.id;
     }
   }
 
