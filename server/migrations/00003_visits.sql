@@ -175,12 +175,14 @@ CREATE TABLE flags (
 CREATE INDEX flags_visit_id ON flags (visit_id);
 CREATE INDEX flags_unreviewed ON flags (visit_id) WHERE reviewed_at IS NULL;
 
--- visit_id, revision, venue_id and receipt_number are copied from the body where it has them,
--- and need not match any row.
+-- day_report_id, visit_id, revision, venue_id and receipt_number are copied from the body where it
+-- has them, and need not match any row.
 CREATE TABLE failed_submissions (
     id                bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     user_id           uuid        NOT NULL REFERENCES users,
     device_id         text,
+    kind              text        NOT NULL CHECK (kind IN ('visit', 'dayReport')),
+    day_report_id     uuid,
     visit_id          uuid,
     revision          integer,
     venue_id          text        NOT NULL,

@@ -47,11 +47,11 @@ func (h *handler) confirmDayReport(r *request, report domain.DayReportDetail) er
 }
 
 func renderDayReport(r *request, report domain.DayReportDetail, f *form) error {
-	return r.renderPage(f.getStatus(), "day_report_detail", dayReportView{report, buildComparisonLines(report), f})
+	return r.renderPage(f.getStatus(), "day_report_detail", dayReportView{report, buildComparisonLines(report.DayReport, report.OfficeTotals), f})
 }
 
-func buildComparisonLines(report domain.DayReportDetail) []comparisonLine {
-	collector, office := report.Totals, report.OfficeTotals
+func buildComparisonLines(report domain.DayReport, office domain.CashFlows) []comparisonLine {
+	collector := report.Totals
 	return []comparisonLine{
 		{"openingFloat", report.OpeningFloatCents, report.OpeningFloatCents},
 		{"cash", collector.CashCents, office.CashCents},
@@ -60,11 +60,26 @@ func buildComparisonLines(report domain.DayReportDetail) []comparisonLine {
 		{"loans", -collector.LoansCents, -office.LoansCents},
 		{"operatorRefills", -collector.OperatorRefillsCents, -office.OperatorRefillsCents},
 		{"expenses", -collector.ExpensesCents, -office.ExpensesCents},
-		{"cashInHand", report.CashInHandCents, report.OfficeCashInHandCents},
+		{"cashInHand", report.CashInHandCents, report.CalculateCashInHandCents(office)},
 		{"cheques", collector.ChequeCents, office.ChequeCents},
 		{"transfers", collector.TransferCents, office.TransferCents},
 		{"nonCashToVenues", -collector.NonCashToVenuesCents, -office.NonCashToVenuesCents},
 	}
+}
+
+// listDayReportValues returns a report's figures, and the net cash of each entry.
+func listDayReportValues(l *locale.Locale, report domain.DayReport) labeledValues {
+	var values labeledValues
+	values.addValue(l.Translate("dayReports.handedOver"), l.FormatDateTime(report.HandedOverAt))
+	for _, line := range buildComparisonLines(report, domain.CashFlows{}) {
+		values.addValue(l.Translate("cashFlow."+line.Name), l.FormatMoney(line.CollectorCents))
+	}
+	values.addValue(l.Translate("dayReports.counted"), l.FormatMoney(report.CountedCashCents))
+	values.addValue(l.Translate("field.note"), report.Note)
+	for _, entry := range report.Entries {
+		values.addValue(joinTexts(entry.ReceiptNumber, entry.VenueName), l.FormatMoney(entry.Flows.GetNetCashCents()))
+	}
+	return values
 }
 
 // formatConfirmation leaves empty what the office has yet to count, so that nothing is confirmed by default.

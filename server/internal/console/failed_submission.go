@@ -21,7 +21,7 @@ type failedSubmissionListView struct {
 	IsResolved bool
 }
 
-// failedSubmissionView has no Values for an undecodable body. Differences are from the stored visit.
+// failedSubmissionView has no Values for an undecodable body. Differences are from the stored record.
 type failedSubmissionView struct {
 	domain.FailedSubmissionDetail
 	AdviceID        string
@@ -59,6 +59,12 @@ func (h *handler) showFailedSubmission(r *request) error {
 		view.Values = formatter.listValues(*failure.Submitted)
 		if failure.Stored != nil {
 			view.Differences = formatter.diffVisits(failure.Stored.Visit, *failure.Submitted)
+		}
+	}
+	if failure.SubmittedDayReport != nil {
+		view.Values = listDayReportValues(r.locale, *failure.SubmittedDayReport)
+		if failure.StoredDayReport != nil {
+			view.Differences = diffValues(listDayReportValues(r.locale, failure.StoredDayReport.DayReport), view.Values)
 		}
 	}
 	return r.renderPage(http.StatusOK, "failed_submission_detail", view)

@@ -89,6 +89,32 @@ func TestMalformedBodyIsShownAsItArrived(t *testing.T) {
 	}
 }
 
+func TestRefusedDayReportNeedsAttentionAndShowsItsFigures(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	report := server.Collector.NewDayReport(apitest.NewCashEntry(server.Collector.NewVisit("V001").Build(), 30_000))
+	report.CashInHandCents = 31_000
+	server.Collector.Post("/day-reports", report).RequireStatus(http.StatusUnprocessableEntity)
+
+	detail := office.openPage(failedSubmissionsPath).followLink("Day report with invalid figures")
+
+	require.Contains(t, office.openPage("/console/overview").getText("main"), "A day report from collector was not stored")
+	require.Regexp(t, `Cash in hand €310\.00.*Collector’s count €300\.00.*Bar Centrale €300\.00`, detail.getText("#submitted"))
+}
+
+func TestDayReportConflictShowsDifferencesFromStoredReport(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	_, report := submitShortDayReport(server)
+	report.CountedCashCents = 29_000
+	server.Collector.Post("/day-reports", report).RequireStatus(http.StatusConflict)
+
+	detail := office.openPage(failedSubmissionsPath).followLink("Two versions of one day report")
+
+	require.Equal(t, []string{"Collector’s count €280.00 €290.00"}, detail.listTexts("#differences tbody tr"))
+	require.Contains(t, detail.followLink("Open the stored day report").getText(".stats"), "€280.00")
+}
+
 // openCashConflict sends one revision twice with different payments, and opens the failed submission.
 func openCashConflict(t *testing.T, storedCashCents, refusedCashCents int64) (*apitest.Server, page) {
 	t.Helper()

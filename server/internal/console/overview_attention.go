@@ -55,7 +55,7 @@ func summarizeList[Row any](l *locale.Locale, list domain.Page[Row], listPath st
 func (f attentionFormatter) describeFailure(failure domain.FailedSubmissionRow) attentionItem {
 	return attentionItem{
 		Icon: "alert", Tone: "danger", ActionID: "attention.review", Path: failedSubmissionsPath + "/" + strconv.FormatInt(failure.ID, 10),
-		Title:  f.locale.Translate("attention.failure", "Name", failure.CollectorName),
+		Title:  f.locale.Translate("attention.failure."+string(failure.Kind), "Name", failure.CollectorName),
 		Detail: joinTexts(f.locale.Translate("failure."+failure.ClassifyCause()), failure.VenueName),
 	}
 }

@@ -105,11 +105,16 @@ func (report DayReport) Validate() error {
 		return FieldErrorf(CodeTotalsMismatch, "totals", RuleInvalid,
 			"totals=%+v differs from the sum of the entries %+v", report.Totals, totals)
 	}
-	if expectedCents := report.OpeningFloatCents + totals.GetNetCashCents(); report.CashInHandCents != expectedCents {
+	if expectedCents := report.CalculateCashInHandCents(totals); report.CashInHandCents != expectedCents {
 		return FieldErrorf(CodeTotalsMismatch, "cashInHandCents", RuleInvalid,
 			"cashInHandCents=%d differs from the calculated value %d", report.CashInHandCents, expectedCents)
 	}
 	return nil
+}
+
+// CalculateCashInHandCents adds the net cash of totals to the opening float.
+func (report DayReport) CalculateCashInHandCents(totals CashFlows) int64 {
+	return report.OpeningFloatCents + totals.GetNetCashCents()
 }
 
 // ValidateResubmission requires a normalized report with the id of a stored one to equal it.

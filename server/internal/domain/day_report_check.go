@@ -53,7 +53,7 @@ func CheckDayReport(report StoredDayReport, visits VisitCashFlows) DayReportDeta
 		detail.Checks[index] = visits.checkEntry(report.UserID, entry)
 		detail.OfficeTotals = detail.OfficeTotals.Add(detail.Checks[index].OfficeFlows)
 	}
-	detail.OfficeCashInHandCents = report.OpeningFloatCents + detail.OfficeTotals.GetNetCashCents()
+	detail.OfficeCashInHandCents = report.CalculateCashInHandCents(detail.OfficeTotals)
 	return detail
 }
 

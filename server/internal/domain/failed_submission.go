@@ -8,12 +8,23 @@ import (
 	"github.com/google/uuid"
 )
 
-// FailedSubmission keeps the body of a visit that the server did not store, for the office to see.
-// VisitID, Revision, VenueID and ReceiptNumber are zero where the body has no usable value.
+// SubmissionKind is the type of record that a request's body should hold.
+type SubmissionKind string
+
+// The submission kinds.
+const (
+	SubmissionVisit     SubmissionKind = "visit"
+	SubmissionDayReport SubmissionKind = "dayReport"
+)
+
+// FailedSubmission keeps the body of a visit or day report that the server did not store, for the office to see.
+// DayReportID, VisitID, Revision, VenueID and ReceiptNumber are zero where the body has no usable value.
 type FailedSubmission struct {
 	ID              int64 `gorm:"->"`
 	UserID          uuid.UUID
 	DeviceID        *string
+	Kind            SubmissionKind
+	DayReportID     *uuid.UUID
 	VisitID         *uuid.UUID
 	Revision        *int32
 	VenueID         string
@@ -30,13 +41,13 @@ type FailedSubmission struct {
 }
 
 // NewFailedSubmission describes the first attempt at a body that cause refused.
-func NewFailedSubmission(actor Actor, body []byte, cause error, receivedAt time.Time) FailedSubmission {
+func NewFailedSubmission(actor Actor, kind SubmissionKind, body []byte, cause error, receivedAt time.Time) FailedSubmission {
 	members := decodeJSONOrZero[map[string]json.RawMessage](body)
 	bodyHash := sha256.Sum256(body)
 	failure := FailedSubmission{
 		UserID:          actor.UserID,
 		DeviceID:        actor.DeviceID,
-		VisitID:         decodeJSONOrZero[*uuid.UUID](members["id"]),
+		Kind:            kind,
 		Revision:        decodeJSONOrZero[*int32](members["revision"]),
 		VenueID:         SanitizeText(decodeJSONOrZero[string](members["venueId"])),
 		ReceiptNumber:   SanitizeText(decodeJSONOrZero[string](members["receiptNumber"])),
@@ -48,15 +59,21 @@ func NewFailedSubmission(actor Actor, body []byte, cause error, receivedAt time.
 		FirstReceivedAt: receivedAt,
 		LastReceivedAt:  receivedAt,
 	}
+	if id := decodeJSONOrZero[*uuid.UUID](members["id"]); kind == SubmissionDayReport {
+		failure.DayReportID = id
+	} else {
+		failure.VisitID = id
+	}
 	if fields := GetFieldErrors(cause); len(fields) > 0 {
 		failure.Field = fields[0].Field
 	}
 	return failure
 }
 
-// IsContentError reports whether err refuses a visit for an invalid field or a revision conflict.
+// IsContentError reports whether err refuses a submission for an invalid field or a conflict with a stored record.
 func IsContentError(err error) bool {
-	return len(GetFieldErrors(err)) > 0 || GetErrorCode(err) == CodeRevisionConflict
+	code := GetErrorCode(err)
+	return len(GetFieldErrors(err)) > 0 || code == CodeRevisionConflict || code == CodeAlreadyExists
 }
 
 func decodeJSONOrZero[T any](encoded []byte) T {

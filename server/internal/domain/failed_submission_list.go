@@ -20,23 +20,35 @@ type FailedSubmissionRow struct {
 	VenueName     string
 }
 
-// FailedSubmissionDetail is a failed submission with the visits to compare.
-// Submitted is nil when the body does not decode, and Stored when no visit has its id.
+// FailedSubmissionDetail is a failed submission with the two visits or the two day reports to compare.
+// The submitted one is nil when the body does not decode, and the stored one when no record has its id.
 type FailedSubmissionDetail struct {
 	FailedSubmissionRow
 	Submitted *Visit
 	Stored    *StoredVisit
 	Names     DisplayNames
+
+	SubmittedDayReport *DayReport
+	StoredDayReport    *StoredDayReport
 }
 
-// DecodeBody returns nil unless Body has the types of a Visit. The values are not validated.
-func (failure FailedSubmission) DecodeBody() *Visit {
+// DecodeVisit returns nil unless Body has the types of a Visit. The values are not validated.
+func (failure FailedSubmission) DecodeVisit() *Visit {
 	return decodeJSONOrZero[*Visit]([]byte(failure.Body))
+}
+
+// DecodeDayReport is DecodeVisit for a DayReport.
+func (failure FailedSubmission) DecodeDayReport() *DayReport {
+	return decodeJSONOrZero[*DayReport]([]byte(failure.Body))
 }
 
 // ClassifyCause groups error codes and fields by what the office can do about them.
 func (failure FailedSubmission) ClassifyCause() string {
 	switch {
+	case failure.Kind == SubmissionDayReport && failure.Code == CodeAlreadyExists:
+		return "dayReportConflict"
+	case failure.Kind == SubmissionDayReport:
+		return "dayReportInvalid"
 	case failure.Code == CodeRevisionConflict:
 		return "conflict"
 	case failure.Code == CodeStateConflict:

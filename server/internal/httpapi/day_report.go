@@ -1,15 +1,37 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
+	"io"
+
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/gin-gonic/gin"
 
 	"tallyroute/server/internal/domain"
 )
 
-const dayReportPageSize = 50
+const (
+	dayReportPageSize        = 50
+	submitDayReportOperation = "submitDayReport"
+)
+
+type dayReportBodyKey struct{}
+
+// validateDayReportBody also copies the body as it arrived, so that a refused report can be kept for the office.
+func (h *handler) validateDayReportBody(c *gin.Context, input *openapi3filter.RequestValidationInput) {
+	var body bytes.Buffer
+	ctx := c.Request.Context()
+	c.Request.Body = io.NopCloser(io.TeeReader(c.Request.Body, &body))
+	if err := openapi3filter.ValidateRequestBody(ctx, input, input.Route.Operation.RequestBody.Value); err != nil {
+		h.abortWithError(c, h.service.RefuseSubmission(ctx, getActor(ctx), domain.SubmissionDayReport, body.Bytes(), convertRequestError(err)))
+		return
+	}
+	c.Request = c.Request.WithContext(context.WithValue(ctx, dayReportBodyKey{}, body.Bytes()))
+}
 
 func (h *handler) SubmitDayReport(ctx context.Context, request SubmitDayReportRequestObject) (SubmitDayReportResponseObject, error) {
-	result, err := h.service.SubmitDayReport(ctx, getActor(ctx), *request.Body)
+	result, err := h.service.SubmitDayReport(ctx, getActor(ctx), *request.Body, ctx.Value(dayReportBodyKey{}).([]byte))
 	if result.IsNew {
 		return SubmitDayReport201JSONResponse(result.Status), err
 	}

@@ -106,3 +106,42 @@ func TestRejectingStoredRevisionLetsConflictingRevisionResolve(t *testing.T) {
 
 	require.Empty(t, listUnresolvedCodes(server))
 }
+
+func TestRefusedDayReportIsKeptOnce(t *testing.T) {
+	t.Parallel()
+	for name, testCase := range map[string]struct {
+		editReport     func(*domain.DayReport)
+		expectedStatus int
+	}{
+		"conflict":   {func(report *domain.DayReport) { report.CountedCashCents = 500 }, http.StatusConflict},
+		"arithmetic": {func(report *domain.DayReport) { report.CashInHandCents = 500 }, http.StatusUnprocessableEntity},
+		"schema":     {func(report *domain.DayReport) { report.CountedCashCents = -1 }, http.StatusUnprocessableEntity},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewServer(t)
+			report := server.Collector.SubmitDayReport()
+			testCase.editReport(&report)
+
+			server.Collector.Post("/day-reports", report).RequireStatus(testCase.expectedStatus)
+			server.Collector.Post("/day-reports", report).RequireStatus(testCase.expectedStatus)
+
+			bodies := apitest.QueryColumn[domain.DayReport](server, "SELECT body::json FROM failed_submissions WHERE day_report_id = $1", report.ID)
+			require.Equal(t, []domain.DayReport{report}, bodies)
+		})
+	}
+}
+
+func TestStoredDayReportResolvesItsFailedSubmission(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	report := server.Collector.NewDayReport()
+	invalid := report
+	invalid.CashInHandCents++
+	server.Collector.Post("/day-reports", invalid)
+	require.Equal(t, []domain.ErrorCode{domain.CodeTotalsMismatch}, listUnresolvedCodes(server))
+
+	server.Collector.Post("/day-reports", report).RequireStatus(http.StatusCreated)
+
+	require.Empty(t, listUnresolvedCodes(server))
+}

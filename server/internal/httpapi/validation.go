@@ -51,7 +51,9 @@ func (h *handler) validateRequest(c *gin.Context) {
 			return
 		}
 	}
-	if requestBody != nil && !isMultipart {
+	if route.Operation.OperationID == submitDayReportOperation {
+		h.validateDayReportBody(c, input)
+	} else if requestBody != nil && !isMultipart {
 		if err := openapi3filter.ValidateRequestBody(c.Request.Context(), input, requestBody.Value); err != nil {
 			h.abortWithRequestError(c, err)
 		}

@@ -13,7 +13,7 @@ func (h *handler) SubmitVisit(ctx context.Context, request SubmitVisitRequestObj
 		return nil, err
 	}
 	if submission.Visit, err = h.contract.DecodeVisit(submission.Body); err != nil {
-		return nil, h.service.RefuseSubmission(ctx, getActor(ctx), submission.Body, err)
+		return nil, h.service.RefuseSubmission(ctx, getActor(ctx), domain.SubmissionVisit, submission.Body, err)
 	}
 	result, err := h.service.SubmitVisit(ctx, getActor(ctx), submission)
 	if result.IsNewRevision {

@@ -16,19 +16,29 @@ type DayReportResult struct {
 }
 
 // SubmitDayReport stores report exactly once, whether or not its visits have arrived.
-// report must match the contract's DayReport schema.
-func (s *Service) SubmitDayReport(ctx context.Context, actor domain.Actor, report domain.DayReport) (DayReportResult, error) {
+// report must match the contract's DayReport schema. body is the JSON that it was decoded from.
+func (s *Service) SubmitDayReport(ctx context.Context, actor domain.Actor, report domain.DayReport, body []byte) (DayReportResult, error) {
 	if report.UserID != actor.UserID {
 		return DayReportResult{}, domain.Errorf(domain.CodeForbidden, "userId=%s is not the token's user", report.UserID)
 	}
-	report = domain.NormalizeDayReport(report)
+	result, err := s.storeDayReport(ctx, domain.NormalizeDayReport(report))
+	if err != nil {
+		return DayReportResult{}, s.RefuseSubmission(ctx, actor, domain.SubmissionDayReport, body, err)
+	}
+	return result, nil
+}
+
+func (s *Service) storeDayReport(ctx context.Context, report domain.DayReport) (DayReportResult, error) {
 	if err := report.Validate(); err != nil {
 		return DayReportResult{}, err
 	}
 	return runTransaction(ctx, s.store, func(tx *storage.Store) (result DayReportResult, err error) {
 		result.Status.ID = report.ID
-		if result.IsNew, err = tx.InsertDayReport(ctx, report, s.now()); err != nil || result.IsNew {
+		if result.IsNew, err = tx.InsertDayReport(ctx, report, s.now()); err != nil {
 			return result, err
+		}
+		if result.IsNew {
+			return result, tx.ResolveFailedDayReports(ctx, report, s.now())
 		}
 		stored, err := tx.GetDayReport(ctx, report.ID)
 		if err != nil {

@@ -23,27 +23,15 @@ func (s *Service) SubmitVisit(ctx context.Context, actor domain.Actor, submissio
 	}
 	submission.Visit = domain.NormalizeVisit(submission.Visit)
 	if err := submission.Visit.Validate(); err != nil {
-		return SubmissionResult{}, s.RefuseSubmission(ctx, actor, submission.Body, err)
+		return SubmissionResult{}, s.RefuseSubmission(ctx, actor, domain.SubmissionVisit, submission.Body, err)
 	}
 	result, err := runTransaction(ctx, s.store, func(tx *storage.Store) (SubmissionResult, error) {
 		return s.processSubmission(ctx, tx, actor, submission)
 	})
 	if err != nil {
-		return SubmissionResult{}, s.RefuseSubmission(ctx, actor, submission.Body, err)
+		return SubmissionResult{}, s.RefuseSubmission(ctx, actor, domain.SubmissionVisit, submission.Body, err)
 	}
 	return result, nil
-}
-
-// RefuseSubmission returns cause, after keeping body for the office if cause concerns its content.
-// When body cannot be kept it returns that error instead, so that the phone sends the visit again.
-func (s *Service) RefuseSubmission(ctx context.Context, actor domain.Actor, body []byte, cause error) error {
-	if !domain.IsContentError(cause) {
-		return cause
-	}
-	if err := s.store.UpsertFailedSubmission(ctx, domain.NewFailedSubmission(actor, body, cause, s.now())); err != nil {
-		return err
-	}
-	return cause
 }
 
 func (s *Service) processSubmission(ctx context.Context, tx *storage.Store, actor domain.Actor, submission domain.Submission) (SubmissionResult, error) {
@@ -65,7 +53,7 @@ func (s *Service) processSubmission(ctx context.Context, tx *storage.Store, acto
 		current, err = s.storeRevision(ctx, tx, actor, submission, previous)
 	case domain.DecisionRecordVoidedCorrection:
 		cause := domain.Errorf(domain.CodeStateConflict, "revision=%d corrects the voided visit %s", submission.Visit.Revision, previous.ID)
-		err = tx.UpsertFailedSubmission(ctx, domain.NewFailedSubmission(actor, submission.Body, cause, s.now()))
+		err = tx.UpsertFailedSubmission(ctx, domain.NewFailedSubmission(actor, domain.SubmissionVisit, submission.Body, cause, s.now()))
 	}
 	if err != nil {
 		return SubmissionResult{}, err

@@ -28,3 +28,9 @@ func (s *Store) ResolveFailedSubmissions(ctx context.Context, visit domain.Visit
 		WHERE visit_id = ? AND user_id = ? AND coalesce(revision, 0) <= ? AND resolved_at IS NULL`,
 		now, visit.ID, visit.UserID, visit.Revision).Error
 }
+
+// ResolveFailedDayReports marks the failed attempts at report as resolved.
+func (s *Store) ResolveFailedDayReports(ctx context.Context, report domain.DayReport, now time.Time) error {
+	return s.db.WithContext(ctx).Table("failed_submissions").
+		Where("day_report_id = ? AND user_id = ? AND resolved_at IS NULL", report.ID, report.UserID).Update("resolved_at", now).Error
+}

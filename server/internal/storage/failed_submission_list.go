@@ -11,7 +11,7 @@ import (
 )
 
 const failedSubmissionColumns = `
-	f.id, f.user_id, f.device_id, f.visit_id, f.revision, f.venue_id, f.receipt_number, f.code, f.field,
+	f.id, f.user_id, f.device_id, f.kind, f.day_report_id, f.visit_id, f.revision, f.venue_id, f.receipt_number, f.code, f.field,
 	f.attempt_count, f.first_received_at, f.last_received_at, f.resolved_at,
 	users.display_name AS collector_name, coalesce(venues.name, f.venue_id) AS venue_name`
 

@@ -7,7 +7,10 @@
 <a href="/console/visits/-/failed">{{t "failures.title"}}</a>
 {{end}}
 
-{{define "actions"}}{{with .Stored}}<a class="button" href="{{buildPath "visits" .ID.String}}">{{t "failures.openStored"}}</a>{{end}}{{end}}
+{{define "actions"}}
+{{with .Stored}}<a class="button" href="{{buildPath "visits" .ID.String}}">{{t "failures.openStored"}}</a>{{end}}
+{{with .StoredDayReport}}<a class="button" href="{{buildPath "day-reports" .ID.String}}">{{t "failures.openStoredDayReport"}}</a>{{end}}
+{{end}}
 
 {{define "content"}}
 <div class="visit-layout">
