@@ -1,32 +1,24 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { calculateCashVarianceCents } from '../../domain/cashVariance';
-import { calculateLine } from '../../domain/settlement';
-import type { CashOp, Reading } from '../../domain/types';
+import type { Reading } from '../../domain/types';
 import type { VisitSnapshot } from '../../domain/visit/types';
 import { useFormatContext } from '../../hooks/useFormatContext';
 import { formatReading } from '../../services/receipt/readingRows';
 import { spacing } from '../../theme';
-import { getVarianceBadge } from '../cash/getVarianceBadge';
 import { MachineTile } from '../machines/MachineTile';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Row';
 
 interface ReceiptReadingProps {
   reading: Reading;
-  cashOps: CashOp[];
   snapshot: VisitSnapshot;
 }
 
-export function ReceiptReading({ reading, cashOps, snapshot }: ReceiptReadingProps) {
+export function ReceiptReading({ reading, snapshot, children }: PropsWithChildren<ReceiptReadingProps>) {
   const context = useFormatContext(snapshot);
   const { code, description, meters, net, remarks } = formatReading(context, reading);
-  const caption = [...remarks, reading.note].filter(Boolean).join('\n');
-  const { formatMoney } = context.formatter;
-  const varianceCents = calculateCashVarianceCents(reading, calculateLine(reading).netCents, cashOps);
-  const varianceBadge = getVarianceBadge(context.t, formatMoney, varianceCents);
 
   return (
     <>
@@ -51,19 +43,12 @@ export function ReceiptReading({ reading, cashOps, snapshot }: ReceiptReadingPro
             </Row>
           </View>
         ))}
-        {caption !== '' && (
+        {remarks.length > 0 && (
           <AppText variant="caption" tone="secondary">
-            {caption}
+            {remarks.join('\n')}
           </AppText>
         )}
-        {varianceBadge && (
-          <Row spread style={styles.cash}>
-            <AppText tone="secondary">
-              {context.t('meter.cash.title')} <AppText>{formatMoney(reading.countedCashCents ?? 0)}</AppText>
-            </AppText>
-            <Badge {...varianceBadge} />
-          </Row>
-        )}
+        {children}
       </View>
     </>
   );
@@ -73,5 +58,4 @@ const styles = StyleSheet.create({
   details: { gap: 2, paddingHorizontal: 14, paddingBottom: spacing.md },
   meter: { alignItems: 'flex-start' },
   values: { flex: 1 },
-  cash: { marginTop: spacing.xs, rowGap: spacing.xs },
 });

@@ -50,8 +50,8 @@ export function SignatureModal({ visit, closing, statement, onSave, onClose }: S
     if (svgPath) setNoticeType('cleared');
   }
 
-  // Android's back gesture can be a stroke that missed the pad, so it never discards a signature.
-  function handleSystemBack(): void {
+  // Only Clear discards a signature. Android's back gesture can be a stroke that missed the pad.
+  function requestClose(): void {
     if (svgPath && svgPath !== savedPath) setNoticeType('unsaved');
     else onClose();
   }
@@ -62,11 +62,11 @@ export function SignatureModal({ visit, closing, statement, onSave, onClose }: S
   }
 
   return (
-    <FullScreenModal onClose={handleSystemBack}>
+    <FullScreenModal onClose={requestClose}>
       <ModalScreen
         title={t('receipt.signature.manager')}
         subtitle={joinCaption(managerName, name)}
-        onClose={onClose}
+        onClose={requestClose}
       >
         <Figures visit={visit} closing={closing} statement={statement} />
         <ScreenFooter>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RecordedEntries } from '../../components/entries/EntrySection';
+import { CollectorDetails } from '../../components/receipt/CollectorDetails';
 import { ReceiptActions } from '../../components/receipt/ReceiptActions';
 import { ReceiptHeader } from '../../components/receipt/ReceiptHeader';
 import { ReceiptPhotos } from '../../components/receipt/ReceiptPhotos';
@@ -39,7 +40,9 @@ export function ReceiptScreen({ route }: RootScreenProps<'Receipt'>) {
         items={submission.readings}
         getKey={({ id }) => id}
         renderRow={(reading) => (
-          <ReceiptReading reading={reading} cashOps={submission.cashOps} snapshot={visit.snapshot} />
+          <ReceiptReading reading={reading} snapshot={visit.snapshot}>
+            <CollectorDetails reading={reading} receipt={receipt} />
+          </ReceiptReading>
         )}
         footer={<RecordedEntries visit={visit} />}
       />

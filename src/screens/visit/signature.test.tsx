@@ -91,6 +91,26 @@ test("Android's back gesture does not discard a stroke", async () => {
   expect(screen.getByText('Save or clear the signature before going back.')).toBeVisible();
 });
 
+test('the close button does not discard a stroke', async () => {
+  await renderSignaturePad();
+  drawStroke(240, 120);
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Save or clear the signature before going back.')).toBeVisible();
+});
+
+test("the manager sees a reading without the collector's note and counted cash", async () => {
+  const { device, runtime } = await createOfflinePhone();
+  createOpenVisit(runtime, { note: 'Lock looks forced', countedCashCents: 90000 });
+  await openTotalCount(device);
+
+  await pressButton('Manager’s signature, Optional');
+
+  expect(screen.getByLabelText('In from 1,000 to 2,500')).toBeVisible();
+  expect(screen.queryAllByText(/Lock looks forced|€900.00/)).toEqual([]);
+});
+
 test('a signature survives a restart', async () => {
   const { device } = await renderSignedTotalCount();
 
