@@ -53,12 +53,16 @@ export function useMeterEntry({ visit, machines }: VisitDetail, { machine, entry
     else navigation.replace('MeterEntry', { visitId, machineId: step.machineId });
   }
 
+  function askForConfirmation(save: PendingSave): void {
+    runtime.adapters.playHaptic('warning');
+    setPendingSave(save);
+  }
+
   const submitForm = useAction((nextStep: NextStep | null, isConfirmed: boolean) => {
     function handleValidInput(newEntry: Omit<MeterEntry, 'id'>): void {
       const plausibility = checkPlausibility(newEntry);
       if (!plausibility.isPlausible && !isConfirmed) {
-        runtime.adapters.playHaptic('warning');
-        setPendingSave({ nextStep, rolloverCandidates: [], plausibility });
+        askForConfirmation({ nextStep, rolloverCandidates: [], plausibility });
         return;
       }
       saveMeterEntry(runtime, visitId, newEntry);
@@ -66,15 +70,20 @@ export function useMeterEntry({ visit, machines }: VisitDetail, { machine, entry
       leaveGuard.leaveWithoutAsking(() => openStep(nextStep));
     }
 
-    function handleInvalidInput(): void {
-      runtime.adapters.playHaptic('warning');
-      const rolloverCandidates = listRolloverCandidates(machine, form.getValues());
-      if (rolloverCandidates.length === 0) return;
-      const plausibility = checkPlausibility(parseMeterValues(machine, form.getValues()));
-      setPendingSave({ nextStep, rolloverCandidates, plausibility });
-    }
+    const values = form.getValues();
+    const rolloverCandidates = listRolloverCandidates(machine, values);
+    if (rolloverCandidates.length === 0)
+      return form.handleSubmit(handleValidInput, () => runtime.adapters.playHaptic('warning'))();
 
-    return form.handleSubmit(handleValidInput, handleInvalidInput)();
+    // A refused submit focuses its field on a timer, and on iOS the keyboard would then cover the dialog.
+    const plausibility = checkPlausibility(parseMeterValues(machine, values));
+    return askForConfirmation({ nextStep, rolloverCandidates, plausibility });
+  }).run;
+
+  /** Also shows the error of a meter that is below its previous reading, and focuses its field. */
+  const cancelSave = useAction(() => {
+    setPendingSave(null);
+    return form.handleSubmit(() => undefined)();
   }).run;
 
   function confirmSave({ nextStep, rolloverCandidates }: PendingSave): void {
@@ -102,7 +111,7 @@ export function useMeterEntry({ visit, machines }: VisitDetail, { machine, entry
     saveEntry: (nextStep: NextStep | null) => submitForm(nextStep, false),
     pendingSave,
     confirmSave,
-    cancelSave: () => setPendingSave(null),
+    cancelSave,
     addReset,
     addCashCount: () => form.setValue('hasCashCount', true, { shouldDirty: true }),
     deleteEntry,

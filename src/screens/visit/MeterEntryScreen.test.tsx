@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { buildMachine } from '../../../dev/testing/builders';
 import { renderMeterEntry } from '../../../dev/testing/meterEntry';
@@ -145,4 +146,16 @@ test.each([
   await pressButton(/^SL-001/);
 
   expect(screen.getByText(expectedNotice)).toBeVisible();
+});
+
+test('no field takes the focus under the rollover question', async () => {
+  await renderMeterEntry();
+  await enterReadings('900', '600');
+  const focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  await pressButton('Save');
+  expect(focusInput).not.toHaveBeenCalled();
+
+  await pressButton('No, correct the reading');
+  expect(focusInput).toHaveBeenCalled();
 });
