@@ -22,9 +22,14 @@ interface EntryRowProps<Entry> {
   onPress?: () => void;
 }
 
-export function CashOpRow({ record, machineCode, onPress }: EntryRowProps<CashOp>) {
+export function CashOpRow({
+  record,
+  machineCode,
+  currency,
+  onPress,
+}: EntryRowProps<CashOp> & { currency: string }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter(currency);
   return (
     <ListRow
       title={t(`entries.cashOp.${record.type}`)}

@@ -58,7 +58,12 @@ export function RecordedEntries({ visit, onSelect }: RecordedEntriesProps) {
 
   const recordRows = [
     ...cashOps.map((record) => (
-      <CashOpRow key={record.id} record={record} {...getRowProps(getCashOpEntryKind(record), record)} />
+      <CashOpRow
+        key={record.id}
+        record={record}
+        currency={visit.snapshot.company.currency}
+        {...getRowProps(getCashOpEntryKind(record), record)}
+      />
     )),
     ...breakdowns.map((record) => (
       <BreakdownRow key={record.id} record={record} {...getRowProps('breakdown', record)} />
