@@ -29,7 +29,7 @@ export const meter: typeof english = {
   payout: 'Payout {{percent}}',
   enterBoth: 'Inserisci entrambe le letture',
   shouldBalance: 'In e out dovrebbero coincidere',
-  baseline: 'Prima lettura: fissa il punto di partenza e non conta nulla',
+  baseline: 'Prima lettura: fa da punto di partenza e non genera importi',
   errors: {
     required: 'Inserisci la lettura',
     notInteger: 'Usa solo numeri interi',
@@ -40,10 +40,10 @@ export const meter: typeof english = {
   },
   rollover: {
     title: 'Il contatore ha fatto il giro?',
-    in: 'In è <value>{{current}}</value>, meno del precedente <value>{{previous}}</value>. Con il giro conterebbe <amount>{{amount}}</amount> in entrata.',
-    out: 'Out è <value>{{current}}</value>, meno del precedente <value>{{previous}}</value>. Con il giro conterebbe <amount>{{amount}}</amount> in uscita.',
+    in: 'In segna <value>{{current}}</value>, meno del precedente <value>{{previous}}</value>. Con il giro conterebbe <amount>{{amount}}</amount> in entrata.',
+    out: 'Out segna <value>{{current}}</value>, meno del precedente <value>{{previous}}</value>. Con il giro conterebbe <amount>{{amount}}</amount> in uscita.',
     impossible:
-      '{{name}} è <value>{{current}}</value>, meno del precedente <value>{{previous}}</value>. Non può trattarsi di un giro.',
+      '{{name}} segna <value>{{current}}</value>, meno del precedente <value>{{previous}}</value>. Non può trattarsi di un giro.',
     reset: 'È stato azzerato',
     decline: 'No, correggo la lettura',
     confirm: 'Sì, ha fatto il giro',
@@ -69,7 +69,7 @@ export const meter: typeof english = {
   },
   cash: {
     add: 'Conta la cassa',
-    title: 'Contante contato',
+    title: 'Conteggio cassa',
     remove: 'Rimuovi il conteggio',
     needsReadings: 'Inserisci entrambe le letture per confrontare la cassa con i contatori.',
     expected: 'Da contatori',
