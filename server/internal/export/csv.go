@@ -19,6 +19,8 @@ const (
 
 var (
 	formulaPattern = regexp.MustCompile(`^(?:[\t\r\n]|\s*[=+\-@])`)
+	// innerFormulaPattern matches where a formula would start if Excel split the file on the other separator.
+	innerFormulaPattern = regexp.MustCompile(`([,;\r\n])("*[=+\-@])`)
 	// convertiblePattern matches what Excel could read as a number, a date, a time or a boolean, such as 007, 1E5 or MAR-01.
 	convertiblePattern = regexp.MustCompile(
 		`(?i)^(?:(?:` + monthNamePattern + `)?[^\pL"]*\d(?:[^\pL"]|e|[ap]m?|` + monthNamePattern + `)*|true|false|vero|falso)$`)
@@ -71,6 +73,7 @@ func (w *CSVWriter) Flush() error {
 // protectText works around the lack of types in CSV, where quotes do not stop Excel from converting a field.
 // The ="…" form displays exactly, and is used only for text that has no quote.
 func protectText(text string) string {
+	text = innerFormulaPattern.ReplaceAllString(text, "$1'$2")
 	switch {
 	case formulaPattern.MatchString(text):
 		return "'" + text

@@ -32,6 +32,12 @@ func TestCSVTextCannotStartFormula(t *testing.T) {
 	}
 }
 
+func TestCSVTextCannotStartFormulaWhenSplitOnOtherSeparator(t *testing.T) {
+	for text, expectedText := range map[string]string{"x;=1+1": "x;'=1+1", "x,@A1": "x,'@A1", "x\n=1+1": "x\n'=1+1"} {
+		require.Equal(t, expectedText, protectText(text))
+	}
+}
+
 func TestCSVTextCannotBecomeNumberOrDate(t *testing.T) {
 	for _, text := range []string{"007", "07-000318", "1E5", "1/2", "(5)", "50%", "MAR-01", "1 maggio", "1234567890123456789", "VERO"} {
 		require.Equal(t, `="`+text+`"`, protectText(text))
