@@ -66,7 +66,7 @@ func (routes router) prepareRequest(r *request) (err error) {
 		return domain.Errorf(domain.CodeForbidden, "%v", err)
 	}
 	if !routes.isPublic {
-		if r.actor, err = routes.handler.authenticateOfficeUser(r); err != nil {
+		if r.actor, err = routes.handler.service.AuthenticateBrowser(r, r.readCookie(sessionCookie)); err != nil {
 			return err
 		}
 	}

@@ -31,14 +31,6 @@ func (h *handler) addSessionRoutes(routes router) {
 	routes.post("/language", setLanguage)
 }
 
-func (h *handler) authenticateOfficeUser(r *request) (domain.Actor, error) {
-	actor, err := h.service.Authenticate(r, r.readCookie(sessionCookie))
-	if err == nil && actor.Role != domain.RoleOffice {
-		return domain.Actor{}, domain.Errorf(domain.CodeTokenInvalid, "role=%q cannot use the console", actor.Role)
-	}
-	return actor, err
-}
-
 func showLogin(r *request) error {
 	return r.renderPage(http.StatusOK, "login", loginView{Form: r.newForm(nil)})
 }

@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -77,6 +78,27 @@ func TestSignOutEndsTheSession(t *testing.T) {
 	office.openPage("/console/company").submitForm("Sign out", nil)
 
 	require.Equal(t, "/console/login", office.openPage("/console/company").url.Path)
+}
+
+func TestSessionEndsAfterADayWithoutUse(t *testing.T) {
+	t.Parallel()
+	server, office := openConsole(t)
+
+	server.AdvanceClock(25 * time.Hour)
+
+	require.Equal(t, "/console/login", office.openPage("/console/company").url.Path)
+}
+
+func TestOpeningAFormExtendsTheSession(t *testing.T) {
+	t.Parallel()
+	server, office := openConsole(t)
+	server.AdvanceClock(23 * time.Hour)
+	form := office.openPage("/console/company")
+	server.AdvanceClock(16 * time.Hour)
+
+	result := form.submitForm("Save", fieldValues{"name": "Romagna Giochi"})
+
+	require.Equal(t, "Saved.", result.getText("[role=status]"))
 }
 
 func TestCrossOriginPostIsRefused(t *testing.T) {

@@ -34,6 +34,13 @@ func (s *Store) FindSessionOwner(ctx context.Context, tokenHash []byte, now time
 	return owner, result.RowsAffected > 0, result.Error
 }
 
+// ExtendBrowserSession postpones the expiry of a session that has no device.
+func (s *Store) ExtendBrowserSession(ctx context.Context, tokenHash []byte, expiresAt time.Time) error {
+	return s.db.WithContext(ctx).Model(&domain.Session{}).
+		Where("token_hash = ? AND device_id IS NULL AND expires_at < ?", tokenHash, expiresAt).
+		Update("expires_at", expiresAt).Error
+}
+
 // DeleteSession revokes one token.
 func (s *Store) DeleteSession(ctx context.Context, tokenHash []byte) error {
 	return s.db.WithContext(ctx).Where("token_hash = ?", tokenHash).Delete(&domain.Session{}).Error
