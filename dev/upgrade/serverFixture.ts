@@ -34,3 +34,16 @@ export async function readServerTables(databaseName: string): Promise<Record<str
   );
   return rowsByTable;
 }
+
+/** The definition of every column, index and constraint. */
+export function readServerSchema(databaseName: string): Promise<object[]> {
+  return queryDatabase(
+    databaseName,
+    `SELECT concat_ws(' ', table_name, column_name, udt_name, is_nullable, column_default) AS definition
+     FROM information_schema.columns WHERE table_schema = 'public'
+     UNION ALL SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
+     UNION ALL SELECT conname || ' ' || pg_get_constraintdef(oid, true)
+     FROM pg_constraint WHERE connamespace = 'public'::regnamespace
+     ORDER BY 1`,
+  );
+}

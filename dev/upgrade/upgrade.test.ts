@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { loadPhoneFixture, readPhoneTables } from './phoneFixture';
-import { loadServerFixture, readServerTables } from './serverFixture';
+import { loadServerFixture, readServerSchema, readServerTables } from './serverFixture';
 import { version as currentVersion } from '../../package.json';
 import { listVisitsByState } from '../../src/db/repositories/visitRepository';
 import { requireSession } from '../../src/services/runtime';
@@ -11,8 +11,9 @@ import { countPendingRecords } from '../../src/services/sync/overview';
 import { requestSync } from '../../src/services/sync/scheduler';
 import { createOfficeClient } from '../api-client/officeClient';
 import { createTestDatabaseName, dropDatabase } from '../go-server/database';
-import { SERVER_START_TIMEOUT_MS, startGoServer } from '../go-server/goServer';
+import { initializeDatabase, SERVER_START_TIMEOUT_MS, startGoServer } from '../go-server/goServer';
 import { signInTestUser } from '../testing/connectedPhone';
+import { createOfflinePhone } from '../testing/phone';
 import { closeCorrection } from '../testing/sync';
 import { closeTestVisit } from '../testing/visits';
 
@@ -22,6 +23,10 @@ const versions = readdirSync(FIXTURES_DIRECTORY).filter((name) => !name.startsWi
 test("package.json's version has a fixture", () => {
   expect(versions).toContain(currentVersion);
 });
+
+const freshDatabaseName = createTestDatabaseName();
+beforeAll(() => initializeDatabase(freshDatabaseName), SERVER_START_TIMEOUT_MS);
+afterAll(() => dropDatabase(freshDatabaseName));
 
 describe.each(versions)('after an upgrade from %s', (version) => {
   const directory = path.join(FIXTURES_DIRECTORY, version);
@@ -48,6 +53,20 @@ describe.each(versions)('after an upgrade from %s', (version) => {
     await signInTestUser(runtime);
     return { runtime, visit: listVisitsByState(runtime.db, requireSession(runtime), state)[0] };
   }
+
+  // These two fail when a migration is edited after the fixture was written.
+  test('the server has the schema of a fresh install', async () => {
+    expect(await readServerSchema(databaseName)).toEqual(await readServerSchema(freshDatabaseName));
+  });
+
+  test('the phone has the schema of a fresh install', async () => {
+    const readSchema = ({ db }) => db.getAllSync('SELECT sql FROM sqlite_schema ORDER BY name', []);
+    const { adapters } = await loadPhoneFixture(directory, server.baseUrl);
+
+    const runtime = await createRuntime(adapters);
+
+    expect(readSchema(runtime)).toEqual(readSchema((await createOfflinePhone()).runtime));
+  });
 
   test('the server has every row', () => {
     expect(releasedServerTables.visits.length).toBeGreaterThan(0);
