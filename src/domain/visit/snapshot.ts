@@ -72,7 +72,7 @@ export function rebaseSnapshot(
     ...snapshot,
     machines: [...snapshot.machines, ...addedMachines].map((machine) => {
       const reading = readingsByMachineId.get(machine.id);
-      return reading ? { ...machine, lastIn: reading.prevIn, lastOut: reading.prevOut } : machine;
+      return reading ? rebaseMachine(machine, reading) : machine;
     }),
     optionalMachineIds: [...snapshot.optionalMachineIds, ...addedMachines.map(({ id }) => id)],
   };
@@ -86,6 +86,12 @@ export function mergeMachines(machines: Machine[], updates: Machine[]): Machine[
 export function excludeMachines(machines: Machine[], excluded: Machine[]): Machine[] {
   const excludedById = indexMachines(excluded);
   return machines.filter(({ id }) => !excludedById.has(id));
+}
+
+/** A rejection does not give the time of a different previous reading, so `lastReadAt` becomes unknown. */
+function rebaseMachine(machine: Machine, { prevIn, prevOut }: PreviousReading): Machine {
+  if (machine.lastIn === prevIn && machine.lastOut === prevOut) return machine;
+  return { ...machine, lastIn: prevIn, lastOut: prevOut, lastReadAt: null };
 }
 
 function indexMachines(machines: Machine[]): Map<string, Machine> {

@@ -148,6 +148,25 @@ describe('a rejected visit', () => {
     expect(getVisitDetail(runtime, visitId).progress.netCents).toBe(40000);
   });
 
+  test.each([
+    { prevIn: 1000, expectedLastReadAt: '2027-01-05T10:00:00Z' },
+    { prevIn: 1500, expectedLastReadAt: null },
+  ])(
+    'has lastReadAt=$expectedLastReadAt when rebased from 1000 to $prevIn',
+    async ({ prevIn, expectedLastReadAt }) => {
+      const { runtime } = await createOfflinePhone({
+        machines: [buildMachine({ lastReadAt: '2027-01-05T10:00:00Z' })],
+      });
+      const visitId = createClosedVisit(runtime);
+
+      markVisitRejected(runtime, visitId, {
+        previousReadings: [{ machineId: 'M001', prevIn, prevOut: 400 }],
+      });
+
+      expect(getVisitDetail(runtime, visitId).machines[0].machine.lastReadAt).toBe(expectedLastReadAt);
+    },
+  );
+
   test('offers a machine that the first revision omitted', async () => {
     const { runtime, visitId } = await createRejectedVisit({
       previousReadings: [{ machineId: 'M002', prevIn: 7000, prevOut: 0 }],
