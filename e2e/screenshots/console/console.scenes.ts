@@ -17,6 +17,7 @@ const SECTION_SCENES: ConsoleScene[] = [
   ['visits', 'visits'],
   ['failed-submissions', 'visits/-/failed'],
   ['day-reports', 'day-reports'],
+  ['unreported-cash', 'day-reports/-/unreported'],
   ['venues', 'venues'],
   ['machines', 'machines'],
   ['machine-labels', 'machines/-/labels'],

@@ -13,6 +13,11 @@ type dayReportListView struct {
 	States     []option
 }
 
+type unreportedCashView struct {
+	Rows     []domain.UnreportedCash
+	DayCount int
+}
+
 // cashDifference is a counted amount less the expected one, in words. Tone is a CSS class.
 type cashDifference struct {
 	Text, Tone string
@@ -20,6 +25,7 @@ type cashDifference struct {
 
 func (h *handler) addDayReportRoutes(routes router) {
 	routes.get("/day-reports", h.listDayReports)
+	routes.get("/day-reports/-/unreported", h.listUnreportedCash)
 	routes.get("/day-reports/:id", loadRecord(h.getDayReport, showDayReport))
 	routes.post("/day-reports/:id", loadRecord(h.getDayReport, h.confirmDayReport))
 }
@@ -36,6 +42,14 @@ func (h *handler) listDayReports(r *request) error {
 	}
 	states := buildOptions(r.locale, "dayReportState", domain.DayReportStates)
 	return r.renderPage(http.StatusOK, "day_report_list", dayReportListView{newListView(r, page), collectors, states})
+}
+
+func (h *handler) listUnreportedCash(r *request) error {
+	rows, err := h.service.ListUnreportedCash(r)
+	if err != nil {
+		return err
+	}
+	return r.renderPage(http.StatusOK, "unreported_cash", unreportedCashView{rows, domain.UnreportedCashDayCount})
 }
 
 func describeDifference(l *locale.Locale, cents int64) cashDifference {

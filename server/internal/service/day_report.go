@@ -108,3 +108,10 @@ func (s *Service) ListDayReports(ctx context.Context, filter domain.DayReportFil
 		return page, err
 	})
 }
+
+// ListUnreportedCash returns what each collector has yet to hand over, from the last UnreportedCashDayCount days.
+func (s *Service) ListUnreportedCash(ctx context.Context) ([]domain.UnreportedCash, error) {
+	return readSnapshot(ctx, s.store, func(tx *storage.Store) ([]domain.UnreportedCash, error) {
+		return tx.ListUnreportedCash(ctx, s.now().AddDate(0, 0, -domain.UnreportedCashDayCount))
+	})
+}

@@ -2,6 +2,7 @@ package storage
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,6 +21,30 @@ func (s *Store) GetVisitCashFlows(ctx context.Context, dayReportIDs []uuid.UUID)
 	}
 	flows.Stored, err = sumStoredFlows(db, visitIDs)
 	return flows, err
+}
+
+// ListUnreportedCash returns one row for each collector with an unreported visit at or after since, oldest visit first.
+func (s *Store) ListUnreportedCash(ctx context.Context, since time.Time) ([]domain.UnreportedCash, error) {
+	db := s.db.WithContext(ctx)
+	visits := db.Table("visits").Where(`effective_at >= ? AND (state <> 'voided' OR keep_cash_entries)
+		AND NOT EXISTS (SELECT FROM day_report_entries e WHERE e.visit_id = visits.id AND e.user_id = visits.user_id)`, since).
+		Session(&gorm.Session{})
+	var rows []domain.UnreportedCash
+	err := visits.Select("user_id, display_name AS user_display_name, count(*) AS visit_count, min(effective_at) AS first_visit_at").
+		Joins("JOIN users ON users.id = user_id").Group("user_id, display_name").Order("first_visit_at, user_id").Scan(&rows).Error
+	if err != nil || len(rows) == 0 {
+		return nil, err
+	}
+
+	flowsByVisit, err := sumStoredFlows(db, visits.Select("id"))
+	flowsByUserID := map[uuid.UUID]domain.CashFlows{}
+	for key, flows := range flowsByVisit {
+		flowsByUserID[key.UserID] = flowsByUserID[key.UserID].Add(flows)
+	}
+	for index, row := range rows {
+		rows[index].Flows = flowsByUserID[row.UserID]
+	}
+	return rows, err
 }
 
 func sumReportedFlows(db, visitIDs *gorm.DB) (cashFlowsByVisit, error) {

@@ -2,6 +2,8 @@
 
 {{define "head"}}<link rel="stylesheet" href="/console/static/day-reports.css">{{end}}
 
+{{define "actions"}}<a class="button" href="/console/day-reports/-/unreported">{{t "unreported.title"}}</a>{{end}}
+
 {{define "content"}}
 {{if or .Rows .IsFiltered}}
 <form class="filters" role="search">
