@@ -1,8 +1,12 @@
 package console_test
 
 import (
+	"fmt"
+	"image/color"
+	"strings"
 	"testing"
 
+	"github.com/boombuler/barcode/qr"
 	"github.com/stretchr/testify/require"
 
 	"tallyroute/server/internal/domain"
@@ -42,4 +46,20 @@ func TestLabelsOfNoMachineShowAnEmptyState(t *testing.T) {
 	labels := office.openPage("/console/machines/-/labels?id=unknown")
 
 	require.Equal(t, "No machines to label", labels.getText(".empty-state h2"))
+}
+
+func TestLabelDrawsTheQRCodeThatTheScannerExpects(t *testing.T) {
+	t.Parallel()
+	_, office := openConsoleWithMachine(t)
+	expectedCode, err := qr.Encode("tallyroute:machine:M001", qr.Q, qr.Unicode)
+	require.NoError(t, err)
+
+	path := office.openPage("/console/machines/M001").followLink("Label").Find(".label-sheet path").AttrOr("d", "")
+
+	for y := range expectedCode.Bounds().Dy() {
+		for x := range expectedCode.Bounds().Dx() {
+			isDrawn := strings.Contains(path, fmt.Sprintf("M%d %dh", x, y))
+			require.Equal(t, expectedCode.At(x, y) == color.Black, isDrawn, "module x=%d y=%d", x, y)
+		}
+	}
 }
