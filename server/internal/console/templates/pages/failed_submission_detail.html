@@ -47,8 +47,10 @@
   <section class="card stack">
     <h2>{{t "visits.details"}}</h2>
     <dl class="details">
+      {{if eq .Kind "visit"}}
       <dt>{{t "visits.receipt"}}</dt> <dd>{{or .ReceiptNumber "—"}}</dd>
       <dt>{{t "visits.venue"}}</dt> <dd>{{or .VenueName "—"}}</dd>
+      {{end}}
       <dt>{{t "visits.collector"}}</dt> <dd>{{.CollectorName}}</dd>
       <dt>{{t "failures.firstAttempt"}}</dt> <dd>{{formatDateTime .FirstReceivedAt}}</dd>
       <dt>{{t "failures.lastAttempt"}}</dt> <dd>{{formatDateTime .LastReceivedAt}}</dd>
