@@ -8,6 +8,7 @@ import (
 	"log/slog"
 
 	"github.com/gin-gonic/gin"
+	"golang.org/x/sync/semaphore"
 
 	"tallyroute/server/internal/service"
 )
@@ -15,9 +16,10 @@ import (
 // handler implements the generated StrictServerInterface. Its methods return domain errors,
 // which abortWithError converts to problem responses.
 type handler struct {
-	service  *service.Service
-	contract *Contract
-	logger   *slog.Logger
+	service      *service.Service
+	contract     *Contract
+	logger       *slog.Logger
+	uploadMemory *semaphore.Weighted // in bytes
 }
 
 // Register adds the API's routes to engine.
@@ -27,14 +29,14 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 	if err != nil {
 		return err
 	}
-	h := &handler{service: services, contract: contract, logger: logger}
-	strictHandler := NewStrictHandlerWithOptions(h, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
+	h := &handler{service: services, contract: contract, logger: logger, uploadMemory: semaphore.NewWeighted(maxUploadMemoryBytes)}
+	strictHandler := NewStrictHandlerWithOptions(h, []StrictMiddlewareFunc{copyContext, h.limitUploadMemory}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  h.abortWithRequestError,
 		HandlerErrorFunc:         h.abortWithError,
 		ResponseErrorHandlerFunc: h.abortWithError,
 	})
 	// Validation reads the whole body, so authorization runs before it.
-	routes := engine.Group("", h.authorizeRequest, h.validateRequest)
+	routes := engine.Group("", h.recordArrivalTime, h.authorizeRequest, h.validateRequest, h.spoolUpload)
 	RegisterHandlersWithOptions(routes, strictHandler, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { h.abortWithRequestError(c, err) },
 	})

@@ -47,3 +47,9 @@ var LoadContract = sync.OnceValues(func() (*Contract, error) {
 func (contract *Contract) getRoute(c *gin.Context) *routers.Route {
 	return contract.routes[c.Request.Method+" "+c.FullPath()]
 }
+
+// hasMultipartBody depends on the matched operation, not on the request's Content-Type.
+func (contract *Contract) hasMultipartBody(c *gin.Context) bool {
+	requestBody := contract.getRoute(c).Operation.RequestBody
+	return requestBody != nil && requestBody.Value.Content[gin.MIMEMultipartPOSTForm] != nil
+}

@@ -17,10 +17,7 @@ import (
 func TestVisitWithThousandReadingsIsStored(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	server.ExecuteSQL(`
-		INSERT INTO machines
-		SELECT (jsonb_populate_record(machines, jsonb_build_object('id', 'HALL-' || number))).*
-		FROM machines, generate_series(0, 999) number`)
+	insertHallMachines(server, 1000)
 	builder := server.Collector.NewVisit("V001")
 	for index := range 1000 {
 		builder.SetReading(fmt.Sprint("HALL-", index), 1100, 1500, apitest.WithPhoto(uuid.New()))
@@ -94,4 +91,12 @@ func TestJSONRequestIsLimitedToOneMegabyte(t *testing.T) {
 	response := server.LogIn(strings.Repeat("a", 1<<20), apitest.Password, "phone-1")
 
 	response.RequireProblem(http.StatusRequestEntityTooLarge, domain.CodeRequestTooLarge)
+}
+
+// insertHallMachines copies the only machine to the ids HALL-0, HALL-1 and so on.
+func insertHallMachines(server *apitest.Server, machineCount int) {
+	server.ExecuteSQL(`
+		INSERT INTO machines
+		SELECT (jsonb_populate_record(machines, jsonb_build_object('id', 'HALL-' || number))).*
+		FROM machines, generate_series(0, $1::int - 1) number`, machineCount)
 }

@@ -24,7 +24,7 @@ const (
 func (h *handler) validateRequest(c *gin.Context) {
 	route := h.contract.getRoute(c)
 	requestBody := route.Operation.RequestBody
-	isMultipart := requestBody != nil && requestBody.Value.Content[gin.MIMEMultipartPOSTForm] != nil
+	isMultipart := h.contract.hasMultipartBody(c)
 	maxBytes := int64(maxJSONBodyBytes)
 	if isMultipart {
 		maxBytes = maxMultipartBodyBytes

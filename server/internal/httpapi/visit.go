@@ -7,8 +7,7 @@ import (
 )
 
 func (h *handler) SubmitVisit(ctx context.Context, request SubmitVisitRequestObject) (_ SubmitVisitResponseObject, err error) {
-	// The clock is read before the body, so that a slow upload does not count as clock skew.
-	submission := domain.Submission{ReceivedAt: h.service.GetCurrentTime(), DeviceTime: request.Params.XDeviceTime}
+	submission := domain.Submission{ReceivedAt: getArrivalTime(ctx), DeviceTime: request.Params.XDeviceTime}
 	if submission.Body, submission.Photos, err = readVisitParts(request.Body); err != nil {
 		return nil, err
 	}

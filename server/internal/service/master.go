@@ -8,28 +8,28 @@ import (
 	"tallyroute/server/internal/storage"
 )
 
-// GetMasterData returns the rows updated at or after since. The zero time selects every row.
-func (s *Service) GetMasterData(ctx context.Context, actor domain.Actor, since time.Time) (domain.MasterData, error) {
+// StreamMasterData passes the rows updated at or after since to handleData, which holds a database
+// connection until it returns. The zero time selects every row.
+func (s *Service) StreamMasterData(ctx context.Context, actor domain.Actor, since time.Time, handleData func(domain.MasterDataStream) error) error {
 	if actor.DeviceID != nil {
 		if err := s.store.RecordDeviceSync(ctx, *actor.DeviceID, s.now()); err != nil {
-			return domain.MasterData{}, err
+			return err
 		}
 	}
 	nextSince, err := s.store.GetSyncCursor(ctx)
 	if err != nil {
-		return domain.MasterData{}, err
-	}
-
-	data := domain.MasterData{NextSince: nextSince}
-	err = s.store.ReadSnapshot(ctx, func(tx *storage.Store) (err error) {
-		if data.Company, err = tx.GetCompany(ctx); err != nil {
-			return err
-		}
-		if data.Venues, err = tx.ListVenuesUpdatedSince(ctx, since); err != nil {
-			return err
-		}
-		data.Machines, err = tx.ListMachinesUpdatedSince(ctx, since)
 		return err
+	}
+	return s.store.ReadSnapshot(ctx, func(tx *storage.Store) error {
+		company, err := tx.GetCompany(ctx)
+		if err != nil {
+			return err
+		}
+		return handleData(domain.MasterDataStream{
+			Company:   company,
+			Venues:    tx.StreamVenuesUpdatedSince(ctx, since),
+			Machines:  tx.StreamMachinesUpdatedSince(ctx, since),
+			NextSince: nextSince,
+		})
 	})
-	return data, err
 }

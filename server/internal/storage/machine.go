@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"iter"
 	"maps"
 	"slices"
 	"time"
@@ -73,11 +74,9 @@ func (s *Store) UpdateDerivedMachineColumns(ctx context.Context, machines map[st
 		WHERE id IN ?`, string(encoded), slices.Collect(maps.Keys(machines))).Error
 }
 
-// ListMachinesUpdatedSince returns the machines with updated_at >= since.
-func (s *Store) ListMachinesUpdatedSince(ctx context.Context, since time.Time) ([]domain.Machine, error) {
-	machines := []domain.Machine{}
-	err := s.db.WithContext(ctx).Where("updated_at >= ?", since).Find(&machines).Error
-	return machines, err
+// StreamMachinesUpdatedSince yields the machines with updated_at >= since.
+func (s *Store) StreamMachinesUpdatedSince(ctx context.Context, since time.Time) iter.Seq2[domain.Machine, error] {
+	return streamRows[domain.Machine](s.db.WithContext(ctx).Table("machines").Where("updated_at >= ?", since))
 }
 
 // ListVenueMachines returns a venue's machines together with those in additionalIDs.

@@ -2,7 +2,6 @@ package storage
 
 import (
 	"context"
-	"errors"
 
 	"gorm.io/gorm"
 
@@ -22,22 +21,16 @@ func (s *Store) ListReportRows(ctx context.Context, request domain.ReportRequest
 }
 
 // StreamReportRows passes every row of a report to handleRow as it arrives, and stops at its first error.
-func (s *Store) StreamReportRows(ctx context.Context, request domain.ReportRequest, handleRow func(domain.ReportRow) error) (err error) {
-	rows, err := s.selectReportRows(ctx, request).Rows()
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, rows.Close()) }()
-	for rows.Next() {
-		var row domain.ReportRow
-		if err := s.db.ScanRows(rows, &row); err != nil {
+func (s *Store) StreamReportRows(ctx context.Context, request domain.ReportRequest, handleRow func(domain.ReportRow) error) error {
+	for row, err := range streamRows[domain.ReportRow](s.selectReportRows(ctx, request)) {
+		if err != nil {
 			return err
 		}
 		if err := handleRow(row); err != nil {
 			return err
 		}
 	}
-	return rows.Err()
+	return nil
 }
 
 func (s *Store) selectReportRows(ctx context.Context, request domain.ReportRequest) *gorm.DB {

@@ -9,8 +9,11 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"iter"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -33,7 +36,8 @@ type Store struct {
 
 // Open connects to the PostgreSQL database at databaseURL.
 func Open(databaseURL string, maxConnections int) (*Store, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	options := []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(configureSession)}
+	db, err := gorm.Open(postgres.New(postgres.Config{DSN: databaseURL, OptionOpenDB: options}), &gorm.Config{
 		Logger:                 logger.Discard, // GORM's log would contain query parameters.
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
@@ -50,6 +54,13 @@ func Open(databaseURL string, maxConnections int) (*Store, error) {
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(5 * time.Minute)
 	return &Store{db: db, pool: pool}, nil
+}
+
+// configureSession is for the reports. JIT compilation takes longer than it saves on them, and
+// with the default work_mem their groups spill to disk.
+func configureSession(ctx context.Context, connection *pgx.Conn) error {
+	_, err := connection.Exec(ctx, "SET jit = off; SET work_mem = '16MB'")
+	return err
 }
 
 // Close closes the connection pool. It reports no error, because a normal close can return one:
@@ -97,6 +108,30 @@ func takeRow[T any](query *gorm.DB, entity string, key any) (T, error) {
 		return row, domain.Errorf(domain.CodeNotFound, "%s %q does not exist", entity, key)
 	}
 	return row, err
+}
+
+// streamRows runs query when the iteration starts, and yields each row as it arrives. An error ends the
+// sequence. Until it ends, the query's connection cannot run another statement.
+func streamRows[T any](query *gorm.DB) iter.Seq2[T, error] {
+	return func(yield func(T, error) bool) {
+		var zero T
+		rows, err := query.Rows()
+		if err != nil {
+			yield(zero, err)
+			return
+		}
+		defer func() { _ = rows.Close() }() // Err reports a failure of a complete iteration.
+		scanner := query.Session(&gorm.Session{NewDB: true})
+		for rows.Next() {
+			var row T
+			if err := scanner.ScanRows(rows, &row); !yield(row, err) || err != nil {
+				return
+			}
+		}
+		if err := rows.Err(); err != nil {
+			yield(zero, err)
+		}
+	}
 }
 
 // insertRows inserts rows into table in batches of insertBatchSize. No rows means no statement.

@@ -2,6 +2,7 @@ package storage
 
 import (
 	"context"
+	"iter"
 	"time"
 
 	"gorm.io/gorm"
@@ -47,11 +48,9 @@ func (s *Store) UpdateVenueInput(ctx context.Context, venue domain.Venue) error 
 	return s.db.WithContext(ctx).Select(venueInputColumns).Updates(&venue).Error
 }
 
-// ListVenuesUpdatedSince returns the venues with updated_at >= since.
-func (s *Store) ListVenuesUpdatedSince(ctx context.Context, since time.Time) ([]domain.Venue, error) {
-	venues := []domain.Venue{}
-	err := s.db.WithContext(ctx).Where("updated_at >= ?", since).Find(&venues).Error
-	return venues, err
+// StreamVenuesUpdatedSince yields the venues with updated_at >= since.
+func (s *Store) StreamVenuesUpdatedSince(ctx context.Context, since time.Time) iter.Seq2[domain.Venue, error] {
+	return streamRows[domain.Venue](s.db.WithContext(ctx).Table("venues").Where("updated_at >= ?", since))
 }
 
 func listVenueIDs(db *gorm.DB, ids []string) ([]string, error) {
