@@ -59,6 +59,8 @@ CREATE TABLE machines (
 CREATE INDEX machines_updated_at ON machines (updated_at);
 CREATE INDEX machines_venue_id ON machines (venue_id);
 CREATE INDEX machines_search_text ON machines (search_text, id);
+CREATE INDEX machines_not_active ON machines (status, search_text, id) WHERE status <> 'active';
+CREATE INDEX machines_in_warehouse ON machines (search_text, id) WHERE venue_id IS NULL;
 CREATE INDEX machines_with_open_breakdowns ON machines (id) WHERE open_breakdowns <> '[]';
 CREATE TRIGGER stamp_updated_at BEFORE INSERT OR UPDATE ON machines FOR EACH ROW EXECUTE FUNCTION stamp_updated_at();
 

@@ -47,7 +47,7 @@ CREATE TABLE visits (
     received_at             timestamptz   NOT NULL, -- of the first stored revision
     updated_at              timestamptz   NOT NULL
 );
-CREATE INDEX visits_position ON visits (effective_at, arrival_number);
+CREATE INDEX visits_position ON visits (effective_at, arrival_number) INCLUDE (state, total_net_cents);
 CREATE INDEX visits_venue_position ON visits (venue_id, effective_at, arrival_number);
 CREATE INDEX visits_user_position ON visits (user_id, effective_at, arrival_number);
 CREATE INDEX visits_state_position ON visits (state, effective_at, arrival_number) WHERE state <> 'accepted';

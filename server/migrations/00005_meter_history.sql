@@ -13,11 +13,11 @@ CREATE INDEX meter_corrections_machine_position ON meter_corrections (machine_id
 -- A machine's history after its opening values. A correction appears as a baseline with no visit.
 CREATE VIEW meter_history AS
 SELECT machine_id, effective_at, arrival_number, id, visit_id, meter_in, meter_out,
-       prev_in, prev_out, rollover, meter_reset, meter_multiplier, meter_digits
+       prev_in, prev_out, rollover, meter_reset, meter_multiplier, meter_digits, gross_in_cents, gross_out_cents
 FROM readings
 UNION ALL
 SELECT machine_id, effective_at, arrival_number, id, NULL::uuid, last_in, last_out,
-       NULL::bigint, NULL::bigint, false, NULL::jsonb, NULL::numeric(5, 2), NULL::integer
+       NULL::bigint, NULL::bigint, false, NULL::jsonb, NULL::numeric(5, 2), NULL::integer, NULL::bigint, NULL::bigint
 FROM meter_corrections;
 
 -- +goose Down

@@ -20,7 +20,9 @@ func (s *Store) ListOpenBreakdownSummaries(
 ) (domain.Page[domain.BreakdownSummary], error) {
 	return findPage[domain.BreakdownSummary](s.filterBreakdowns(ctx, filter).
 		Select(breakdownSummaryColumns+", b.description, b.out_of_service, b.effective_at AS reported_at").
-		Where("machines.open_breakdowns <> '[]' AND machines.status <> 'removed' AND b.status = 'open'").
+		// ANY(ARRAY(...)) makes the planner read only these machines' breakdowns, not the whole table.
+		Where("b.machine_id = ANY(ARRAY(SELECT id FROM machines WHERE open_breakdowns <> '[]'))").
+		Where("machines.status <> 'removed' AND b.status = 'open'").
 		Where("machines.open_breakdowns @> jsonb_build_array(jsonb_build_object('id', b.id))").
 		Order("b.effective_at, b.arrival_number, b.id"), page)
 }

@@ -88,9 +88,10 @@ const visitReportQuery = `
 	JOIN venues ON venues.id = venue_id
 	JOIN users ON users.id = user_id`
 
+// entryReportQuery sorts each part, so that PostgreSQL merges them and stops at the end of the page.
 const entryReportQuery = `
 	SELECT entries.*, venues.name AS venue_name, users.display_name AS collector_name, machines.code AS machine_code
-	FROM (
+	FROM ((
 		SELECT effective_at, arrival_number, venue_id, user_id, visit_id, receipt_number, entry.*
 		FROM (` + countedVisitsQuery + `) v, LATERAL (
 			SELECT id, CASE WHEN type = 'refill' AND funding_source = 'operator' THEN 'operatorRefill' ELSE type END,
@@ -104,11 +105,13 @@ const entryReportQuery = `
 			SELECT NULL, 'visitAdjustment', visit_adjustment_cents, debt_adjustment_reason, NULL, NULL, NULL
 			WHERE visit_adjustment_cents <> 0
 		) entry (record_id, entry_type, amount_cents, note, method, category, machine_id)
-		UNION ALL
-		SELECT effective_at, arrival_number, venue_id, NULL, NULL, NULL,
+		ORDER BY effective_at, arrival_number
+	) UNION ALL (
+		SELECT effective_at, arrival_number, venue_id, NULL::uuid, NULL::uuid, NULL,
 			adjustment_id, 'officeAdjustment', amount_cents, reason, NULL, NULL, NULL
 		FROM ledger_entries WHERE kind = 'adjustment' AND effective_at >= @Start AND effective_at < @End
-	) entries
+		ORDER BY effective_at, arrival_number
+	) ORDER BY effective_at, arrival_number) entries
 	JOIN venues ON venues.id = entries.venue_id
 	LEFT JOIN users ON users.id = user_id
 	LEFT JOIN machines ON machines.id = machine_id`
