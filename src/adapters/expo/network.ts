@@ -4,9 +4,12 @@ import {
   type NetworkState,
   NetworkStateType,
 } from 'expo-network';
+import { Platform } from 'react-native';
 
 import type { NetworkType } from '../../domain/types';
 import type { NetworkAdapter } from '../types';
+
+const ANDROID_10_API_LEVEL = 29;
 
 export const network: NetworkAdapter = {
   getNetworkType: async () => convertNetworkState(await getNetworkStateAsync()),
@@ -16,9 +19,15 @@ export const network: NetworkAdapter = {
   },
 };
 
-// isInternetReachable is ignored: Android reports false on an office LAN that has no internet access.
-// So is isConnected: Android reports false for a connection of type UNKNOWN, such as USB tethering.
-function convertNetworkState({ type }: NetworkState): NetworkType {
-  if (type === NetworkStateType.NONE) return 'none';
-  return type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET ? 'wifi' : 'mobile';
+function convertNetworkState(state: NetworkState): NetworkType {
+  if (isOffline(state)) return 'none';
+  return state.type === NetworkStateType.WIFI || state.type === NetworkStateType.ETHERNET ? 'wifi' : 'mobile';
+}
+
+// On Android, isInternetReachable is also false on an office LAN that has no internet access, and
+// isConnected is also false for a connection of type UNKNOWN, such as USB tethering.
+function isOffline({ type, isInternetReachable }: NetworkState): boolean {
+  if (type !== NetworkStateType.UNKNOWN) return type === NetworkStateType.NONE;
+  // Before Android 10, getNetworkStateAsync reports the absence of a network as UNKNOWN.
+  return Platform.OS === 'android' && Platform.Version < ANDROID_10_API_LEVEL && !isInternetReachable;
 }
