@@ -1,3 +1,4 @@
+import { reconcileOutbox } from './outbox';
 import { requestSync } from './scheduler';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
 import { createOfflinePhone } from '../../../dev/testing/phone';
@@ -41,6 +42,7 @@ test('an item whose visit is no longer closed is dropped', async () => {
 test('a visit is sent after a kill between closing it and writing its item', async () => {
   const { device, runtime, office } = await createConnectedPhone();
   const visitId = createClosedVisit(runtime);
+  expect(await listStoredOutboxItems(device)).toEqual([]);
 
   await requestSync(await createRuntime(device.adapters), 'startup');
 
@@ -57,9 +59,9 @@ test('a corrupt item is replaced', async () => {
   expect(await listStoredOutboxItems(device)).toMatchObject([{ recordId: visitId }]);
 });
 
-test('a visit is sent although its item cannot be written', async () => {
+test.each(['getAllKeys', 'multiGet', 'setItem'])('a visit is sent although %s fails', async (methodName) => {
   const { device, runtime } = await createConnectedPhone();
-  device.adapters.keyValueStorage.setItem = () => Promise.reject(new Error('disk full'));
+  device.adapters.keyValueStorage[methodName] = () => Promise.reject(new Error('disk full'));
   device.adapters.logError = jest.fn();
   const visitId = createClosedVisit(runtime);
 
@@ -84,6 +86,8 @@ test('500 queued visits are all sent after a restart', async () => {
   const visitIds = route.machines.map(({ id, venueId }) =>
     createClosedVisit(runtime, { machineId: id }, venueId),
   );
+  await reconcileOutbox(runtime);
+  expect(await listStoredOutboxItems(device)).toHaveLength(500);
 
   await requestSync(await createRuntime(device.adapters), 'startup');
 

@@ -13,8 +13,7 @@ const DAY_REPORT_PAYLOAD = { revision: 1 };
 /** Gives every unsent record an item and drops every other item, for all users. */
 export async function reconcileOutbox(runtime: Runtime): Promise<void> {
   const { keyValueStorage, createUuid } = runtime.adapters;
-  const storedKeys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const storedJsonByKey = new Map(await keyValueStorage.multiGet(storedKeys));
+  const storedJsonByKey = await readItems(runtime);
 
   const outbox: SyncState['outbox'] = {};
   for (const record of listUnsentRecords(runtime)) {
@@ -26,7 +25,7 @@ export async function reconcileOutbox(runtime: Runtime): Promise<void> {
     if (!storedItem) await writeItem(runtime, outbox[key]);
   }
   runtime.syncStore.setState({ outbox });
-  for (const key of storedKeys) {
+  for (const key of storedJsonByKey.keys()) {
     if (!outbox[key]) await keyValueStorage.removeItem(key).catch(runtime.adapters.logError);
   }
 }
@@ -69,6 +68,17 @@ function listUnsentRecords({ db }: Runtime): UnsentRecord[] {
     payload: DAY_REPORT_PAYLOAD,
   }));
   return [...visits, ...dayReports];
+}
+
+/** The stored JSON by key. A failure is only logged, because SQLite holds everything that must be sent. */
+async function readItems({ adapters }: Runtime): Promise<Map<string, string | null>> {
+  try {
+    const keys = (await adapters.keyValueStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    return new Map(await adapters.keyValueStorage.multiGet(keys));
+  } catch (error) {
+    adapters.logError(error);
+    return new Map();
+  }
 }
 
 /** A failure is only logged, so that a phone with full storage still sends from the copy in memory. */
