@@ -11,19 +11,24 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tallyroute/server/internal/apitest"
+	"tallyroute/server/internal/domain"
 )
 
 func TestEveryPageRequiresAnOfficeSession(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	visitor := newBrowser(t, server)
+	deactivatedUserToken := server.CreateClient("deactivated", domain.RoleOffice).Login.Token
+	server.ExecuteSQL("UPDATE users SET active = false WHERE username = 'deactivated'")
+	revokedDeviceToken := server.Office.Login.Token
+	server.ExecuteSQL("UPDATE devices SET revoked_at = now() WHERE id = 'device-office'")
 	publicPaths := []string{"/console/login", "/console/logout", "/console/language", "/console/static/:name"}
 
 	for _, route := range server.Router.Routes() {
 		if !strings.HasPrefix(route.Path, "/console") || slices.Contains(publicPaths, route.Path) {
 			continue
 		}
-		for _, token := range []string{"", server.Collector.Login.Token} {
+		for _, token := range []string{"", server.Collector.Login.Token, deactivatedUserToken, revokedDeviceToken} {
 			request := visitor.newRequest(route.Method, route.Path, nil)
 			request.AddCookie(&http.Cookie{Name: "tallyroute_session", Value: token})
 

@@ -4,6 +4,9 @@ import (
 	"bytes"
 	"log/slog"
 	"net/http"
+	"net/http/httptest"
+	"net/url"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -56,4 +59,23 @@ func TestLogHoldsNoTokenPasswordOrCoordinate(t *testing.T) {
 	for _, secret := range []string{login.Token, server.Collector.Login.Token, apitest.Password, "incorrect-password", "64.2227", "112.0407"} {
 		require.NotContains(t, log.String(), secret)
 	}
+}
+
+func TestLogHoldsNoConsolePasswordOrSessionToken(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	var log bytes.Buffer
+	server.ConfigureRouter(config.Config{LogLevel: slog.LevelDebug}, &log)
+	form := url.Values{"username": {"office"}, "password": {apitest.Password}}
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, "/console/login", strings.NewReader(form.Encode()))
+	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
+	recorder := httptest.NewRecorder()
+
+	server.Router.ServeHTTP(recorder, request)
+
+	cookie, err := http.ParseSetCookie(recorder.Header().Get("Set-Cookie"))
+	require.NoError(t, err)
+	require.Contains(t, log.String(), "/console/login")
+	require.NotContains(t, log.String(), apitest.Password)
+	require.NotContains(t, log.String(), cookie.Value)
 }
