@@ -15,6 +15,16 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await flushUpdates();
 }
 
+/** Presses twice with no render in between. */
+export async function doublePressButton(name: string | RegExp): Promise<void> {
+  const button = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushUpdates();
+}
+
 export async function selectOption(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('radio', { name }));
   await flushUpdates();

@@ -4,7 +4,7 @@ import { createFakeViewfinder } from '../../../dev/fakes/camera';
 import { createOfflinePhone } from '../../../dev/testing/phone';
 import { createTestPhoto } from '../../../dev/testing/photos';
 import {
-  enterText,
+  enterReadings,
   pressButton,
   renderApp,
   renderVisitScreen,
@@ -83,13 +83,14 @@ describe('a meter photo', () => {
     await renderCamera();
     await pressButton('Take photo');
     await pressButton('Use photo');
-    await enterText('In', '1500');
+    await enterReadings('1500', '600');
     await pressButton('Retake photo');
 
     screen.unmount();
     await renderMeterEntry();
 
     expect(screen.getByLabelText('In')).toHaveDisplayValue('1,500');
+    expect(screen.getByLabelText('Out')).toHaveDisplayValue('600');
     expect(screen.getByRole('button', { name: 'View photo: SL-001' })).toBeVisible();
   });
 

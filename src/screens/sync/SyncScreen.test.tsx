@@ -49,18 +49,19 @@ test('the last sync time is kept over a restart', async () => {
   expect(screen.getByLabelText('Last sync 08:12')).toBeVisible();
 });
 
-test('a failed visit shows its error, attempts and next retry, until Sync now sends it', async () => {
+test.each([
+  [{ type: 'dropRequest' }, 'The office could not be reached.'],
+  [{ type: 'status', status: 500 }, 'The office’s system has a problem.'],
+])('after %j, a visit shows its error and next retry until Sync now sends it', async (fault, message) => {
   const { device, runtime, server } = await createConnectedPhone();
   Object.assign(device.adapters, {
     getCurrentTime: () => new Date('2027-01-12T07:12:00Z'),
     getRandomNumber: () => 1,
   });
-  server.addFault({ type: 'dropRequest', path: '/visits', count: 1 });
+  server.addFault({ ...fault, path: '/visits', count: 1 });
   createClosedVisit(runtime);
   await renderSyncScreen(device);
-  expect(
-    await screen.findByText('The office could not be reached. 1 attempt · next one in 10 s'),
-  ).toBeVisible();
+  expect(await screen.findByText(`${message} 1 attempt · next one in 10 s`)).toBeVisible();
 
   fireEvent.press(await screen.findByRole('button', { name: 'Sync now', busy: false }));
 

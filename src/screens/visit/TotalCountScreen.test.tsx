@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildVenue } from '../../../dev/testing/builders';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
 import {
+  doublePressButton,
   enterText,
-  flushUpdates,
   openTotalCount,
   pressButton,
   selectOption,
@@ -34,15 +34,6 @@ async function addPayment(method, amount, reference = '') {
   await selectOption(method);
   await enterText('Amount', amount);
   await enterText('Reference', reference);
-}
-
-async function doublePressButton(name) {
-  const button = screen.getByRole('button', { name });
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await flushUpdates();
 }
 
 test('shows the lines from the meters to the amount due', async () => {

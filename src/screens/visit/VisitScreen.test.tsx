@@ -3,9 +3,27 @@ import { act, screen } from '@testing-library/react-native';
 import { buildMachine, buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
-import { pressButton, renderApp, renderVisitScreen } from '../../../dev/testing/screens';
+import {
+  doublePressButton,
+  openTab,
+  pressButton,
+  renderApp,
+  renderVisitScreen,
+} from '../../../dev/testing/screens';
 import { createClosedVisit, createOpenVisit } from '../../../dev/testing/visits';
 import { requestSync } from '../../services/sync/scheduler';
+
+test('a double tap on Start visit stores one visit and opens it once', async () => {
+  const { device, runtime } = await createOfflinePhone();
+  await renderApp(device);
+  await openTab('Venues');
+  await pressButton(/^Bar Centrale/);
+
+  await doublePressButton('Start visit');
+
+  expect(runtime.db.getAllSync('SELECT state FROM visits', [])).toEqual([{ state: 'open' }]);
+  expect(screen.getAllByRole('button', { name: 'Close visit', includeHiddenElements: true })).toHaveLength(1);
+});
 
 test('a blocked Close visit leads to the unread machine', async () => {
   const { device, runtime } = await createOfflinePhone({

@@ -2,6 +2,7 @@ import { requestSync } from './scheduler';
 import { COMPANY } from '../../../dev/seed/officeData';
 import { buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
+import { buildCashPayment } from '../../../dev/testing/submissions';
 import { DAY_MS, interceptResponses } from '../../../dev/testing/sync';
 import {
   closeTestVisit,
@@ -38,6 +39,20 @@ test('an inactive venue with a 0% share is stored', async () => {
   await requestSync(runtime, 'foreground');
 
   expect(findCurrentVenue(runtime, 'V001')).toMatchObject({ managerSharePct: 0, active: false });
+});
+
+test('a debt that is paid down to 0 replaces the stored one', async () => {
+  const { runtime } = await createConnectedPhone();
+  createClosedVisit(runtime);
+  await requestSync(runtime, 'newRecord');
+  expect(findCurrentVenue(runtime, 'V001').residualDebtCents).toBe(40_000);
+  const visitId = createOpenVisit(runtime);
+  closeTestVisit(runtime, visitId, { payments: [buildCashPayment(40_000)] });
+
+  await requestSync(runtime, 'newRecord');
+
+  expect(getStoredVisit(runtime, visitId).state).toBe('synced');
+  expect(findCurrentVenue(runtime, 'V001').residualDebtCents).toBe(0);
 });
 
 test('1,200 changed venues all arrive', async () => {

@@ -11,6 +11,7 @@ import {
   listSubmittedVisitIds,
 } from '../../../dev/testing/sync';
 import { closeTestVisit, createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
+import { getMetadata } from '../../db/repositories/metadataRepository';
 import { findCurrentVenue, listVenueMachines } from '../currentMasterData';
 import { findSession } from '../runtime';
 
@@ -91,12 +92,14 @@ test('a second visit starts from the unsent first one, also after a master fetch
   await office.putVenue(buildVenue({ managerName: 'Anna Bianchi' }));
   await office.putMachine(buildMachine({ serial: 'GD0000001' }));
   await requestSync(runtime, 'manual');
+  expect(findCurrentVenue(runtime, 'V001').managerName).toBe('Anna Bianchi');
+  expect(listVenueMachines(runtime, 'V001')).toMatchObject([{ serial: 'GD0000001' }]);
 
   const secondId = createClosedVisit(runtime, { in: 3000, out: 900 });
 
   expect(getStoredVisit(runtime, secondId).submission).toMatchObject({
     oldResidualDebtCents: 40_000,
-    readings: [{ prevIn: 2500 }],
+    readings: [{ prevIn: 2500, prevOut: 900 }],
   });
 });
 
@@ -160,14 +163,16 @@ test.each([200, 401, 422])('a WiFi portal that answers %d with HTML changes noth
   const { runtime, server } = await createConnectedPhone();
   server.addFault({ type: 'html', status });
   createClosedVisit(runtime);
+  const listCursors = () =>
+    ['changesCursor', 'masterCursor'].map((key) => getMetadata(runtime.db, key).nextSince);
+  const expectedCursors = listCursors();
 
   await requestSync(runtime, 'newRecord');
-  await requestSync(runtime, 'foreground');
 
-  const [firstFetch, secondFetch] = server.requests.filter(({ path }) => path === '/master');
+  expect(server.requests.map(({ path }) => path)).toEqual(['/visits', '/visits/changes', '/master']);
   expect(countPendingRecords(runtime)).toBe(1);
   expect(findSession(runtime)).not.toBeNull();
-  expect(secondFetch.since).toBe(firstFetch.since);
+  expect(listCursors()).toEqual(expectedCursors);
 });
 
 test("a submission carries the phone's clock", async () => {

@@ -1,7 +1,12 @@
 import { saveRecord } from './editing';
 import { createOfflinePhone } from '../../../dev/testing/phone';
 import { buildCashPayment, buildTestDayReport, buildTestSubmission } from '../../../dev/testing/submissions';
-import { closeTestVisit, createOpenVisit, getStoredVisit } from '../../../dev/testing/visits';
+import {
+  closeTestVisit,
+  createOpenVisit,
+  getStoredVisit,
+  saveTestReading,
+} from '../../../dev/testing/visits';
 import { saveVisit } from '../../db/repositories/visitRepository';
 import { noteSchema } from '../../domain/fieldSchemas';
 import { MAX_AMOUNT_CENTS, MAX_DAY_REPORT_ENTRIES } from '../../domain/limits';
@@ -54,6 +59,15 @@ test('a 1,001st entry is refused', async () => {
   saveVisit(runtime.db, { ...visit, records: { ...visit.records, cashOps } });
 
   expect(() => saveRecord(runtime, visit.id, 'cashOps', loan)).toThrow('cashOps.length=1001 exceeds 1000');
+});
+
+test('a 1,001st reading is refused', async () => {
+  const { runtime } = await createOfflinePhone();
+  const visit = getStoredVisit(runtime, createOpenVisit(runtime));
+  const meterEntries = buildRecords(1000, (index) => ({ machineId: `HALL-${index}` }));
+  saveVisit(runtime.db, { ...visit, records: { ...visit.records, meterEntries } });
+
+  expect(() => saveTestReading(runtime, visit.id)).toThrow('meterEntries.length=1001 exceeds 1000');
 });
 
 test('a visit with 1,001 payments cannot close', async () => {
