@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MachineNotice } from '../../components/meter/MachineNotice';
 import { MeterFields } from '../../components/meter/MeterFields';
+import { MissingMachine } from '../../components/meter/MissingMachine';
 import { OptionalFields } from '../../components/meter/OptionalFields';
 import { PlausibilityDialog } from '../../components/meter/PlausibilityDialog';
 import { RolloverDialog, type RolloverDialogProps } from '../../components/meter/RolloverDialog';
@@ -27,7 +28,8 @@ export function MeterEntryScreen({ route }: RootScreenProps<'MeterEntry'>) {
     <EditableVisit visitId={visitId}>
       {(detail) => {
         const item = detail.machines.find(({ machine }) => machine.id === machineId);
-        return item && <MeterEntryForm key={machineId} detail={detail} item={item} />;
+        if (!item) return <MissingMachine venueName={detail.visit.snapshot.venue.name} />;
+        return <MeterEntryForm key={machineId} detail={detail} item={item} />;
       }}
     </EditableVisit>
   );

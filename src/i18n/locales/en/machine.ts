@@ -22,5 +22,10 @@ export const machine = {
       warehouse: 'The warehouse is empty. Ask the office to add the machine, then sync.',
     },
   },
+  missing: {
+    title: 'This machine is no longer in the visit',
+    message: 'The office has moved or removed it, so it needs no reading.',
+    back: 'Back to the visit',
+  },
   balanced: 'Balanced',
 };

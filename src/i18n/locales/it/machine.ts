@@ -24,5 +24,10 @@ export const machine: typeof english = {
       warehouse: 'Il magazzino è vuoto. Chiedi all’ufficio di aggiungere l’apparecchio, poi sincronizza.',
     },
   },
+  missing: {
+    title: 'Questo apparecchio non fa più parte della visita',
+    message: 'L’ufficio lo ha spostato o rimosso, quindi la lettura non serve.',
+    back: 'Torna alla visita',
+  },
   balanced: 'In pareggio',
 };
