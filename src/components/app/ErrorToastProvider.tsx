@@ -1,7 +1,8 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ErrorToastContext } from '../../hooks/useShowError';
 import { useStyles } from '../../hooks/useTheme';
 import { type Colors, radius, spacing } from '../../theme';
@@ -13,10 +14,10 @@ export function ErrorToastProvider({ children }: PropsWithChildren) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<string | null>(null);
+  useAnnouncement(message);
 
   useEffect(() => {
     if (message === null) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => setMessage(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message]);

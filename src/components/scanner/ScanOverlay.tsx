@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useTheme';
 import type { ScanFailure } from '../../services/visit/scanning';
 import { type Colors, radius, spacing } from '../../theme';
@@ -10,15 +11,17 @@ import { Banner } from '../ui/Banner';
 export function ScanOverlay({ failure }: { failure: ScanFailure | null }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const failureTitle = failure ? t(`scanner.${failure.type}.title`, { replace: failure }) : undefined;
+  useAnnouncement(failureTitle);
   return (
     <View style={styles.overlay}>
       <View style={styles.frame} />
       {failure && (
-        <View accessible role="alert" aria-live="polite" style={styles.failure}>
+        <View accessible role="alert" style={styles.failure}>
           <Banner
             tone="warning"
             icon="alert-circle"
-            title={t(`scanner.${failure.type}.title`, { replace: failure })}
+            title={failureTitle}
             message={t(`scanner.${failure.type}.message`)}
           />
         </View>

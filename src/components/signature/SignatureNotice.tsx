@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -11,9 +11,7 @@ export type SignatureNoticeType = 'cleared' | 'full' | 'unsaved';
 export function SignatureNotice({ type }: { type: SignatureNoticeType }) {
   const { t } = useTranslation();
   const message = t(`signature.notice.${type}`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Row style={styles.notice}>

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** A control with its label above and its error below. */
 export function Field({ label, error, children }: PropsWithChildren<{ label?: string; error?: string }>) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {label ? (
@@ -15,7 +17,7 @@ export function Field({ label, error, children }: PropsWithChildren<{ label?: st
       ) : null}
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={styles.error}>
+        <View accessible role="alert" style={styles.error}>
           <Icon name="alert-circle" tone="danger" size={17} />
           <AppText variant="caption" tone="danger">
             {error}
