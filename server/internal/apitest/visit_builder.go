@@ -106,21 +106,6 @@ func (b *VisitBuilder) RemoveReading(machineID string) *VisitBuilder {
 	return b
 }
 
-// WithOut is a SetReading modifier that sets the out meter.
-func WithOut(prevOut, out int64) func(*domain.Reading) {
-	return func(reading *domain.Reading) { reading.PrevOut, reading.Out = &prevOut, out }
-}
-
-// WithPhoto is a SetReading modifier that refers to a photo.
-func WithPhoto(photoID uuid.UUID) func(*domain.Reading) {
-	return func(reading *domain.Reading) { reading.PhotoID = &photoID }
-}
-
-// WithRollover is a SetReading modifier that confirms a rollover.
-func WithRollover(reading *domain.Reading) {
-	reading.Rollover = true
-}
-
 // AddCashOp adds cashOp under a new id.
 func (b *VisitBuilder) AddCashOp(cashOp domain.CashOp) *VisitBuilder {
 	cashOp.ID = uuid.New()

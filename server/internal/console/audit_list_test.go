@@ -26,13 +26,13 @@ func TestAuditLogDescribesChangesInPlainWords(t *testing.T) {
 			submitInMeter(openMeterForm(office), "1200")
 		},
 		"Movement applied Status: Pending → Applied Location: Bar Centrale → Warehouse": func(server *apitest.Server, _ *browser) {
-			server.ApplyMovement(server.Collector.NewVisit("V001").AddMovement(newRemoval()).Submit().Movements[0].ID)
+			server.ApplyMovement(server.Collector.NewVisit("V001").AddMovement(apitest.NewRemoval()).Submit().Movements[0].ID)
 		},
 		"Visit voided Cash changed hands: No → Yes Reason: Entered twice Revision: 1 Status: Received → Voided": func(server *apitest.Server, _ *browser) {
 			server.VoidVisit(server.Collector.NewVisit("V001").Submit(), true)
 		},
 		"Flag reviewed Amount: −€12.00 Flag: Cash difference Machine: SL-001": func(server *apitest.Server, office *browser) {
-			visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1100, withCountedCash(8800)).Submit()
+			visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1100, apitest.WithCountedCash(8800)).Submit()
 			office.openVisit(visit).submitForm("Mark reviewed", nil)
 		},
 		"Created Active: Yes Full name: marco Role: Collector Username: marco": func(server *apitest.Server, _ *browser) {

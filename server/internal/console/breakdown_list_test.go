@@ -18,8 +18,8 @@ const (
 func TestOpenBreakdownsAreListedOldestFirstWithTheirAge(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
-	server.Collector.NewVisit("V001").AddBreakdown(newOutage("No power")).Submit()
-	server.Collector.NewVisit("V001").SetClosedAt(getPastDayStart(t, server, 7)).AddBreakdown(newOutage("Hopper jammed")).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("No power")).Submit()
+	server.Collector.NewVisit("V001").SetClosedAt(getPastDayStart(t, server, 7)).AddBreakdown(apitest.NewOutage("Hopper jammed")).Submit()
 
 	require.Equal(t, []string{"Hopper jammed Out of service", "7 days", "No power Out of service", "Under a day"},
 		office.openPage(breakdownsPath).listTexts(faultAndAgeCells))
@@ -28,7 +28,7 @@ func TestOpenBreakdownsAreListedOldestFirstWithTheirAge(t *testing.T) {
 func TestRepairedBreakdownIsListedAsFixedOnly(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
-	reported := server.Collector.NewVisit("V001").SetClosedAt(getPastDayStart(t, server, 7)).AddBreakdown(newOutage("Hopper jammed")).Submit()
+	reported := server.Collector.NewVisit("V001").SetClosedAt(getPastDayStart(t, server, 7)).AddBreakdown(apitest.NewOutage("Hopper jammed")).Submit()
 	repair := domain.Breakdown{MachineID: "M001", Description: "Cleared", Status: "fixed", FixedBreakdownID: &reported.Breakdowns[0].ID}
 	server.Collector.NewVisit("V001").SetClosedAt(getPastDayStart(t, server, 4)).AddBreakdown(repair).Submit()
 
@@ -41,15 +41,11 @@ func TestRepairedBreakdownIsListedAsFixedOnly(t *testing.T) {
 func TestBreakdownOfDeactivatedMachineIsNotListed(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
-	server.Collector.NewVisit("V001").AddBreakdown(newOutage("No power")).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("No power")).Submit()
 
 	deactivateMachine(office)
 
 	require.Equal(t, "No open breakdowns", office.openPage(breakdownsPath).getText("h2"))
-}
-
-func newOutage(description string) domain.Breakdown {
-	return domain.Breakdown{MachineID: "M001", Description: description, Status: domain.BreakdownOpen, OutOfService: true}
 }
 
 // getPastDayStart returns midnight in the company's time zone, dayCount days ago.

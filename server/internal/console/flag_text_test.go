@@ -32,7 +32,7 @@ func TestFlagsOfVisitContentAreExplained(t *testing.T) {
 
 	for expectedText, builder := range map[string]*apitest.VisitBuilder{
 		"SL-001 has takings that nobody billed · €100.00":           newVisit().SetReading("M001", 1100, 1500),
-		"Cash over in SL-001 · €5.00":                               newVisit().SetReading("M001", 1000, 1100, withCountedCash(10_500)),
+		"Cash over in SL-001 · €5.00":                               newVisit().SetReading("M001", 1000, 1100, apitest.WithCountedCash(10_500)),
 		"In went from 1,000 to 900":                                 newVisit().SetReading("M001", 1000, 900, apitest.WithRollover),
 		"The old meters ended at in 1,200 and out 450":              newVisit().SetReading("M001", 1000, 50, withReset),
 		"The photo of SL-001 is missing":                            newVisit().SetReading("M001", 1000, 1100, apitest.WithPhoto(server.NewPhoto().ID)),

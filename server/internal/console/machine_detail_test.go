@@ -5,6 +5,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"tallyroute/server/internal/apitest"
 	"tallyroute/server/internal/domain"
 )
 
@@ -14,7 +15,7 @@ func TestMachineHistoryListsEveryEventNewestFirst(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
 	visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1500).
-		AddBreakdown(newOutage("Coin acceptor jammed")).AddMovement(newRemoval()).Submit()
+		AddBreakdown(apitest.NewOutage("Coin acceptor jammed")).AddMovement(apitest.NewRemoval()).Submit()
 	openMeterForm(office).submitForm("Correct meters", fieldValues{"lastIn": "10", "lastOut": "0", "reason": "New board"})
 	openMoveForm(office).submitForm("Move machine", fieldValues{"venueId": "-"})
 
@@ -49,7 +50,7 @@ func TestDeactivatedMachineIsRemovedOnPhones(t *testing.T) {
 func TestReactivatedMachineWithOpenOutageIsOutOfService(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
-	server.Collector.NewVisit("V001").AddBreakdown(newOutage("No power")).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("No power")).Submit()
 
 	deactivateMachine(office).followLink("Reactivate").submitForm("Reactivate machine", nil)
 

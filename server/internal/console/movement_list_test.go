@@ -63,17 +63,13 @@ func TestMovementBeforeAnAppliedOneSaysItMovesNothing(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
 	submitTransferToBarLuna(server)
-	server.ApplyMovement(server.Collector.NewVisit("V002").AddMovement(newRemoval()).Submit().Movements[0].ID)
+	server.ApplyMovement(server.Collector.NewVisit("V002").AddMovement(apitest.NewRemoval()).Submit().Movements[0].ID)
 
 	require.Contains(t, office.openPage(movementsPath).getText("tbody"), "this one will not move the machine")
 }
 
 func submitTransferToBarLuna(server *apitest.Server) domain.Movement {
 	putNamedVenues(server, "Bar Centrale", "Bar Luna")
-	transfer := domain.Movement{MachineID: "M001", Action: domain.MovementTransfer, TargetVenueID: new("V002")}
+	transfer := apitest.NewTransfer("M001", "V002")
 	return server.Collector.NewVisit("V001").AddMovement(transfer).Submit().Movements[0]
-}
-
-func newRemoval() domain.Movement {
-	return domain.Movement{MachineID: "M001", Action: domain.MovementRemove}
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tallyroute/server/internal/apitest"
-	"tallyroute/server/internal/domain"
 )
 
 func TestStartPageShowsTotalsOfLastSevenDays(t *testing.T) {
@@ -90,9 +89,9 @@ func TestChartOmitsVoidedVisits(t *testing.T) {
 func TestEachAttentionItemLeadsToItsPage(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1100, withCountedCash(8800)).
-		AddBreakdown(domain.Breakdown{MachineID: "M001", Description: "Hopper jammed", Status: domain.BreakdownOpen, OutOfService: true}).
-		AddMovement(domain.Movement{MachineID: "M001", Action: domain.MovementRemove}).Submit()
+	visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1100, apitest.WithCountedCash(8800)).
+		AddBreakdown(apitest.NewOutage("Hopper jammed")).
+		AddMovement(apitest.NewRemoval()).Submit()
 	server.Collector.SendVisit(server.Collector.NewVisit("V999").Build())
 	server.AdvanceClock(time.Until(server.Now().In(loadRomeLocation(t)).AddDate(0, 0, 8)))
 

@@ -71,8 +71,8 @@ func TestVisitListsBreakdownsAndMovements(t *testing.T) {
 	server, office := openConsoleWithMachine(t)
 	putNamedVenues(server, "Bar Centrale", "Sala Aurora")
 	visit := server.Collector.NewVisit("V001").
-		AddBreakdown(domain.Breakdown{MachineID: "M001", Description: "Hopper jammed", Status: domain.BreakdownOpen, OutOfService: true}).
-		AddMovement(domain.Movement{MachineID: "M001", Action: domain.MovementTransfer, TargetVenueID: new("V002")}).Submit()
+		AddBreakdown(apitest.NewOutage("Hopper jammed")).
+		AddMovement(apitest.NewTransfer("M001", "V002")).Submit()
 
 	require.Equal(t, []string{"SL-001 · Out of service Hopper jammed", "SL-001 · Transfer to Sala Aurora Pending"},
 		office.openVisit(visit).listTexts("#machine-events li"))

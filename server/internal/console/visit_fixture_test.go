@@ -39,10 +39,6 @@ func loadRomeLocation(t *testing.T) *time.Location {
 	return rome
 }
 
-func withCountedCash(cents int64) func(*domain.Reading) {
-	return func(reading *domain.Reading) { reading.CountedCashCents = &cents }
-}
-
 func withOwnTerms(taxRatePct, managerSharePct float64) func(*domain.Reading) {
 	return func(reading *domain.Reading) {
 		reading.OwnTerms = domain.OwnTerms{TaxRatePct: &taxRatePct, ManagerSharePct: &managerSharePct}

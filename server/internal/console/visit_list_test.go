@@ -7,6 +7,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"tallyroute/server/internal/apitest"
 	"tallyroute/server/internal/domain"
 )
 
@@ -67,7 +68,7 @@ func TestVisitListContinuesWithOldestVisitOnSecondPage(t *testing.T) {
 func TestVisitListShowsMostSeriousFlagAsStatus(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
-	server.Collector.NewVisit("V001").SetOldDebt(500).SetReading("M001", 1000, 1100, withCountedCash(8800)).Submit()
+	server.Collector.NewVisit("V001").SetOldDebt(500).SetReading("M001", 1000, 1100, apitest.WithCountedCash(8800)).Submit()
 
 	require.Equal(t, "Cash short €12.00 (+1)", office.openPage("/console/visits").getText("tbody .badge"))
 }

@@ -14,7 +14,7 @@ import (
 func TestEveryOfficeWriteIsAuditedOnce(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	visit := server.Collector.NewVisit("V001").AddMovement(newRemoval()).AddMovement(newRemoval()).Submit()
+	visit := server.Collector.NewVisit("V001").AddMovement(apitest.NewRemoval()).AddMovement(apitest.NewRemoval()).Submit()
 	adjustment := domain.DebtAdjustment{ID: uuid.New(), AmountCents: 2500, Reason: "Bounced cheque"}
 	correction := newMeterCorrection(1200)
 	writes := []func(){

@@ -10,10 +10,6 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-func newFault(outOfService bool) domain.Breakdown {
-	return domain.Breakdown{MachineID: "M001", Description: "Hopper jam", Status: domain.BreakdownOpen, OutOfService: outOfService}
-}
-
 // newFix closes the first breakdown of faultVisit.
 func newFix(faultVisit domain.Visit) domain.Breakdown {
 	return domain.Breakdown{MachineID: "M001", Status: domain.BreakdownFixed, FixedBreakdownID: &faultVisit.Breakdowns[0].ID}
@@ -36,7 +32,7 @@ func TestOpenBreakdownReachesMasterData(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 
-	visit := server.Collector.NewVisit("V001").AddBreakdown(newFault(false)).Submit()
+	visit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewFault("Hopper jam")).Submit()
 
 	requireMachineState(t, server, domain.MachineActive, 1)
 	breakdown := server.GetMachine("M001").OpenBreakdowns[0]
@@ -49,7 +45,7 @@ func TestBreakdownTakesMachineOutOfService(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 
-	server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 
 	requireMachineState(t, server, domain.MachineOutOfService, 1)
 }
@@ -57,7 +53,7 @@ func TestBreakdownTakesMachineOutOfService(t *testing.T) {
 func TestFixByAnotherCollectorReturnsMachineToService(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 
 	server.CreateClient("second", domain.RoleCollector).NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
 
@@ -67,7 +63,7 @@ func TestFixByAnotherCollectorReturnsMachineToService(t *testing.T) {
 func TestMachineStaysOutOfServiceUntilEveryOutageIsFixed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).AddBreakdown(newFault(true)).Submit()
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 
 	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
 
@@ -77,7 +73,7 @@ func TestMachineStaysOutOfServiceUntilEveryOutageIsFixed(t *testing.T) {
 func TestFixThatArrivesBeforeItsFaultClosesIt(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Build()
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Build()
 	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
 
 	server.Collector.SendVisit(faultVisit).RequireStatus(http.StatusCreated)
@@ -88,7 +84,7 @@ func TestFixThatArrivesBeforeItsFaultClosesIt(t *testing.T) {
 func TestRevisionThatOmitsFaultReturnsMachineToService(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	visit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	visit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 	server.RejectVisit(visit)
 
 	server.Collector.ReviseVisit(visit).Modify(func(visit *domain.Visit) { visit.Breakdowns = []domain.Breakdown{} }).Submit()
@@ -99,7 +95,7 @@ func TestRevisionThatOmitsFaultReturnsMachineToService(t *testing.T) {
 func TestVoidingFaultReturnsMachineToService(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	visit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	visit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 
 	server.VoidVisit(visit, true)
 
@@ -109,7 +105,7 @@ func TestVoidingFaultReturnsMachineToService(t *testing.T) {
 func TestVoidingFixReopensFault(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 	fixVisit := server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
 
 	server.VoidVisit(fixVisit, false)
@@ -120,7 +116,7 @@ func TestVoidingFixReopensFault(t *testing.T) {
 func TestFixEndsOutageThatOfficeSet(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(false)).Submit()
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewFault("Hopper jam")).Submit()
 	putMachineStatus(server, domain.MachineOutOfService)
 
 	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
@@ -133,7 +129,7 @@ func TestMinorFaultKeepsOutageThatOfficeSet(t *testing.T) {
 	server := apitest.NewServerWithVenue(t)
 	putMachineStatus(server, domain.MachineOutOfService)
 
-	server.Collector.NewVisit("V001").AddBreakdown(newFault(false)).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(apitest.NewFault("Hopper jam")).Submit()
 
 	requireMachineState(t, server, domain.MachineOutOfService, 1)
 }
@@ -141,7 +137,7 @@ func TestMinorFaultKeepsOutageThatOfficeSet(t *testing.T) {
 func TestFixDoesNotActivateRemovedMachine(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(newFault(true)).Submit()
+	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 	putMachineStatus(server, domain.MachineRemoved)
 
 	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()

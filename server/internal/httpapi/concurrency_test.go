@@ -83,7 +83,7 @@ func TestVisitsThatShareMachinesAndTargetsDoNotDeadlock(t *testing.T) {
 		own, other := index%2, 1-index%2
 		return server.Collector.SendVisit(server.Collector.NewVisit(venueIDs[own]).
 			SetReading(machineIDs[own], 1000, 1500).SetReading(machineIDs[other], 1000, 1500).
-			AddMovement(domain.Movement{MachineID: machineIDs[own], Action: domain.MovementTransfer, TargetVenueID: &venueIDs[other]}).
+			AddMovement(apitest.NewTransfer(machineIDs[own], venueIDs[other])).
 			Build())
 	})
 

@@ -97,7 +97,7 @@ func TestChangesDropRejectionAfterNextRevision(t *testing.T) {
 func TestChangesDeliverAppliedMovement(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	movementID := server.Collector.NewVisit("V001").AddMovement(newRemoval()).Submit().Movements[0].ID
+	movementID := server.Collector.NewVisit("V001").AddMovement(apitest.NewRemoval()).Submit().Movements[0].ID
 	cursor := server.Collector.GetVisitChanges().NextSince
 
 	server.ApplyMovement(movementID)
@@ -122,7 +122,7 @@ func TestChangesRepeatRejectionWhosePreviousReadingsChanged(t *testing.T) {
 func TestChangesOmitRowsUpdatedBeforeSince(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	server.Collector.NewVisit("V001").AddMovement(newRemoval()).Submit()
+	server.Collector.NewVisit("V001").AddMovement(apitest.NewRemoval()).Submit()
 	since := server.PutVenue("V002", apitest.NewVenueInput()).UpdatedAt
 
 	changes := server.Collector.GetVisitChangesSince(since)
@@ -134,7 +134,7 @@ func TestChangesOmitRowsUpdatedBeforeSince(t *testing.T) {
 func TestChangesOmitRowsOfOtherCollectors(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	server.Collector.NewVisit("V001").AddMovement(newRemoval()).Submit()
+	server.Collector.NewVisit("V001").AddMovement(apitest.NewRemoval()).Submit()
 
 	changes := server.CreateClient("second", domain.RoleCollector).GetVisitChanges()
 

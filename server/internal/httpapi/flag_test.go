@@ -188,15 +188,11 @@ func TestVisitDebtAdjustmentIsFlagged(t *testing.T) {
 	requireFlagDetail(t, flag, `{"reason": "Rounded down"}`)
 }
 
-func withCountedCash(countedCashCents int64) func(*domain.Reading) {
-	return func(reading *domain.Reading) { reading.CountedCashCents = &countedCashCents }
-}
-
 func TestCashVarianceIsCountedCashMinusNetAndRefills(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 
-	visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1500, withCountedCash(53_800)).
+	visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1500, apitest.WithCountedCash(53_800)).
 		AddCashOp(domain.CashOp{Type: domain.CashOpRefill, AmountCents: 5000, MachineID: new("M001")}).
 		AddCashOp(domain.CashOp{Type: domain.CashOpAdvance, AmountCents: 700, MachineID: new("M001")}).Submit()
 
@@ -209,7 +205,7 @@ func TestCountedCashEqualToNetIsNotFlagged(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 
-	visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1500, withCountedCash(50_000)).Submit()
+	visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1500, apitest.WithCountedCash(50_000)).Submit()
 
 	require.Empty(t, listFlagCodes(server, visit))
 }

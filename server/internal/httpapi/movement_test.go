@@ -12,14 +12,10 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-func newRemoval() domain.Movement {
-	return domain.Movement{MachineID: "M001", Action: domain.MovementRemove}
-}
-
 // submitTransfer creates the target venue, and a visit that transfers M001 to it.
 func submitTransfer(server *apitest.Server, sourceVenueID, targetVenueID string) domain.Visit {
 	server.PutVenue(targetVenueID, apitest.NewVenueInput())
-	transfer := domain.Movement{MachineID: "M001", Action: domain.MovementTransfer, TargetVenueID: &targetVenueID}
+	transfer := apitest.NewTransfer("M001", targetVenueID)
 	return server.Collector.NewVisit(sourceVenueID).AddMovement(transfer).Submit()
 }
 
@@ -56,7 +52,7 @@ func TestAppliedTransferMovesMachineToTarget(t *testing.T) {
 func TestAppliedRemovalMovesMachineToWarehouse(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	visit := server.Collector.NewVisit("V001").AddMovement(newRemoval()).Submit()
+	visit := server.Collector.NewVisit("V001").AddMovement(apitest.NewRemoval()).Submit()
 
 	server.ApplyMovement(visit.Movements[0].ID)
 
@@ -221,7 +217,7 @@ func TestMovementIDOfAnotherVisitIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 	first := submitTransfer(server, "V001", "V002")
-	second := server.Collector.NewVisit("V001").AddMovement(newRemoval()).Build()
+	second := server.Collector.NewVisit("V001").AddMovement(apitest.NewRemoval()).Build()
 	second.Movements[0].ID = first.Movements[0].ID
 
 	server.Collector.SendVisit(second).RequireInvalidField("movements[0].id")

@@ -38,7 +38,7 @@ func TestPreviousReadingsCoverReadMachinesAndMachinesAtTheVenue(t *testing.T) {
 		server.PutMachine(machineID, apitest.NewMachineInput("V002"))
 	}
 	server.Collector.NewVisit("V002").SetReading("TRANSFERRED", 1000, 1300).
-		AddMovement(domain.Movement{MachineID: "TRANSFERRED", Action: domain.MovementTransfer, TargetVenueID: new("V001")}).Submit()
+		AddMovement(apitest.NewTransfer("TRANSFERRED", "V001")).Submit()
 	server.Collector.NewVisit("V001").SetReading("M001", 1000, 1200).Submit()
 	visit := server.Collector.NewVisit("V001").SetReading("READ", 1100, 1500).Submit()
 	server.Collector.NewVisit("V001").SetReading("M001", 1200, 1900).Submit()

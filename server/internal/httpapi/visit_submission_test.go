@@ -82,7 +82,7 @@ func TestOfficeReceivesVisitAsSubmitted(t *testing.T) {
 			reading.CountedCashCents, reading.Note = new(int64(0)), `<b>Bar & "Co"</b>`
 		}).
 		AddCashOp(domain.CashOp{Type: domain.CashOpExpense, AmountCents: 1250, Category: new("fuel"), FundingSource: domain.FundingVenue}).
-		AddBreakdown(domain.Breakdown{MachineID: "M001", Description: "Hopper jam", Status: domain.BreakdownOpen}).
+		AddBreakdown(apitest.NewFault("Hopper jam")).
 		SetCashPayments(30_000).
 		Modify(func(visit *domain.Visit) {
 			visit.Lat, visit.Lng, visit.SignatureSVGPath, visit.DiscountCents = new(44.2227), new(12.0407), new("M0 0L9 9"), 500
