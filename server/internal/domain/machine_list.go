@@ -9,22 +9,14 @@ import (
 // MachineLocation selects machines in a list by where they are.
 type MachineLocation string
 
-// MachineEventKind is the type of a MachineEvent.
+// MachineEventKind is the type of a MachineEvent: "opening", "reading", "baseline", "correction",
+// "movement", "officeMove", "breakdown" or "repair".
 type MachineEventKind string
 
-// The machine locations and event kinds.
+// The machine locations.
 const (
 	LocationVenue     MachineLocation = "venue"
 	LocationWarehouse MachineLocation = "warehouse"
-
-	EventOpening    MachineEventKind = "opening"
-	EventReading    MachineEventKind = "reading"
-	EventBaseline   MachineEventKind = "baseline"
-	EventCorrection MachineEventKind = "correction"
-	EventMovement   MachineEventKind = "movement"
-	EventOfficeMove MachineEventKind = "officeMove"
-	EventBreakdown  MachineEventKind = "breakdown"
-	EventRepair     MachineEventKind = "repair"
 )
 
 // MachineLocations lists every MachineLocation.
