@@ -56,11 +56,7 @@ func (h *handler) renderNewMachineForm(r *request, f *form) error {
 	return r.renderPage(f.getStatus(), "machine_form", view)
 }
 
-func (h *handler) showMachineForm(r *request) error {
-	machine, err := h.getMachine(r)
-	if err != nil {
-		return err
-	}
+func (h *handler) showMachineForm(r *request, machine domain.MachineSummary) error {
 	return h.renderMachineForm(r, r.newForm(textform.FormatMachine(r.locale, machine.MachineFields)))
 }
 

@@ -16,12 +16,8 @@ func (h *handler) showMeterForm(r *request) error {
 	return h.renderMeterForm(r, r.newForm(textform.Values{requestIDField: uuid.NewString()}))
 }
 
-func (h *handler) correctMeters(r *request) error {
+func (h *handler) correctMeters(r *request, machine domain.MachineSummary) (err error) {
 	submitted := r.parseForm()
-	machine, err := h.getMachine(r)
-	if err != nil {
-		return err
-	}
 	correction, parseErr := readInput(submitted, readMeterCorrection)
 	if correction.ID, err = submitted.deriveRecordID(correction); err != nil {
 		return err

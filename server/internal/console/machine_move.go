@@ -2,7 +2,6 @@ package console
 
 import (
 	"slices"
-	"strings"
 
 	"tallyroute/server/internal/domain"
 )
@@ -63,8 +62,7 @@ func (h *handler) renderMoveForm(r *request, f *form) error {
 func listDestinations(r *request, originVenueID *string, venues []domain.VenueSummary) []option {
 	var destinations []option
 	for _, venue := range venues {
-		hint := strings.TrimPrefix(venue.Town+" · "+venue.ID, " · ")
-		destinations = append(destinations, option{Value: venue.ID, Label: venue.Name, Hint: hint})
+		destinations = append(destinations, option{Value: venue.ID, Label: venue.Name, Hint: joinTexts(venue.Town, venue.ID)})
 	}
 	destinations = append(destinations, option{
 		Value: warehouseLocation, Label: r.locale.Translate("machines.warehouse"), Hint: r.locale.Translate("machines.move.warehouseHint"),

@@ -97,14 +97,14 @@ func (h termsHandler) changeTerms(r *request) error {
 		"Count", changedCount, "Number", r.locale.FormatNumber(changedCount))
 }
 
-// readTermsSelection selects the ticked rows, unless the scope is "filter".
+// readTermsSelection selects the checked rows, unless the scope is "filter".
 func (h termsHandler) readTermsSelection(r *request) domain.TermsSelection {
 	if values := r.parseForm().Values; values["scope"] == "filter" {
 		return domain.TermsSelection{Entity: h.entity, VenueFilter: readVenueFilter(values), MachineFilter: readMachineFilter(values)}
 	}
-	tickedIDs := r.Request.Form["id"]
+	checkedIDs := r.Request.Form["id"]
 	selection := domain.TermsSelection{Entity: h.entity, IDs: []string{}}
-	for _, id := range tickedIDs[:min(len(tickedIDs), pageSize)] {
+	for _, id := range checkedIDs[:min(len(checkedIDs), pageSize)] {
 		selection.IDs = append(selection.IDs, domain.SanitizeText(id))
 	}
 	return selection

@@ -13,7 +13,7 @@ func TestTermsChangeAppliesToTickedVenuesOnly(t *testing.T) {
 	t.Parallel()
 	server, office := openConsole(t)
 	putNamedVenues(server, "Bar Luna", "Bar Sole", "Sala Aurora")
-	form := office.openPage("/console/venues").tickRows("Bar Luna", "Sala Aurora").submitForm("The ticked rows", nil)
+	form := office.openPage("/console/venues").selectRows("Bar Luna", "Sala Aurora").submitForm("The ticked rows", nil)
 
 	form.submitForm("Review the change", fieldValues{"managerSharePct": "0"}).submitForm("Change 2 venues", nil)
 
@@ -128,7 +128,7 @@ func reviewTermsChange(office *browser, listPath string, values fieldValues) pag
 	return office.openPage(listPath).submitForm("Everything that matches", nil).submitForm("Review the change", values)
 }
 
-func (p page) tickRows(labels ...string) page {
+func (p page) selectRows(labels ...string) page {
 	for _, label := range labels {
 		p.Find("[type=checkbox][aria-label='"+label+"']").SetAttr("checked", "")
 	}

@@ -33,11 +33,7 @@ func (h *handler) createVenue(r *request) error {
 	return finishVenueForm(r, submitted, id, err)
 }
 
-func (h *handler) showVenueForm(r *request) error {
-	venue, err := h.getVenue(r)
-	if err != nil {
-		return err
-	}
+func (h *handler) showVenueForm(r *request, venue domain.Venue) error {
 	return renderVenueForm(r, r.newForm(textform.FormatVenue(r.locale, venue.VenueInput)))
 }
 

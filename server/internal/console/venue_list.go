@@ -18,7 +18,7 @@ func (h *handler) addVenueRoutes(routes router) {
 	routes.get("/venues/-/new", showNewVenueForm)
 	routes.post("/venues/-/new", h.createVenue)
 	routes.get("/venues/:id", h.showVenue)
-	routes.get("/venues/:id/edit", h.showVenueForm)
+	routes.get("/venues/:id/edit", loadRecord(h.getVenue, h.showVenueForm))
 	routes.post("/venues/:id/edit", h.updateVenue)
 	routes.get("/venues/:id/debt", h.showDebtForm)
 	routes.post("/venues/:id/debt", h.adjustDebt)
