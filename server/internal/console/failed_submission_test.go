@@ -89,16 +89,29 @@ func TestMalformedBodyIsShownAsItArrived(t *testing.T) {
 	}
 }
 
-func TestRefusedDayReportNeedsAttentionAndShowsItsFigures(t *testing.T) {
+// submitRefusedDayReport sends a report with one entry of 300.00 and another cash in hand.
+func submitRefusedDayReport(server *apitest.Server, cashInHandCents int64) {
+	report := server.Collector.NewDayReport(apitest.NewCashEntry(server.Collector.NewVisit("V001").Build(), 30_000))
+	report.CashInHandCents = cashInHandCents
+	server.Collector.Post("/day-reports", report).RequireStatus(http.StatusUnprocessableEntity)
+}
+
+func TestRefusedDayReportNeedsAttention(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
-	report := server.Collector.NewDayReport(apitest.NewCashEntry(server.Collector.NewVisit("V001").Build(), 30_000))
-	report.CashInHandCents = 31_000
-	server.Collector.Post("/day-reports", report).RequireStatus(http.StatusUnprocessableEntity)
+
+	submitRefusedDayReport(server, 31_000)
+
+	require.Contains(t, office.openPage("/console/overview").getText("main"), "A day report from collector was not stored")
+}
+
+func TestRefusedDayReportShowsItsFigures(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	submitRefusedDayReport(server, 31_000)
 
 	detail := office.openPage(failedSubmissionsPath).followLink("Day report with invalid figures")
 
-	require.Contains(t, office.openPage("/console/overview").getText("main"), "A day report from collector was not stored")
 	require.Regexp(t, `Cash in hand €310\.00.*Collector’s count €300\.00.*Bar Centrale €300\.00`, detail.getText("#submitted"))
 }
 

@@ -11,7 +11,18 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-func TestOverlapFlagHasItsAmountAndLinksToOtherReceipt(t *testing.T) {
+func TestOverlapFlagHasItsAmount(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	server.Collector.NewVisit("V001").SetReading("M001", 1000, 1210).PayInFull().Submit()
+	second := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1500).Submit()
+
+	detail := office.openVisit(second)
+
+	require.Equal(t, "SL-001 billed twice · €210.00", detail.getText("#flags h3"))
+}
+
+func TestOverlapFlagLinksToOtherReceipt(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)
 	first := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1210).PayInFull().Submit()
@@ -19,7 +30,6 @@ func TestOverlapFlagHasItsAmountAndLinksToOtherReceipt(t *testing.T) {
 
 	detail := office.openVisit(second)
 
-	require.Equal(t, "SL-001 billed twice · €210.00", detail.getText("#flags h3"))
 	require.Equal(t, "/console/visits/"+first.ID.String(), detail.followLink("Receipt "+first.ReceiptNumber).url.Path)
 }
 

@@ -179,7 +179,7 @@ func TestVoidOpensGapBeforeNextReading(t *testing.T) {
 	require.Equal(t, new(int64(1900)), server.GetMachine("M001").LastIn)
 }
 
-func TestVoidedVisitKeepsItsContentAndLosesItsFlags(t *testing.T) {
+func TestVoidedVisitKeepsItsContent(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 	visit := server.Collector.NewVisit("V001").SetReading("M001", 1200, 1500).Submit()
@@ -188,5 +188,15 @@ func TestVoidedVisitKeepsItsContentAndLosesItsFlags(t *testing.T) {
 	detail := server.VoidVisit(visit, false)
 
 	require.Equal(t, visit.Readings, detail.Readings)
+}
+
+func TestVoidedVisitLosesItsFlags(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+	visit := server.Collector.NewVisit("V001").SetReading("M001", 1200, 1500).Submit()
+	server.RejectVisit(visit)
+
+	detail := server.VoidVisit(visit, false)
+
 	require.Empty(t, detail.Flags)
 }
