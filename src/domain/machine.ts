@@ -1,4 +1,3 @@
-import { normalizeSearchText, splitSearchTerms } from './text';
 import type { Breakdown, Machine, Movement, VisitSubmission } from './types';
 
 /** `takenAway`: the office still lists the machine at the venue, but a pending movement took it elsewhere. */
@@ -70,19 +69,4 @@ export function applyBreakdowns(machine: Machine, visitBreakdowns: Breakdown[], 
 /** Null unless `machines` has exactly one. */
 export function findOnlyMachineId([machine, ...others]: Machine[]): string | null {
   return machine && others.length === 0 ? machine.id : null;
-}
-
-/** Returns a function that lists the machines whose code or serial contains every word of a query. */
-export function createMachineSearch(machines: Machine[]): (query: string) => Machine[] {
-  const index = machines.map((machine) => ({
-    machine,
-    // The code also matches without its punctuation, so "sl014" finds SL-014.
-    text: normalizeSearchText(`${machine.code} ${machine.code.replace(/[-_./ ]/g, '')} ${machine.serial}`),
-  }));
-  return (query) => {
-    const terms = splitSearchTerms(query);
-    return index
-      .filter(({ text }) => terms.every((term) => text.includes(term)))
-      .map(({ machine }) => machine);
-  };
 }

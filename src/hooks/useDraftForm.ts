@@ -4,6 +4,7 @@ import type { ZodType } from 'zod';
 
 import { useAutosavedForm } from './useAutosavedForm';
 import { useRuntime } from './useRuntime';
+import { hasSameJson } from '../domain/json';
 import { discardDraft, type DraftKey, loadDraft, saveDraft } from '../services/visit/drafts';
 
 interface DraftFormOptions<Values extends FieldValues, Output> extends DraftKey {
@@ -21,15 +22,15 @@ export function useDraftForm<Values extends FieldValues, Output>({
 }: DraftFormOptions<Values, Output>) {
   const runtime = useRuntime();
   const [draft] = useState(() => loadDraft<Values>(runtime, { visitId, formKey }));
-  const form = useAutosavedForm(schema, { ...savedValues, ...draft }, (values) =>
+  const initialValues = { ...savedValues, ...draft };
+  const form = useAutosavedForm(schema, initialValues, (values) =>
     saveDraft(runtime, { visitId, formKey }, values),
   );
 
-  const restoredUnsavedInput =
-    draft !== null && JSON.stringify({ ...savedValues, ...draft }) !== JSON.stringify(savedValues);
+  const hasRestoredInput = !hasSameJson(initialValues, savedValues);
   return {
     form,
-    hasUnsavedInput: form.formState.isDirty || restoredUnsavedInput,
+    hasUnsavedInput: form.formState.isDirty || hasRestoredInput,
     discardDraft: () => discardDraft(runtime, { visitId, formKey }),
   };
 }

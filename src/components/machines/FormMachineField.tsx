@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getMachineBadge } from './getMachineBadge';
 import { getMachineRowContent } from './getMachineRowContent';
-import { createMachineSearch } from '../../domain/machine';
+import { createMachineSearch } from '../../domain/machineSearch';
 import type { Machine } from '../../domain/types';
 import { type FieldBinding, useBoundField } from '../ui/FormFields';
 import { ListRow } from '../ui/ListRow';

@@ -1,3 +1,4 @@
+import { hasSameJson } from '../json';
 import type { Machine, PreviousReading, Session, Terms, Venue } from '../types';
 import type { VisitSnapshot } from './types';
 
@@ -38,7 +39,7 @@ export function diffSnapshots(before: VisitSnapshot, after: VisitSnapshot): Snap
     const to = machinesAfter.get(from.id) ?? from;
     if (from.lastIn !== to.lastIn || from.lastOut !== to.lastOut)
       changes.push({ type: 'previousReading', from, to });
-    if (JSON.stringify(getMachineTerms(from)) !== JSON.stringify(getMachineTerms(to)))
+    if (!hasSameJson(getMachineTerms(from), getMachineTerms(to)))
       changes.push({ type: 'machineTerms', from, to });
   }
   return changes;
