@@ -11,7 +11,7 @@ export interface StoredVisit extends Pick<
   updatedAt: string;
 }
 
-export interface StoredMovement extends Pick<Schemas['MovementStatus'], 'id' | 'state'> {
+interface StoredMovement extends Pick<Schemas['MovementStatus'], 'id' | 'state'> {
   visitId: string;
   userId: string;
   machineId: string;
@@ -19,7 +19,7 @@ export interface StoredMovement extends Pick<Schemas['MovementStatus'], 'id' | '
   updatedAt: string;
 }
 
-export interface StoredDayReport extends Pick<Schemas['DayReportDetail'], 'confirmation' | 'receivedAt'> {
+interface StoredDayReport extends Pick<Schemas['DayReportDetail'], 'confirmation' | 'receivedAt'> {
   submission: Schemas['DayReport'];
   updatedAt: string;
 }

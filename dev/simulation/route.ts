@@ -13,7 +13,7 @@ export interface MeterValues {
   out: number;
 }
 
-export interface RouteMachine {
+interface RouteMachine {
   /** As the office creates it. */
   row: MachineRow & { meterDigits: number };
   /** What the physical meters show now. */

@@ -20,7 +20,7 @@ interface ApiClientOptions {
   signal?: AbortSignal;
 }
 
-export type Acknowledgement = Schemas['VisitAcknowledgement'] & { isNewRevision: boolean };
+type Acknowledgement = Schemas['VisitAcknowledgement'] & { isNewRevision: boolean };
 export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** The phone's routes, for one address and one token. */

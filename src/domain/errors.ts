@@ -1,6 +1,6 @@
 export type ReadingErrorCode = 'reading_below_previous' | 'reading_out_of_range' | 'amount_out_of_range';
 
-export type RuleErrorCode =
+type RuleErrorCode =
   | ReadingErrorCode
   | 'venue_unavailable'
   | 'machine_already_moved'

@@ -28,7 +28,7 @@ export interface ReadingAmounts {
   netCents: number;
 }
 
-export type ReadingResult =
+type ReadingResult =
   { ok: true; amounts: ReadingAmounts } | { ok: false; meterName: MeterName; errorCode: ReadingErrorCode };
 
 export function calculateReading(reading: Reading): ReadingResult {

@@ -2,10 +2,9 @@ import { Big } from 'big.js';
 
 import { MAX_AMOUNT_CENTS } from './limits';
 
-export type AmountErrorCode =
-  'required' | 'invalid' | 'negative' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
+type AmountErrorCode = 'required' | 'invalid' | 'negative' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
 
-export type ParsedAmount = { ok: true; cents: number } | { ok: false; errorCode: AmountErrorCode };
+type ParsedAmount = { ok: true; cents: number } | { ok: false; errorCode: AmountErrorCode };
 
 // Each pattern captures the integer part and the decimals.
 const AMOUNT_PATTERNS = [

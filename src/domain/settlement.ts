@@ -5,10 +5,7 @@ import { calculateReading, type ReadingAmounts } from './meter';
 import { applyPercent, sumBy } from './money';
 import type { CashOp, Payment, Reading, Totals, VisitSubmission } from './types';
 
-export type TermsGroupInput = Pick<
-  VisitSubmission,
-  'managerSharePct' | 'taxRatePct' | 'taxBasis' | 'readings'
->;
+type TermsGroupInput = Pick<VisitSubmission, 'managerSharePct' | 'taxRatePct' | 'taxBasis' | 'readings'>;
 
 export type SettlementInput = TermsGroupInput &
   Pick<

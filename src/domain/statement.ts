@@ -32,7 +32,7 @@ export interface StatementSection {
 }
 
 /** The sections from the machines' nets to the operator's share, in order. */
-export interface ProfitSharing {
+interface ProfitSharing {
   net: StatementSection;
   tax: StatementSection;
   /** Its one item is the venue's share. */

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Language } from '../i18n/languages';
 
 export const THEME_MODES = ['dark', 'light', 'system'] as const;
-export type ThemeMode = (typeof THEME_MODES)[number];
+type ThemeMode = (typeof THEME_MODES)[number];
 
 export interface Settings {
   language: Language;

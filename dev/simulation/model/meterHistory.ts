@@ -7,7 +7,7 @@ import type { MachineRow } from '../../api-client/officeClient';
 const OPENING_POSITION: HistoryPosition = { timeMs: -Infinity, arrivalNumber: 0 };
 
 /** Only a visit's entry has `visitId` and `reading`. */
-export interface HistoryEntry {
+interface HistoryEntry {
   in: number;
   out: number;
   position: HistoryPosition;
@@ -15,7 +15,7 @@ export interface HistoryEntry {
   reading?: ModelReading;
 }
 
-export interface ContinuityFlag {
+interface ContinuityFlag {
   /** `<visitId>/<machineId>` */
   id: string;
   code: 'meter_gap' | 'meter_overlap';

@@ -4,7 +4,7 @@ import { calculateNetCashCents, sumCashFlows } from './cashFlows';
 /** One hand-over, as the server receives it. It never changes. */
 export type DayReportSubmission = Schemas['DayReport'];
 export type DayReportEntry = Schemas['DayReportEntry'];
-export type Confirmation = NonNullable<Schemas['NullableConfirmation']>;
+type Confirmation = NonNullable<Schemas['NullableConfirmation']>;
 export type DayReportFigures = Pick<
   DayReportSubmission,
   'openingFloatCents' | 'entries' | 'totals' | 'cashInHandCents'

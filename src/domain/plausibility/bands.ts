@@ -1,6 +1,6 @@
 import type { Machine, MachineKind } from '../types';
 
-export interface Band {
+interface Band {
   min: number;
   max: number;
 }

@@ -6,7 +6,7 @@ import { calculateInBand, calculateOutBand } from './bands';
 import { buildReading } from '../visit/machines';
 import type { MeterValues } from '../visit/types';
 
-export interface PlausibilityContext {
+interface PlausibilityContext {
   machine: Machine;
   /** The visit's other machines, each with its saved values. */
   otherMachines: { machine: Machine; entry: MeterValues | null }[];
@@ -19,7 +19,7 @@ export interface OutOfBandWarning {
   amounts: ReadingAmounts;
 }
 
-export type LikelyCause = { type: 'swapped' } | { type: 'otherMachine'; code: string };
+type LikelyCause = { type: 'swapped' } | { type: 'otherMachine'; code: string };
 
 export interface Plausibility {
   isPlausible: boolean;

@@ -1,5 +1,5 @@
 const FIRST_RETRY_DELAY_MS = 10_000;
-export const MAX_RETRY_DELAY_MS = 300_000;
+const MAX_RETRY_DELAY_MS = 300_000;
 
 export interface Backoff {
   startTimeMs: number;

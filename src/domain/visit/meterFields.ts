@@ -22,7 +22,7 @@ const ALL_FIELD_NAMES = [...METER_NAMES, 'finalIn', 'finalOut', 'initialIn', 'in
 export type MeterFieldName = (typeof ALL_FIELD_NAMES)[number];
 
 /** The part of the Meter entry form that decides the deltas. */
-export interface MeterFieldValues extends Record<MeterFieldName, string> {
+interface MeterFieldValues extends Record<MeterFieldName, string> {
   rolloverMeters: MeterName[];
   hasReset: boolean;
 }

@@ -9,7 +9,7 @@ import type { Session } from '../../domain/types';
 const SESSION_KEY = 'session';
 const TOKEN_KEY = 'token';
 
-export interface CachedSession {
+interface CachedSession {
   session: Session;
   /** True while the user continues offline, so that the app reopens without a token. */
   isOffline: boolean;

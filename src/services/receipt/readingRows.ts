@@ -4,7 +4,7 @@ import { calculateLine, type SettlementLine } from '../../domain/settlement';
 import { joinCaption } from '../../domain/text';
 import type { Reading } from '../../domain/types';
 
-export interface MeterRow {
+interface MeterRow {
   name: string;
   previous: string;
   current: string;

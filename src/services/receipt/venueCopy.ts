@@ -30,7 +30,7 @@ export interface VenueCopy {
   signatureSvgPath: string | null;
 }
 
-export interface Notice {
+interface Notice {
   title: string;
   message: string;
 }

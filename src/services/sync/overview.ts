@@ -18,7 +18,7 @@ import { findSession, requireSession, runTransaction, type Runtime } from '../ru
 
 export type PendingVisit = VisitSyncRow;
 
-export interface SyncOverview {
+interface SyncOverview {
   pendingVisits: PendingVisit[];
   pendingDayReports: DayReportRow[];
   rejectedVisits: Visit[];

@@ -13,7 +13,7 @@ export type ScanFailure =
   | { type: 'warehouse' | 'removed' | 'ambiguous'; code: string }
   | { type: 'unknown' };
 
-export type ScanResult = { type: 'found'; machineId: string } | ScanFailure;
+type ScanResult = { type: 'found'; machineId: string } | ScanFailure;
 
 /** Finds the machine whose label, code or serial is `scannedText`, first among `visitMachines`. */
 export function resolveScannedText(
