@@ -8,19 +8,25 @@ async function createTestClient(fetch, options = {}) {
   return createApiClient(adapters, { apiUrl: 'https://office.example.com/api', token: 'abc', ...options });
 }
 
+async function captureLogOutRequest() {
+  const fetch = jest.fn(async () => new Response(null, { status: 204 }));
+  await (await createTestClient(fetch)).logOut();
+  return fetch.mock.calls[0][0];
+}
+
 afterEach(() => jest.useRealTimers());
 
-test('sends the bearer token to the address, and follows no redirect', async () => {
-  const fetch = jest.fn(async () => new Response(null, { status: 204 }));
+test('sends the bearer token to the address', async () => {
+  const request = await captureLogOutRequest();
 
-  await (await createTestClient(fetch)).logOut();
+  expect(request.url).toBe('https://office.example.com/api/auth/logout');
+  expect(request.headers.get('Authorization')).toBe('Bearer abc');
+});
 
-  const [request] = fetch.mock.calls[0];
-  expect([request.url, request.headers.get('Authorization'), request.redirect]).toEqual([
-    'https://office.example.com/api/auth/logout',
-    'Bearer abc',
-    'manual',
-  ]);
+test('follows no redirect', async () => {
+  const request = await captureLogOutRequest();
+
+  expect(request.redirect).toBe('manual');
 });
 
 test.each([

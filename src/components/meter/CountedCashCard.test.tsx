@@ -17,24 +17,46 @@ async function renderCashCount() {
   return phone;
 }
 
-test('a shortage shows while typing, on the machine’s row and on the receipt, but not on the venue’s copy', async () => {
-  const { device } = await renderCashCount();
+describe('288.00 counted of a net of 300.00', () => {
+  let device;
 
-  await enterText('Counted cash', '288');
-  expect(screen.getByText('Cash €12.00 short')).toBeVisible();
+  beforeEach(async () => {
+    ({ device } = await renderCashCount());
+    await enterText('Counted cash', '288');
+  });
 
-  await pressButton('Save');
-  expect(screen.getByRole('button', { name: /^SL-001.*Cash €12.00 short, €300.00/ })).toBeVisible();
+  async function saveAndCloseVisit() {
+    await pressButton('Save');
+    await pressButton('Close visit');
+    await pressButton('Take €120.00 in cash');
+    await pressButton('Confirm');
+  }
 
-  await pressButton('Close visit');
-  await pressButton('Take €120.00 in cash');
-  await pressButton('Confirm');
-  expect(screen.getByText('Cash €12.00 short')).toBeVisible();
+  test('shows the shortage while typing', () => {
+    expect(screen.getByText('Cash €12.00 short')).toBeVisible();
+  });
 
-  await pressButton('Share');
-  await pressButton('Share as text');
-  expect(device.sharedItems).toHaveLength(1);
-  expect(JSON.stringify(device.sharedItems)).not.toMatch(/€288|€12\.00/);
+  test('shows the shortage on the machine’s row', async () => {
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^SL-001.*Cash €12.00 short, €300.00/ })).toBeVisible();
+  });
+
+  test('shows the shortage on the receipt', async () => {
+    await saveAndCloseVisit();
+
+    expect(screen.getByText('Cash €12.00 short')).toBeVisible();
+  });
+
+  test('is absent from the venue’s copy', async () => {
+    await saveAndCloseVisit();
+
+    await pressButton('Share');
+    await pressButton('Share as text');
+
+    expect(device.sharedItems).toHaveLength(1);
+    expect(JSON.stringify(device.sharedItems)).not.toMatch(/€288|€12\.00/);
+  });
 });
 
 test('notes and coins survive the app being killed', async () => {
