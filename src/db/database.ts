@@ -1,6 +1,12 @@
 import { MIGRATIONS } from './migrations';
 import type { Database, SqlValue } from '../adapters/types';
 
+/**
+ * Defines the table `input`, with one `value` for each element of a JSON array parameter.
+ * Selecting from json_each directly would serialize and parse the element at every use of `value`.
+ */
+export const WITH_INPUT_ROWS = 'WITH input AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
+
 /** Configures the connection and applies each pending migration in its own transaction. */
 export function prepareDatabase(db: Database, migrations = MIGRATIONS): void {
   // synchronous = FULL makes a commit survive a power loss, which WAL alone does not.
@@ -33,4 +39,9 @@ export function selectDocument<Document>(db: Database, source: string, params: S
 /** Runs a query that selects one `row_count` value. */
 export function selectCount(db: Database, source: string, params: SqlValue[]): number {
   return db.getFirstSync<{ row_count: number }>(source, params)?.row_count ?? 0;
+}
+
+/** Aggregates the `id` column into one row, because each row that expo-sqlite returns has a conversion cost. */
+export function selectIds(db: Database, source: string, params: SqlValue[]): string[] {
+  return selectDocument<string[]>(db, `SELECT json_group_array(id) AS data FROM (${source})`, params) ?? [];
 }

@@ -33,11 +33,15 @@ export const MIGRATIONS: readonly string[] = [
     venue_id    TEXT,
     location_id TEXT, -- venue_id after the pending movements
     status      TEXT NOT NULL,
+    code        TEXT NOT NULL COLLATE NOCASE,
+    serial      TEXT NOT NULL COLLATE NOCASE,
     updated_at  INTEGER NOT NULL,
     data        TEXT NOT NULL
   );
   CREATE INDEX machines_venue_id ON machines (venue_id);
   CREATE INDEX machines_location_id ON machines (location_id, status);
+  CREATE INDEX machines_code ON machines (code);
+  CREATE INDEX machines_serial ON machines (serial);
   CREATE INDEX machines_with_breakdowns ON machines (id) WHERE json_array_length(data, '$.openBreakdowns') > 0;
 
   CREATE TABLE visits (
@@ -73,13 +77,14 @@ export const MIGRATIONS: readonly string[] = [
 
   -- The machines that a visit's latest closed revision refers to.
   CREATE TABLE visit_machines (
-    visit_id       TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,
-    machine_id     TEXT NOT NULL,
-    has_reading    INTEGER NOT NULL,
-    has_movement   INTEGER NOT NULL,
+    visit_id         TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,
+    machine_id       TEXT NOT NULL,
+    receipt_sequence INTEGER NOT NULL,
+    has_reading      INTEGER NOT NULL,
+    has_movement     INTEGER NOT NULL,
     PRIMARY KEY (visit_id, machine_id)
   ) WITHOUT ROWID;
-  CREATE INDEX visit_machines_machine_id ON visit_machines (machine_id);
+  CREATE INDEX visit_machines_machine_id ON visit_machines (machine_id, receipt_sequence);
   CREATE INDEX visit_machines_movement ON visit_machines (visit_id) WHERE has_movement = 1;
 
   -- The photos that a visit's records or its latest closed revision refer to.

@@ -3,9 +3,11 @@ import { endOfDay } from 'date-fns/endOfDay';
 
 import { findCurrentVenue, listCurrentMachines } from './currentMasterData';
 import { requireSession, type Runtime } from './runtime';
+import { listMovedMachineIds } from '../db/repositories/overlayRepository';
 import {
   listDueVenueIds,
-  listMachineIdsWithBreakdowns,
+  listMachineIdsWithUnsentBreakdowns,
+  listStoredBreakdownVenueIds,
   listVenueIdsWithDebt,
 } from '../db/repositories/routeRepository';
 import { getMachineLocation } from '../domain/machine';
@@ -57,8 +59,14 @@ export function calculateDebtCents(venue: Venue, openVisits: Visit[]): number {
 }
 
 function listVenueIdsWithBreakdowns(runtime: Runtime): string[] {
-  const machineIds = listMachineIdsWithBreakdowns(runtime.db, requireSession(runtime).company.id);
-  return listCurrentMachines(runtime, machineIds)
+  const { db } = runtime;
+  const companyId = requireSession(runtime).company.id;
+  const localMachineIds = [
+    ...listMachineIdsWithUnsentBreakdowns(db, companyId),
+    ...listMovedMachineIds(db, companyId),
+  ];
+  const localMatchIds = listCurrentMachines(runtime, localMachineIds)
     .filter(({ status, openBreakdowns }) => status !== 'removed' && openBreakdowns.length > 0)
     .flatMap((machine) => getMachineLocation(machine) ?? []);
+  return [...listStoredBreakdownVenueIds(db, localMachineIds), ...localMatchIds];
 }

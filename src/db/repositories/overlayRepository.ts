@@ -1,6 +1,7 @@
 // An overlay is a closed visit, of any user, that master data does not include yet.
 import type { Database } from '../../adapters/types';
 import type { Movement, VisitSubmission } from '../../domain/types';
+import type { Visit } from '../../domain/visit/types';
 import { selectDocument } from '../database';
 
 export interface MachineOverlay {
@@ -21,7 +22,11 @@ const IS_READING_SUPERSEDED = `visit.acknowledged_revision IS NOT NULL
     > (SELECT julianday(data ->> 'lastVisitAt') FROM venues WHERE id = visit.venue_id)`;
 
 /** Call it in the transaction that stores a new revision. */
-export function indexSubmissionMachines(db: Database, submission: VisitSubmission): void {
+export function indexSubmissionMachines(
+  db: Database,
+  submission: VisitSubmission,
+  receiptSequence: Visit['receiptSequence'],
+): void {
   const { id, readings, breakdowns, movements } = submission;
   const readIds = new Set(readings.map(({ machineId }) => machineId));
   const movedIds = new Set(movements.map(({ machineId }) => machineId));
@@ -34,9 +39,9 @@ export function indexSubmissionMachines(db: Database, submission: VisitSubmissio
 
   db.runSync('DELETE FROM visit_machines WHERE visit_id = ?', [id]);
   db.runSync(
-    `INSERT INTO visit_machines (visit_id, machine_id, has_reading, has_movement)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-    [id, JSON.stringify(rows)],
+    `INSERT INTO visit_machines (visit_id, receipt_sequence, machine_id, has_reading, has_movement)
+     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+    [id, receiptSequence, JSON.stringify(rows)],
   );
 }
 
@@ -68,8 +73,8 @@ export function listMachineOverlays(db: Database, companyId: string, machineIds:
        AND link.machine_id IN (SELECT value FROM json_each(?2))
        AND NOT EXISTS (
          SELECT 1 FROM visit_machines AS later_link CROSS JOIN visits AS later ON later.id = later_link.visit_id
-         WHERE later_link.machine_id = link.machine_id AND later_link.has_reading AND later.company_id = ?1
-           AND later.acknowledged_revision IS NOT NULL AND later.receipt_sequence > visit.receipt_sequence)
+         WHERE later_link.machine_id = link.machine_id AND later_link.receipt_sequence > link.receipt_sequence
+           AND later_link.has_reading AND later.company_id = ?1 AND later.acknowledged_revision IS NOT NULL)
      GROUP BY visit.receipt_sequence ORDER BY visit.receipt_sequence`,
     [companyId, JSON.stringify(machineIds)],
   );

@@ -1,7 +1,7 @@
 // The queries behind the Venues filters and the recent nets. The filters read indexes, not documents.
-import type { Database, SqlValue } from '../../adapters/types';
+import type { Database } from '../../adapters/types';
 import type { RecentNet } from '../../domain/venue';
-import { selectDocument } from '../database';
+import { selectIds } from '../database';
 
 const UNSENT_VISITS = `visits INDEXED BY visits_unacknowledged
   WHERE company_id = ? AND revision IS NOT acknowledged_revision`;
@@ -18,14 +18,21 @@ export function listVenueIdsWithUnsentVisits(db: Database, companyId: string): s
   return selectIds(db, `SELECT DISTINCT venue_id AS id FROM ${UNSENT_VISITS}`, [companyId]);
 }
 
-/** The machines with an open breakdown in master data, or any breakdown record in an unsent visit. */
-export function listMachineIdsWithBreakdowns(db: Database, companyId: string): string[] {
+/** The locations of the machines with an open breakdown in master data. A venue's id can repeat. */
+export function listStoredBreakdownVenueIds(db: Database, excludedMachineIds: string[]): string[] {
   return selectIds(
     db,
-    `SELECT id FROM machines INDEXED BY machines_with_breakdowns
-     WHERE json_array_length(data, '$.openBreakdowns') > 0
-     UNION ALL
-     SELECT value ->> 'machineId'
+    `SELECT location_id AS id FROM machines INDEXED BY machines_with_breakdowns
+     WHERE json_array_length(data, '$.openBreakdowns') > 0 AND status <> 'removed' AND location_id IS NOT NULL
+       AND machines.id NOT IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(excludedMachineIds)],
+  );
+}
+
+export function listMachineIdsWithUnsentBreakdowns(db: Database, companyId: string): string[] {
+  return selectIds(
+    db,
+    `SELECT value ->> 'machineId' AS id
      FROM (SELECT data FROM ${UNSENT_VISITS}) AS visit, json_each(visit.data, '$.submission.breakdowns')`,
     [companyId],
   );
@@ -39,9 +46,4 @@ export function listUnsentNets(db: Database, companyId: string, venueId: string)
      ORDER BY receipt_sequence`,
     [companyId, venueId],
   );
-}
-
-/** Aggregates the `id` column into one row, because each row that expo-sqlite returns has a conversion cost. */
-function selectIds(db: Database, source: string, params: SqlValue[]): string[] {
-  return selectDocument<string[]>(db, `SELECT json_group_array(id) AS data FROM (${source})`, params) ?? [];
 }

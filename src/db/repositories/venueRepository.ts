@@ -2,7 +2,7 @@ import type { Database } from '../../adapters/types';
 import { normalizeSearchText, splitSearchTerms } from '../../domain/text';
 import type { Venue } from '../../domain/types';
 import { getDueTimeMs } from '../../domain/venue';
-import { selectCount, selectDocument, selectDocuments } from '../database';
+import { selectCount, selectDocument, selectDocuments, WITH_INPUT_ROWS } from '../database';
 
 export interface VenueSearch {
   query: string;
@@ -25,9 +25,10 @@ export function upsertVenues(db: Database, venues: Venue[]): number {
     venue,
   ]);
   return db.runSync(
-    `INSERT INTO venues (id, search_text, active, due_at, debt_cents, updated_at, data)
+    `${WITH_INPUT_ROWS}
+     INSERT INTO venues (id, search_text, active, due_at, debt_cents, updated_at, data)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-     FROM json_each(?) WHERE true
+     FROM input WHERE true
      ON CONFLICT (id) DO UPDATE
      SET search_text = excluded.search_text, active = excluded.active, due_at = excluded.due_at,
          debt_cents = excluded.debt_cents, updated_at = excluded.updated_at, data = excluded.data

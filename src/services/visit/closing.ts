@@ -42,7 +42,7 @@ export function closeVisit(runtime: Runtime, visitId: string, request: CloseVisi
     const { receiptSequence, ...header } = allocateRevision(runtime, visit);
     const submission = buildSubmission(visit, closing, header);
 
-    indexSubmissionMachines(runtime.db, submission);
+    indexSubmissionMachines(runtime.db, submission, receiptSequence);
     deleteVisitDrafts(runtime.db, visitId);
     return { ...visit, state: 'closed', submission, receiptSequence, rejection: null };
   });

@@ -11,6 +11,7 @@ import {
   applyCurrentTerms,
   createSnapshot,
   diffSnapshots,
+  excludeMachines,
   mergeMachines,
   rebaseSnapshot,
   type SnapshotChange,
@@ -84,13 +85,9 @@ function getCurrentSnapshot(runtime: Runtime, { venueId, snapshot }: Visit): Vis
   const venue = findCurrentVenue(runtime, venueId);
   if (!venue) return snapshot;
 
-  const currentMachines = [
-    ...listCurrentMachines(
-      runtime,
-      snapshot.machines.map(({ id }) => id),
-    ),
-    ...listVenueMachines(runtime, venueId),
-  ];
+  const venueMachines = listVenueMachines(runtime, venueId);
+  const otherMachineIds = excludeMachines(snapshot.machines, venueMachines).map(({ id }) => id);
+  const currentMachines = [...listCurrentMachines(runtime, otherMachineIds), ...venueMachines];
   const removedMachines = snapshot.machines.map((machine) => ({ ...machine, status: 'removed' as const }));
   return createSnapshot(requireSession(runtime), venue, mergeMachines(removedMachines, currentMachines));
 }
