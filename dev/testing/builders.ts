@@ -49,6 +49,14 @@ export function buildMachine(overrides: Partial<Machine> = {}): Machine {
   };
 }
 
+/** Machines M001, M002 and so on at venue V001, with the codes SL-001, SL-002 and so on. */
+export function buildMachines(machineCount: number): Machine[] {
+  return Array.from({ length: machineCount }, (_, index) => {
+    const digits = String(index + 1).padStart(3, '0');
+    return buildMachine({ id: `M${digits}`, code: `SL-${digits}` });
+  });
+}
+
 export function buildLoginResult(overrides: Partial<Schemas['LoginResult']> = {}): Schemas['LoginResult'] {
   return {
     token: 'test-token',

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StatementRow, StatementTable } from '../../services/receipt/statementRows';
@@ -30,11 +31,13 @@ export function StatementRows({ rows }: { rows: StatementRow[] }) {
   ));
 }
 
-export function StatementCard({ title, rows }: StatementTable) {
+/** `children` precede the rows. */
+export function StatementCard({ title, rows, children }: PropsWithChildren<StatementTable>) {
   return (
     <>
       <SectionHeader title={title} />
       <Card>
+        {children}
         <StatementRows rows={rows} />
       </Card>
     </>

@@ -1,3 +1,4 @@
+import { MachineNets } from './MachineNets';
 import { SharesCard } from './SharesCard';
 import type { Statement } from '../../domain/statement';
 import type { VisitSnapshot } from '../../domain/visit/types';
@@ -5,7 +6,6 @@ import { useFormatContext } from '../../hooks/useFormatContext';
 import {
   type FormatContext,
   formatGroup,
-  formatItems,
   formatLine,
   formatSections,
   formatTotal,
@@ -33,20 +33,24 @@ export function SettlementCards({ statement, snapshot }: { statement: Statement;
 }
 
 function ProfitSharingCards({ statement, context }: { statement: Statement; context: FormatContext }) {
-  const { grossLines, net, tax, share, totals } = statement;
-  const groups = statement.groups.map((group) => formatGroup(context, group));
-  const machineRows = groups.length > 0 ? [] : formatItems(context, net);
+  const { grossLines, groups, net, tax, share, totals } = statement;
 
   return (
     <>
-      {groups.map((group) => (
-        <StatementCard key={group.title} {...group} />
+      {groups.map((group, index) => (
+        <StatementCard key={index} {...formatGroup(context, group)}>
+          <MachineNets net={group.net} context={context} />
+        </StatementCard>
       ))}
       {groups.length > 0 && <SectionHeader title={context.t('statement.allMachines')} />}
       <Card>
         <StatementRows rows={grossLines.map((line) => formatLine(context, line))} />
-        {machineRows.length > 0 && <Divider />}
-        <StatementRows rows={machineRows} />
+        {groups.length === 0 && net.items.length > 0 && (
+          <>
+            <Divider />
+            <MachineNets net={net} context={context} />
+          </>
+        )}
         <Divider />
         <StatementRows rows={[formatTotal(context, net), ...formatSections(context, [tax])]} />
       </Card>

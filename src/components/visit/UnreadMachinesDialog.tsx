@@ -8,6 +8,8 @@ import { Dialog } from '../ui/Dialog';
 
 /** The part of a button shows that the list scrolls, and Cancel stays in view. */
 const VISIBLE_BUTTON_COUNT = 3.5;
+/** A list inside a dialog's scroll view cannot be virtualized. The title has the full count. */
+const MAX_BUTTON_COUNT = 12;
 
 interface UnreadMachinesDialogProps {
   machines: VisitMachine[];
@@ -31,7 +33,7 @@ export function UnreadMachinesDialog({ machines, onSelect, onDismiss }: UnreadMa
         style={styles.list}
         contentContainerStyle={styles.buttons}
       >
-        {machines.map(({ machine }, index) => (
+        {machines.slice(0, MAX_BUTTON_COUNT).map(({ machine }, index) => (
           <Button
             key={machine.id}
             label={t('visit.blocked.read', { code: machine.code })}

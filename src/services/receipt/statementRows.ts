@@ -56,10 +56,11 @@ export function formatPaid(
   };
 }
 
+/** The rows from the group's net to its operator share. */
 export function formatGroup(context: FormatContext, group: StatementGroup): StatementTable {
   return {
     title: formatGroupTitle(context, group),
-    rows: formatSections(context, [group.net, group.tax, group.share]),
+    rows: [formatTotal(context, group.net), ...formatSections(context, [group.tax, group.share])],
   };
 }
 

@@ -4,6 +4,7 @@ export const totalCount = {
   dueToVenue: 'Due to the venue',
   confirm: 'Confirm',
   sharedLoss: 'A loss is shared on the same terms as a profit.',
+  machineNets: { title: 'Net by machine', show: 'Show the {{machineCount}} machines' },
   suggestion: {
     fromVenue: 'Take {{amount}} in cash',
     toVenue: 'Pay {{amount}} in cash',

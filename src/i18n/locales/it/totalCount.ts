@@ -6,6 +6,7 @@ export const totalCount: typeof english = {
   dueToVenue: 'Dovuto al locale',
   confirm: 'Conferma',
   sharedLoss: 'La perdita si ripartisce alle stesse condizioni dell’utile.',
+  machineNets: { title: 'Netto per apparecchio', show: 'Mostra {{machineCount}} apparecchi' },
   suggestion: {
     fromVenue: 'Incassa {{amount}} in contanti',
     toVenue: 'Versa {{amount}} in contanti',
