@@ -4,7 +4,7 @@ import { buildSettlementInput, type ClosingInput } from '../../src/domain/visit/
 import { serializeFigures } from '../../src/domain/visit/signature';
 import type { MeterEntry, Rejection, Visit } from '../../src/domain/visit/types';
 import { runTransaction, type Runtime } from '../../src/services/runtime';
-import { closeVisit } from '../../src/services/visit/closing';
+import { closeVisit, type CloseVisitRequest } from '../../src/services/visit/closing';
 import { saveMeterEntry } from '../../src/services/visit/editing';
 import { buildVisitDetail, type VisitDetail } from '../../src/services/visit/loading';
 import { startVisit } from '../../src/services/visit/opening';
@@ -32,15 +32,23 @@ export function closeTestVisit(
   visitId: string,
   overrides: Partial<ClosingInput> = {},
 ): void {
+  closeVisit(runtime, visitId, buildCloseRequest(runtime, visitId, overrides));
+}
+
+export function buildCloseRequest(
+  runtime: Runtime,
+  visitId: string,
+  overrides: Partial<ClosingInput>,
+): CloseVisitRequest {
   const closing = { discountCents: 0, payments: [], newResidualDebtCents: 0, ...overrides };
   const { visit } = getVisitDetail(runtime, visitId);
   const { amountDueCents, paidCents } = calculateTotals(buildSettlementInput(visit, closing));
   closing.newResidualDebtCents = overrides.newResidualDebtCents ?? amountDueCents - paidCents;
-  closeVisit(runtime, visitId, {
+  return {
     ...closing,
     expectedAmountDueCents: amountDueCents,
     signedFigures: serializeFigures(visit, closing),
-  });
+  };
 }
 
 export function createClosedVisit(
