@@ -118,7 +118,7 @@ async function expectCorrection(app: AppPage, officeConsole: ConsolePage): Promi
 
   await expect(officeConsole.getHeading('Revision 2')).toBeVisible();
   await expect(officeConsole.getRow(/SL-001.* 2,500 2,600/)).toBeVisible();
-  await expect(officeConsole.getCard('Totals')).toContainText('Residual debt €40.00');
+  await officeConsole.expectCardLines('Totals', ['Amount due €540.00', 'Residual debt €40.00']);
 }
 
 async function changeShare(app: AppPage, officeConsole: ConsolePage): Promise<void> {

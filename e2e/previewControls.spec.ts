@@ -16,6 +16,15 @@ test('device conditions survive a restart', async ({ app, page }) => {
   await expect(app.getByLabel('Network Offline')).toBeVisible();
 });
 
+test('a switch that is on has a white thumb, as on a phone', async ({ app, page }) => {
+  await app.signIn();
+  await app.openTab('Settings');
+
+  const thumb = page.getByRole('switch', { checked: true }).locator('div:has(+ input)');
+
+  await expect(thumb).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});
+
 test.describe('in a desktop viewport', () => {
   test.use({ viewport: { width: 1280, height: 844 } });
 

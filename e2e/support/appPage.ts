@@ -37,6 +37,11 @@ export class AppPage extends BasePage {
     await expect(this.getHeading('0 pending')).toBeVisible();
   }
 
+  async openDayReport(): Promise<void> {
+    await this.openTab('Visits');
+    await this.pressButton('Day report');
+  }
+
   async openVenue(venueName: string): Promise<void> {
     await this.openTab('Venues');
     await this.enterText('Search venues', venueName);
@@ -69,11 +74,25 @@ export class AppPage extends BasePage {
     await this.selectOption(new RegExp(`^${machineCode}`));
   }
 
+  /** Completes an entry form. */
+  async saveAmount(amount: string): Promise<void> {
+    await this.enterText('Amount', amount);
+    await this.pressButton('Save');
+  }
+
   /** Adds a payment line on Total count. */
   async addPayment(method: 'Cash' | 'Cheque' | 'Transfer' | 'Repayment', amount: string): Promise<void> {
     await this.pressButton('Add payment');
     await this.selectOption(method);
     await this.enterText('Amount', amount);
+  }
+
+  /** Signs with one stroke. Starts and ends on Total count. */
+  async saveSignature(): Promise<void> {
+    await this.pressButton(/^Manager’s signature/);
+    const pad = this.getImage('Signature pad');
+    await pad.dragTo(pad, { sourcePosition: { x: 40, y: 100 }, targetPosition: { x: 220, y: 40 } });
+    await this.pressButton('Save');
   }
 
   /** Takes the suggested payment, which must be `expectedAmount`. Starts on the Visit screen and ends on the tabs. */

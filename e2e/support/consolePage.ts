@@ -17,6 +17,11 @@ export class ConsolePage extends BasePage {
     return this.page.getByRole('row').filter({ hasText: text });
   }
 
+  /** Checks the first card with `heading`. A line is the text of adjacent cells, joined by spaces. */
+  async expectCardLines(heading: Name, expectedLines: string[]): Promise<void> {
+    for (const line of expectedLines) await expect(this.getCard(heading).first()).toContainText(line);
+  }
+
   /** Follows the first such link outside the menu. */
   async followLink(name: Name): Promise<void> {
     await this.page.getByRole('main').getByRole('link', { name, exact: true }).first().click();

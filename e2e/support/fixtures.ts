@@ -14,6 +14,8 @@ import { loadOfficeData, type OfficeRows } from '../../dev/seed/officeData';
 import { buildMachine, buildVenue } from '../../dev/testing/builders';
 
 const CONSOLE_VIEWPORT = { width: 1440, height: 900 };
+/** Chromium logs this for a request that `context.setOffline` interrupts. */
+const OFFLINE_ERROR_CODE = 'net::ERR_INTERNET_DISCONNECTED';
 
 interface WorkerFixtures {
   /** The built server, alone in a temporary directory outside the checkout. */
@@ -85,13 +87,16 @@ export const test = emptyOfficeTest.extend<OfficeDataFixtures>({
   ],
 });
 
-/** Opens `url` before `runTest`. An uncaught error in the page fails the test. */
+/** Opens `url` before `runTest`. An error that the page throws or logs fails the test. */
 async function runWithPage(page: Page, url: string, runTest: () => Promise<void>): Promise<void> {
-  const pageErrors: Error[] = [];
-  page.on('pageerror', (error) => pageErrors.push(error));
+  const errorMessages: string[] = [];
+  page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error') errorMessages.push(message.text());
+  });
   await page.goto(url);
   await runTest();
-  expect(pageErrors).toEqual([]);
+  expect(errorMessages.filter((message) => !message.includes(OFFLINE_ERROR_CODE))).toEqual([]);
 }
 
 export { expect };

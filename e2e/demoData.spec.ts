@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 
 test.use({ officeData: 'demo' });
 
@@ -11,5 +11,5 @@ test('Bar Italia owes 2,990.00 for 10,000 played and 6,500 won', async ({ app, o
   await app.pressButton('Save anyway'); // The machine usually takes far less.
   await app.pressButton('Close visit');
 
-  await expect(app.getByLabel('Amount due €2,990.00').first()).toBeVisible();
+  await app.expectLabels('Amount due €2,990.00');
 });
