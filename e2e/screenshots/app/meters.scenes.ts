@@ -1,4 +1,5 @@
 import { test } from '../support/appFixtures';
+import type { AppScenePage } from '../support/appScenePage';
 
 test('reading meters', async ({ app, phone }) => {
   await phone.signIn();
@@ -38,6 +39,43 @@ test('reading meters', async ({ app, phone }) => {
   await app.pressControls('common.back', /^CH-005/);
   await app.enterMeterDeltas('CH-005', 1500, 1500);
   await app.captureScene('meter-change-machine', 'meter.shouldBalance');
+});
+
+test('scanning, plausibility, cash count and meter reset', async ({ app, phone, office }) => {
+  await phone.signIn();
+  await phone.createOpenVisit('Bar Luna', { readCount: 0 });
+  await app.launchApp();
+
+  await app.setDeviceConditions({ cameraAllowed: false });
+  await app.pressControls('visits.resume', 'scanner.title');
+  await app.captureScene('scanner-camera-denied', 'scanner.denied');
+  await app.setDeviceConditions({ cameraAllowed: true });
+  await app.pressControls('common.close', 'scanner.title');
+  await app.captureScene('scanner', 'scanner.hint');
+  await scanBarcode(app, 'SL-014');
+  await app.captureScene('scanner-other-venue', 'scanner.otherVenue.title');
+
+  await scanBarcode(app, 'SL-009');
+  await app.enterMeterDeltas('SL-009', 90_975, 664);
+  await app.pressControls('common.save');
+  await app.captureScene('meter-implausible', 'plausibility.title');
+  await app.pressControls('plausibility.decline');
+  await app.enterMeterDeltas('SL-009', 975, 664);
+  await app.pressControls('meter.cash.add', 'cashCount.modes.denominations');
+  await app.enterText(/\D2[.,]00/, '149');
+  await app.captureScene('meter-cash-denominations', 'cashCount.sum');
+  await app.pressControls('cashCount.modes.total');
+  await app.captureScene('meter-cash-short', 'meter.cash.short');
+
+  const { lastIn, lastOut } = await office.getMachine('SL-010');
+  await app.pressControls('common.save', /^SL-010/, 'meter.reset.add');
+  await app.enterText('meter.in', '420');
+  await app.enterText('meter.out', '290');
+  await app.enterText('meter.reset.final.in', String(lastIn! + 300));
+  await app.enterText('meter.reset.final.out', String(lastOut! + 210));
+  await app.captureScene('meter-reset', 'meter.reset.initial.title');
+  await app.pressControls('common.save');
+  await app.captureScene('visit-cash-short', 'visit.started');
 });
 
 test('office changes during a visit', async ({ app, phone, office }) => {
@@ -84,3 +122,8 @@ test('full storage', async ({ app, phone, recorder }) => {
   await app.pressControls('settings.mobileData.title');
   await app.captureScene('settings-save-failed', 'errors.unexpected');
 });
+
+async function scanBarcode(app: AppScenePage, text: string): Promise<void> {
+  await app.enterText(/^Preview: /, text);
+  await app.page.keyboard.press('Enter');
+}
