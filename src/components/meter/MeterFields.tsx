@@ -44,7 +44,8 @@ export function MeterFields({ checkPlausibility, ...props }: MeterFieldsProps) {
   return (
     <>
       <MeterPair
-        meterDigits={machine.meterDigits}
+        machine={machine}
+        texts={[values.in, values.out]}
         renderField={(meterName) => (
           <MeterField
             {...props}

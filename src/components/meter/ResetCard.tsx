@@ -26,7 +26,8 @@ export function ResetCard(binding: MeterFieldBinding) {
       {STAGES.map((stage) => (
         <Field key={stage} label={t(`meter.reset.${stage}.title`)}>
           <MeterPair
-            meterDigits={machine.meterDigits}
+            machine={machine}
+            texts={Object.values(RESET_FIELD_NAMES[stage]).map((name) => values[name])}
             renderField={(meterName) => (
               <MeterField
                 {...binding}
