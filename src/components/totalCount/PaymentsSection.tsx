@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PaymentLine } from './PaymentLine';
 import { SuggestedPaymentButton } from './SuggestedPaymentButton';
 import type { Totals } from '../../domain/types';
 import type { ClosingForm, PaymentLines } from '../../hooks/usePaymentLines';
+import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -23,15 +25,17 @@ export function PaymentsSection({ form, paymentLines, totals }: PaymentsSectionP
 
   return (
     <>
-      <SectionHeader title={t('statement.payments')}>
-        <Button
-          label={t('totalCount.payment.add')}
-          icon="add"
-          size="medium"
-          variant="link"
-          onPress={addEmptyPayment}
-        />
-      </SectionHeader>
+      <View style={styles.header}>
+        <SectionHeader title={t('statement.payments')}>
+          <Button
+            label={t('totalCount.payment.add')}
+            icon="add"
+            size="medium"
+            variant="link"
+            onPress={addEmptyPayment}
+          />
+        </SectionHeader>
+      </View>
       {fields.map((field, index) => (
         <PaymentLine
           key={field.id}
@@ -57,3 +61,7 @@ export function PaymentsSection({ form, paymentLines, totals }: PaymentsSectionP
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { marginVertical: -spacing.sm },
+});

@@ -122,11 +122,9 @@ const createStyles = (colors: Colors) =>
       paddingBottom: spacing.xs,
     },
     stackHeader: {
-      paddingLeft: spacing.xs,
-      paddingRight: spacing.lg,
-      paddingVertical: spacing.xs,
+      padding: spacing.xs,
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
-    titles: { flex: 1 },
+    titles: { flex: 1, marginRight: spacing.xs },
   });

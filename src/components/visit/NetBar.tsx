@@ -56,12 +56,19 @@ export function NetBar({ kind, netCents, onClose }: NetBarProps) {
   );
 }
 
+/** Ends the list above a NetBar, whose rounded corners overlap that list. */
+export function NetBarSpacer() {
+  return <View style={useStyles(createStyles).spacer} />;
+}
+
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     // The button grows only once large text has wrapped it onto its own line.
     net: { flexGrow: 1000 },
     button: { flexGrow: 1 },
+    spacer: { height: spacing.xs },
     bar: {
+      marginTop: -radius.card,
       rowGap: spacing.sm,
       marginHorizontal: spacing.lg,
       padding: spacing.md,

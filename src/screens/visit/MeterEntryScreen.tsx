@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MachineNotice } from '../../components/meter/MachineNotice';
 import { MeterFields } from '../../components/meter/MeterFields';
@@ -21,6 +22,7 @@ import { useMeterEntry } from '../../hooks/useMeterEntry';
 import { useMeterFocus } from '../../hooks/useMeterFocus';
 import type { RootScreenProps } from '../../navigation/types';
 import type { VisitDetail } from '../../services/visit/loading';
+import { spacing } from '../../theme';
 
 export function MeterEntryScreen({ route }: RootScreenProps<'MeterEntry'>) {
   const { visitId, machineId } = route.params;
@@ -55,7 +57,7 @@ function MeterEntryForm({ detail, item }: { detail: VisitDetail; item: VisitMach
       title={machine.code}
       subtitle={joinCaption(t(`machine.kind.${machine.kind}`), machine.serial, unitValue)}
       trailing={
-        <AppText variant="caption" tone="secondary">
+        <AppText variant="caption" tone="secondary" style={styles.position}>
           {position}
         </AppText>
       }
@@ -103,3 +105,7 @@ function SaveQuestion({ candidates, onReset, ...props }: RolloverDialogProps) {
   if (candidates.length === 0) return <PlausibilityDialog {...props} />;
   return <RolloverDialog {...props} candidates={candidates} onReset={onReset} />;
 }
+
+const styles = StyleSheet.create({
+  position: { marginRight: spacing.md },
+});

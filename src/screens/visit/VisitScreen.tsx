@@ -14,7 +14,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { ChangesBanner } from '../../components/visit/ChangesBanner';
 import { describeProgress } from '../../components/visit/describeProgress';
 import { EditableVisit } from '../../components/visit/EditableVisit';
-import { NetBar } from '../../components/visit/NetBar';
+import { NetBar, NetBarSpacer } from '../../components/visit/NetBar';
 import { UnreadMachinesDialog } from '../../components/visit/UnreadMachinesDialog';
 import { VisitMachineRow } from '../../components/visit/VisitMachineRow';
 import { joinCaption } from '../../domain/text';
@@ -118,6 +118,7 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
                 onDelete={actions.confirmDiscard}
               />
             )}
+            <NetBarSpacer />
           </>
         }
       />
