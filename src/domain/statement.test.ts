@@ -1,6 +1,7 @@
 import { sumBy } from './money';
 import { buildStatement } from './statement';
 import { assertSettlementProperty } from '../../dev/testing/arbitraries';
+import { buildTestReading, buildTestSubmission } from '../../dev/testing/submissions';
 import cases from '../../testdata/settlement-cases.json';
 
 const sumLines = (lines) => sumBy(lines, ({ cents }) => cents);
@@ -56,3 +57,24 @@ test.each(cases.filter((testCase) => testCase.expectedTotals))(
     );
   },
 );
+
+describe('a slot beside a change machine with its own terms', () => {
+  function buildStatementWithChangeMachine(meters) {
+    const ownTerms = { machineId: 'M002', machineKind: 'changeMachine', taxRatePct: 0, managerSharePct: 0 };
+    const readings = [
+      buildTestReading({ ...ownTerms, prevIn: 0, prevOut: 0, ...meters }),
+      buildTestReading(),
+    ];
+    return buildStatement(buildTestSubmission({ userId: 'U1', taxRatePct: 20, readings }));
+  }
+
+  test("is one table with the slot's tax rate while the change machine balances", () => {
+    const statement = buildStatementWithChangeMachine({ in: 500, out: 500 });
+
+    expect(statement).toMatchObject({ groups: [], tax: { items: [{ percent: 20 }] } });
+  });
+
+  test('is two groups when the change machine has a difference', () => {
+    expect(buildStatementWithChangeMachine({ in: 500, out: 490 }).groups).toHaveLength(2);
+  });
+});

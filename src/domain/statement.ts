@@ -52,7 +52,7 @@ export interface Statement extends ProfitSharing {
   grossLines: StatementLine[];
   /** The operator's own costs, which change no total. */
   memoLines: StatementLine[];
-  /** Empty when all machines have the same terms. */
+  /** Empty when all machines, other than balanced change machines, have the same terms. */
   groups: StatementGroup[];
   totals: Totals;
 }
@@ -72,13 +72,21 @@ export function buildStatement(input: StatementInput): Statement {
       { type: 'grossOut', cents: -totals.grossOutCents },
     ],
     memoLines: listMemoLines(input, totals).filter(({ cents }) => !isServiceStop || cents !== 0),
-    groups: termsGroups.length > 1 ? termsGroups.map((group) => buildGroup(input, group)) : [],
+    groups:
+      omitBalancedGroups(termsGroups).length > 1 ? termsGroups.map((group) => buildGroup(input, group)) : [],
     totals,
   };
 }
 
 export function omitZeroItems(section: StatementSection): StatementSection {
   return { ...section, items: section.items.filter(({ cents }) => cents !== 0) };
+}
+
+/** The terms of change machines that balance affect no amount. */
+function omitBalancedGroups(groups: TermsGroup[]): TermsGroup[] {
+  return groups.filter(({ lines }) =>
+    lines.some(({ reading, netCents }) => reading.machineKind !== 'changeMachine' || netCents !== 0),
+  );
 }
 
 function buildGroup(input: SettlementInput, group: TermsGroup): StatementGroup {
@@ -96,8 +104,9 @@ function buildProfitSharing(
   }
 
   function getCommonPercent(field: 'taxRatePct' | 'managerSharePct'): number | null {
-    const percent = (groups[0] ?? input)[field];
-    return groups.every((group) => group[field] === percent) ? percent : null;
+    const relevantGroups = groups.length > 1 ? omitBalancedGroups(groups) : groups;
+    const percent = (relevantGroups[0] ?? input)[field];
+    return relevantGroups.every((group) => group[field] === percent) ? percent : null;
   }
 
   const playedCents = input.taxBasis === 'grossIn' ? sumGroups('taxBaseCents') : null;
