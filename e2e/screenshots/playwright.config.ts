@@ -19,7 +19,9 @@ export default defineConfig<{ language: Language }>({
   testMatch: '*.scenes.ts',
   globalSetup: '../support/globalSetup.ts',
   outputDir: '../../screenshots/failures',
+  workers: 2,
   timeout: 900_000,
+  reportSlowTests: null,
   use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
-  projects: [...appProjects, ...consoleProjects],
+  projects: [...consoleProjects, ...appProjects],
 });
