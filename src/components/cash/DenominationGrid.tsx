@@ -51,7 +51,7 @@ export function DenominationGrid({ quantities, onChange }: DenominationGridProps
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, marginHorizontal: -spacing.xs },
   cell: { width: '33.3%', justifyContent: 'flex-end', gap: 2, padding: spacing.xs },
   input: { paddingHorizontal: 0, fontWeight: '700', fontVariant: ['tabular-nums'], textAlign: 'center' },
 });

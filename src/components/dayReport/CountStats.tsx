@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { describeDifference } from './describeDayReport';
 import { useFormatter } from '../../hooks/useFormatter';
+import { spacing } from '../../theme';
 import { Row } from '../ui/Row';
 import { Stat } from '../ui/Stat';
 
@@ -20,9 +22,13 @@ interface CountStatsProps {
 
 export function CountStats({ label, countedCents, expectedCents, currency }: CountStatsProps) {
   return (
-    <Row spread>
+    <Row spread style={styles.row}>
       <Stat label={label} value={useFormatter(currency).formatMoney(countedCents)} />
       <DifferenceStat cents={countedCents - expectedCents} currency={currency} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: spacing.sm },
+});

@@ -2,7 +2,7 @@ export const meter = {
   in: 'In',
   out: 'Out',
   previous: 'was',
-  unitValue: '{{amount}} per unit',
+  unitValue: '{{amount}}\u00a0per\u00a0unit',
   position: '{{position}} of {{total}}',
   delta: {
     slot: { in: '+{{delta}} in', out: '+{{delta}} out' },

@@ -4,7 +4,7 @@ export const meter: typeof english = {
   in: 'In',
   out: 'Out',
   previous: 'era',
-  unitValue: '{{amount}} per unità',
+  unitValue: '{{amount}}\u00a0per\u00a0unità',
   position: '{{position}} di {{total}}',
   delta: {
     slot: { in: '+{{delta}} in entrata', out: '+{{delta}} in uscita' },

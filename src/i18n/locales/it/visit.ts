@@ -1,7 +1,7 @@
 import type { visit as english } from '../en/visit';
 
 export const visit: typeof english = {
-  started: 'Iniziata alle {{time}}',
+  started: 'Dalle {{time}}',
   locationRecorded: 'posizione registrata',
   progress_one: 'Apparecchi letti: {{readCount}} su {{count}}',
   progress_other: 'Apparecchi letti: {{readCount}} su {{count}}',
