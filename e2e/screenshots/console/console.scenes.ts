@@ -18,6 +18,7 @@ const SECTION_SCENES: ConsoleScene[] = [
   ['failed-submissions', 'visits/-/failed'],
   ['day-reports', 'day-reports'],
   ['unreported-cash', 'day-reports/-/unreported'],
+  ['unreported-cash', 'day-reports/-/unreported'],
   ['venues', 'venues'],
   ['machines', 'machines'],
   ['machine-labels', 'machines/-/labels'],
