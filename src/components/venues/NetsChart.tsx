@@ -1,45 +1,63 @@
-import Svg, { Line, Rect } from 'react-native-svg';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
+import { Rect } from 'react-native-svg';
 
 import type { RecentNet } from '../../domain/venue';
 import { useColors } from '../../hooks/useTheme';
 
-const PLOT_HEIGHT = 52;
-/** Also the padding above and below the plot, so that a net near zero stays visible. */
+const PLOT_HEIGHT = 56;
+/** BarChart keeps this space for its axes even when they have no labels. */
+const AXIS_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
+/** Keeps a net near zero visible. */
 const MIN_BAR_HEIGHT = 2;
-const BAR_GAP_PCT = 2;
-/** Fewer bars leave the left of the plot empty, instead of becoming wider than they are high. */
-const MIN_COLUMN_COUNT = 6;
 const EARLIER_BAR_OPACITY = 0.45;
 
-/** One bar for each net, with the latest at the right edge. A loss extends below the zero line. */
+/** One bar for each net, oldest first. A loss extends below the others' base. */
 export function NetsChart({ nets }: { nets: RecentNet[] }) {
   const colors = useColors();
+  const [plotWidth, setPlotWidth] = useState(0);
   const amountsCents = nets.map(({ netCents }) => netCents);
-  const maxCents = Math.max(1, ...amountsCents);
-  const minCents = Math.min(0, ...amountsCents);
-  const scale = PLOT_HEIGHT / (maxCents - minCents);
-  const zeroY = MIN_BAR_HEIGHT + maxCents * scale;
-  const columnCount = Math.max(nets.length, MIN_COLUMN_COUNT);
-  const columnWidthPct = (100 + BAR_GAP_PCT) / columnCount;
+
+  function renderBar({ bar }: BarChartRenderBarProps<RecentNet>) {
+    return (
+      <Rect
+        x={bar.x}
+        y={bar.y}
+        width={bar.width}
+        height={Math.max(bar.height, MIN_BAR_HEIGHT)}
+        rx={3}
+        fill={bar.value < 0 ? colors.danger : colors.primary}
+        opacity={bar.dataIndex === nets.length - 1 ? 1 : EARLIER_BAR_OPACITY}
+      />
+    );
+  }
 
   return (
-    <Svg width="100%" height={PLOT_HEIGHT + 2 * MIN_BAR_HEIGHT}>
-      {minCents < 0 && <Line x1={0} x2="100%" y1={zeroY} y2={zeroY} stroke={colors.border} />}
-      {nets.map(({ visitId, netCents }, index) => {
-        const height = Math.max(Math.abs(netCents) * scale, MIN_BAR_HEIGHT);
-        return (
-          <Rect
-            key={visitId}
-            x={`${(columnCount - nets.length + index) * columnWidthPct}%`}
-            y={netCents < 0 ? zeroY : zeroY - height}
-            width={`${columnWidthPct - BAR_GAP_PCT}%`}
-            height={height}
-            rx={3}
-            fill={netCents < 0 ? colors.danger : colors.primary}
-            opacity={index === nets.length - 1 ? 1 : EARLIER_BAR_OPACITY}
+    <View style={styles.plot} onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}>
+      {plotWidth > 0 && (
+        <View aria-hidden style={styles.chart}>
+          <BarChart
+            data={nets}
+            xKey="visitId"
+            yKey="netCents"
+            yDomain={[Math.min(0, ...amountsCents), Math.max(1, ...amountsCents)]}
+            width={AXIS_PADDING.left + plotWidth + AXIS_PADDING.right}
+            height={AXIS_PADDING.top + PLOT_HEIGHT + AXIS_PADDING.bottom}
+            theme={{ background: 'transparent', plotBackground: 'transparent' }}
+            barWidthRatio={0.94}
+            showHorizontalGridLines={false}
+            formatXLabel={() => ''}
+            formatYLabel={() => ''}
+            renderBar={renderBar}
           />
-        );
-      })}
-    </Svg>
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  plot: { height: PLOT_HEIGHT },
+  chart: { position: 'absolute', top: -AXIS_PADDING.top, left: -AXIS_PADDING.left, pointerEvents: 'none' },
+});
