@@ -94,27 +94,6 @@
   }
 }
 
-/* The errors go below the row, so that the fields stay aligned with their neighbours. */
-.day-range {
-  position: relative;
-  display: flex;
-  gap: 12px;
-}
-
-.day-range input {
-  height: 40px;
-}
-
-.day-range .field-help {
-  position: absolute;
-  width: 150px;
-}
-
-.filters:has(.day-range .field-error) {
-  row-gap: 48px;
-  margin-bottom: 40px;
-}
-
 .period-form {
   justify-content: flex-end;
 }
