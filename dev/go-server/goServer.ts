@@ -110,7 +110,7 @@ function readListeningPort(child: ChildProcess): Promise<string> {
 }
 
 /** Builds `mainPackage` on the first call. */
-function getBinaryPath(mainPackage: string): Promise<string> {
+export function getBinaryPath(mainPackage: string): Promise<string> {
   const binaryPath = binaryPathsByPackage.get(mainPackage) ?? buildBinary(mainPackage);
   binaryPathsByPackage.set(mainPackage, binaryPath);
   return binaryPath;
