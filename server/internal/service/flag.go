@@ -12,14 +12,12 @@ import (
 )
 
 // updateFlags recomputes the visit's flags, and those of later visits that depend on its meters or debt.
-func (c *visitChange) updateFlags(
-	ctx context.Context, venues map[string]domain.Venue, windows map[string]domain.MeterWindow, movements []domain.StoredMovement,
-) error {
-	recentEntries, err := c.tx.ListLedgerEntriesSince(ctx, listKeys(venues), c.current.EffectiveAt)
+func (c *visitChange) updateFlags(ctx context.Context, windows map[string]domain.MeterWindow, movements []domain.StoredMovement) error {
+	recentEntries, err := c.tx.ListLedgerEntriesSince(ctx, listKeys(c.venues), c.current.EffectiveAt)
 	if err != nil {
 		return err
 	}
-	records := domain.OfficeRecords{Venue: venues[c.current.VenueID], Machines: c.machines, MeterWindows: windows, Movements: movements}
+	records := domain.OfficeRecords{Venue: c.venues[c.current.VenueID], Machines: c.machines, MeterWindows: windows, Movements: movements}
 	records.ExpectedOldDebtCents = domain.CalculateDebtBefore(c.current.HistoryPosition, records.Venue, recentEntries)
 	if records.SameReceiptVisitID, err = c.tx.FindSameReceiptVisitID(ctx, c.current); err != nil {
 		return err
@@ -27,7 +25,7 @@ func (c *visitChange) updateFlags(
 	if err := c.updateOwnFlags(ctx, records); err != nil {
 		return err
 	}
-	for _, venue := range venues {
+	for _, venue := range c.venues {
 		if err := c.updateLaterDebtFlags(ctx, venue, recentEntries); err != nil {
 			return err
 		}

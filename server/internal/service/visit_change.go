@@ -19,6 +19,7 @@ type visitChange struct {
 	previous *domain.StoredVisit
 	current  domain.StoredVisit
 	machines map[string]domain.Machine // of both revisions, as they were before the change
+	venues   map[string]domain.Venue   // of both revisions, as replaceEffects left them
 }
 
 // beginVisitChange locks the venues and machines of both revisions, and writes the visit's own row.
@@ -64,8 +65,7 @@ func (c *visitChange) replaceEffects(ctx context.Context, now time.Time) error {
 	if err != nil {
 		return err
 	}
-	venues, err := c.tx.PostLedgerEntries(ctx, domain.BuildVisitEntries(c.previous, c.current, now)...)
-	if err != nil {
+	if c.venues, err = c.tx.PostLedgerEntries(ctx, domain.BuildVisitEntries(c.previous, c.current, now)...); err != nil {
 		return err
 	}
 	windows, err := c.loadMeterWindows(ctx)
@@ -75,7 +75,7 @@ func (c *visitChange) replaceEffects(ctx context.Context, now time.Time) error {
 	if err := c.updateMachines(ctx, windows, len(movements) > 0); err != nil {
 		return err
 	}
-	return c.updateFlags(ctx, venues, windows, movements)
+	return c.updateFlags(ctx, windows, movements)
 }
 
 // loadMeterWindows returns the history around the visit for each machine that either revision read.

@@ -47,24 +47,32 @@ func (s *Service) processSubmission(ctx context.Context, tx *storage.Store, acto
 		return SubmissionResult{}, err
 	}
 
-	current := previous
+	machineIDs := listAffectedMachineIDs(previous, submission.Visit)
 	switch decision {
 	case domain.DecisionStore:
-		current, err = s.storeRevision(ctx, tx, actor, submission, previous)
+		change, err := s.storeRevision(ctx, tx, actor, submission, previous)
+		if err != nil {
+			return SubmissionResult{}, err
+		}
+		acknowledgement, err := acknowledgeSubmission(ctx, tx, submission, change.current, change.venues[change.current.VenueID], machineIDs)
+		return SubmissionResult{Acknowledgement: acknowledgement, IsNewRevision: true}, err
 	case domain.DecisionRecordVoidedCorrection:
 		cause := domain.Errorf(domain.CodeStateConflict, "revision=%d corrects the voided visit %s", submission.Visit.Revision, previous.ID)
-		err = tx.UpsertFailedSubmission(ctx, domain.NewFailedSubmission(actor, domain.SubmissionVisit, submission.Body, cause, s.now()))
+		if err := tx.UpsertFailedSubmission(ctx, domain.NewFailedSubmission(actor, domain.SubmissionVisit, submission.Body, cause, s.now())); err != nil {
+			return SubmissionResult{}, err
+		}
 	}
+	venue, err := tx.GetVenue(ctx, previous.VenueID)
 	if err != nil {
 		return SubmissionResult{}, err
 	}
-	acknowledgement, err := acknowledgeSubmission(ctx, tx, submission, *current, listAffectedMachineIDs(previous, submission.Visit))
-	return SubmissionResult{Acknowledgement: acknowledgement, IsNewRevision: decision == domain.DecisionStore}, err
+	acknowledgement, err := acknowledgeSubmission(ctx, tx, submission, *previous, venue, machineIDs)
+	return SubmissionResult{Acknowledgement: acknowledgement}, err
 }
 
 func (s *Service) storeRevision(
 	ctx context.Context, tx *storage.Store, actor domain.Actor, submission domain.Submission, previous *domain.StoredVisit,
-) (_ *domain.StoredVisit, err error) {
+) (_ *visitChange, err error) {
 	visit := submission.Visit
 	var storedPhotoIDs []uuid.UUID
 	if previous != nil {
@@ -85,12 +93,12 @@ func (s *Service) storeRevision(
 	if err := change.replaceEffects(ctx, s.now()); err != nil {
 		return nil, err
 	}
-	return &change.current, tx.ResolveFailedSubmissions(ctx, visit, s.now())
+	return change, tx.ResolveFailedSubmissions(ctx, visit, s.now())
 }
 
 // acknowledgeSubmission adds the submission's photos to visit, and reads the state that the phone must store.
 func acknowledgeSubmission(
-	ctx context.Context, tx *storage.Store, submission domain.Submission, visit domain.StoredVisit, machineIDs []string,
+	ctx context.Context, tx *storage.Store, submission domain.Submission, visit domain.StoredVisit, venue domain.Venue, machineIDs []string,
 ) (domain.VisitAcknowledgement, error) {
 	visit, err := addMissingPhotos(ctx, tx, visit, submission.Photos)
 	if err != nil {
@@ -101,10 +109,7 @@ func acknowledgeSubmission(
 		return domain.VisitAcknowledgement{}, err
 	}
 	acknowledgement := domain.VisitAcknowledgement{
-		VisitStatus: statuses[0], RefusedPhotoIDs: submission.ListRefusedPhotoIDs(visit.MissingPhotoIDs),
-	}
-	if acknowledgement.Venue, err = tx.GetVenue(ctx, visit.VenueID); err != nil {
-		return domain.VisitAcknowledgement{}, err
+		VisitStatus: statuses[0], Venue: venue, RefusedPhotoIDs: submission.ListRefusedPhotoIDs(visit.MissingPhotoIDs),
 	}
 	acknowledgement.Machines, err = tx.ListVenueMachines(ctx, visit.VenueID, machineIDs)
 	return acknowledgement, err

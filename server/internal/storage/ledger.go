@@ -39,7 +39,8 @@ func (s *Store) HasDebtAdjustment(ctx context.Context, id uuid.UUID) (bool, erro
 // ListLedgerEntriesSince returns the venues' entries with effective_at >= since.
 func (s *Store) ListLedgerEntriesSince(ctx context.Context, venueIDs []string, since time.Time) ([]domain.LedgerEntry, error) {
 	var entries []domain.LedgerEntry
-	err := s.db.WithContext(ctx).Where("venue_id IN ? AND effective_at >= ?", venueIDs, since).Find(&entries).Error
+	// The subquery hides the value of since from the planner, which would otherwise plan every call again.
+	err := s.db.WithContext(ctx).Where("venue_id IN ? AND effective_at >= (SELECT ?::timestamptz)", venueIDs, since).Find(&entries).Error
 	return entries, err
 }
 
