@@ -9,6 +9,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../dev/testing/screens';
+import { addPayment, renderTotalCount } from '../../../dev/testing/totalCount';
 import {
   closeTestVisit,
   createOpenVisit,
@@ -16,25 +17,6 @@ import {
   markVisitRejected,
   saveTestReading,
 } from '../../../dev/testing/visits';
-import { saveRecord } from '../../services/visit/editing';
-
-/** By default 400.00 is due. */
-async function renderTotalCount({ venue, cashOps = [] } = {}) {
-  const phone = await createOfflinePhone({ venues: [buildVenue(venue)] });
-  const visitId = createOpenVisit(phone.runtime);
-  cashOps.forEach((cashOp, index) =>
-    saveRecord(phone.runtime, visitId, 'cashOps', { id: String(index), ...cashOp }),
-  );
-  await openTotalCount(phone.device);
-  return { ...phone, getSubmission: () => getStoredVisit(phone.runtime, visitId).submission };
-}
-
-async function addPayment(method, amount, reference = '') {
-  await pressButton('Add payment');
-  await selectOption(method);
-  await enterText('Amount', amount);
-  await enterText('Reference', reference);
-}
 
 test('shows the lines from the meters to the amount due', async () => {
   await renderTotalCount({ venue: { taxRatePct: 20, managerSharePct: 50 } });
@@ -69,97 +51,6 @@ test('says which term the office changed during the visit', async () => {
 
   expect(screen.getByText('Venue share: 50% → 60%')).toBeVisible();
   expect(screen.getByLabelText('Venue share 60% €480.00')).toBeVisible();
-});
-
-describe('payments', () => {
-  test('stores a line for each method, with its reference', async () => {
-    const { getSubmission } = await renderTotalCount();
-    await addPayment('Cash', '100');
-    await addPayment('Cheque', '50,50', ' No. 0048812 ');
-    await addPayment('Transfer', '20', 'CRO 123');
-    await addPayment('Repayment', '5');
-
-    await pressButton('Confirm');
-
-    expect(getSubmission().payments).toMatchObject([
-      { method: 'cash', amountCents: 10000 },
-      { method: 'cheque', amountCents: 5050, reference: 'No. 0048812' },
-      { method: 'transfer', amountCents: 2000, reference: 'CRO 123' },
-      { method: 'repayment', amountCents: 500 },
-    ]);
-  });
-
-  test('removing a line keeps the others', async () => {
-    const { getSubmission } = await renderTotalCount();
-    await addPayment('Cash', '100');
-    await addPayment('Cheque', '50');
-
-    await pressButton('Remove payment 1');
-    await pressButton('Confirm');
-
-    expect(getSubmission().payments).toMatchObject([{ method: 'cheque', amountCents: 5000 }]);
-  });
-
-  test('the suggested payment leaves the loans of this visit as debt', async () => {
-    const { getSubmission } = await renderTotalCount({ cashOps: [{ type: 'loan', amountCents: 10000 }] });
-    await enterText('Discount or rebate', '6');
-
-    await pressButton('Take €394.00 in cash');
-    await pressButton('Confirm');
-
-    expect(getSubmission()).toMatchObject({
-      payments: [{ method: 'cash', amountCents: 39400 }],
-      newResidualDebtCents: 10000,
-    });
-  });
-
-  test('a double tap takes the suggested payment once', async () => {
-    await renderTotalCount();
-
-    await doublePressButton('Take €400.00 in cash');
-
-    expect(screen.getByLabelText('Collected €400.00')).toBeVisible();
-  });
-
-  test('a double tap on Add payment adds one line', async () => {
-    await renderTotalCount();
-
-    await doublePressButton('Add payment');
-
-    expect(screen.getAllByLabelText('Amount')).toHaveLength(1);
-  });
-
-  test('a venue in credit can be paid', async () => {
-    const { getSubmission } = await renderTotalCount({ venue: { residualDebtCents: -50000 } });
-
-    await pressButton('Pay €100.00 in cash');
-    await pressButton('Confirm');
-
-    expect(getSubmission()).toMatchObject({
-      payments: [{ direction: 'toVenue', amountCents: 10000 }],
-      newResidualDebtCents: 0,
-    });
-  });
-
-  test('a repayment turns into cash when it goes to the venue', async () => {
-    await renderTotalCount({ venue: { residualDebtCents: -50000 } });
-    await pressButton('Add payment');
-    await selectOption('From the venue');
-    await selectOption('Repayment');
-
-    await selectOption('To the venue');
-
-    expect(screen.getByRole('radio', { name: 'Cash' })).toBeChecked();
-  });
-
-  test('Confirm with no payment asks first and records none', async () => {
-    const { getSubmission } = await renderTotalCount();
-
-    await pressButton('Confirm');
-    await pressButton('Close without payment');
-
-    expect(getSubmission()).toMatchObject({ payments: [], newResidualDebtCents: 40000 });
-  });
 });
 
 describe('residual debt', () => {
