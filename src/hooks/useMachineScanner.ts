@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAction } from './useAction';
 import { useCameraAccess } from './useCameraAccess';
+import { useGoBack } from './useGoBack';
 import { useRuntime } from './useRuntime';
 import type { BarcodeScannerProps } from '../adapters/types';
 import type { Visit } from '../domain/visit/types';
@@ -57,6 +58,6 @@ export function useMachineScanner(visit: Visit) {
     openSettings,
     restartCamera: () => setHasCameraFailed(false),
     toggleTorch: () => setIsTorchOn(!isTorchOn),
-    closeScanner: useAction(navigation.goBack).run,
+    closeScanner: useGoBack(),
   };
 }

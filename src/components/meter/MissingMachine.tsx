@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../hooks/useAction';
-import { useRootNavigation } from '../../navigation/types';
+import { useGoBack } from '../../hooks/useGoBack';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { StackScreen } from '../ui/Screen';
@@ -10,7 +9,7 @@ import { ScreenBody } from '../ui/ScreenBody';
 /** Replaces Meter entry when a sync removes its machine from the visit. */
 export function MissingMachine({ venueName }: { venueName: string }) {
   const { t } = useTranslation();
-  const goBack = useAction(useRootNavigation().goBack).run;
+  const goBack = useGoBack();
   return (
     <StackScreen title={venueName}>
       <ScreenBody footer={<Button label={t('machine.missing.back')} icon="arrow-back" onPress={goBack} />}>

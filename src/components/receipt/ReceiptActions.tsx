@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAction } from '../../hooks/useAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useReceiptSharing } from '../../hooks/useReceiptSharing';
-import { useRootNavigation } from '../../navigation/types';
 import type { Receipt } from '../../services/receipt/loading';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -11,7 +10,7 @@ import { Row } from '../ui/Row';
 
 export function ReceiptActions({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
-  const goBack = useAction(useRootNavigation().goBack).run;
+  const goBack = useGoBack();
   const { isDialogOpen, activeFormat, openDialog, closeDialog, shareReceipt } = useReceiptSharing(receipt);
 
   return (

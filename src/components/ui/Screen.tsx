@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { useAction } from '../../hooks/useAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useStyles } from '../../hooks/useTheme';
 import { type Colors, spacing } from '../../theme';
 
@@ -48,7 +47,7 @@ export function TabScreen({ title, subtitle, trailing, children }: PropsWithChil
 /** A pushed screen, with a back button. */
 export function StackScreen(props: PropsWithChildren<ScreenProps>) {
   const { t } = useTranslation();
-  const goBack = useAction(useNavigation().goBack).run;
+  const goBack = useGoBack();
   return (
     <HeaderScreen
       leading={

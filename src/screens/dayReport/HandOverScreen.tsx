@@ -10,20 +10,20 @@ import { Card } from '../../components/ui/Card';
 import { StackScreen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { SectionHeader } from '../../components/ui/SectionHeader';
-import { useAction } from '../../hooks/useAction';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useQuery } from '../../hooks/useQuery';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import type { RootScreenProps } from '../../navigation/types';
 import { findPastDayReport } from '../../services/dayReport/loading';
 
 /** A day report that has been handed over. */
-export function HandOverScreen({ route, navigation }: RootScreenProps<'HandOver'>) {
+export function HandOverScreen({ route }: RootScreenProps<'HandOver'>) {
   const { t } = useTranslation();
   const report = useQuery(findPastDayReport, route.params.dayReportId);
   const { formatDate, formatMoney } = useFormatter(report?.currency);
   const refreshControl = useSyncRefreshControl();
-  const goBack = useAction(navigation.goBack).run;
+  const goBack = useGoBack();
   if (!report) return null;
 
   const { submission, currency } = report;

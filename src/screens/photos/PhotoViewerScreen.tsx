@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { MediaScreen } from '../../components/photos/MediaScreen';
 import { ZoomableImage } from '../../components/photos/ZoomableImage';
 import { AppText } from '../../components/ui/AppText';
-import { useAction } from '../../hooks/useAction';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 
-export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoViewer'>) {
+export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation();
   const { photoId, caption } = route.params;
   const { photoFiles } = useRuntime().adapters;
-  const closeViewer = useAction(navigation.goBack).run;
+  const closeViewer = useGoBack();
 
   return (
     <MediaScreen
