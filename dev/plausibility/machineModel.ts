@@ -5,6 +5,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Sampler } from './sampler';
 import { sumBy } from '../../src/domain/money';
 import type { Machine, MachineKind } from '../../src/domain/types';
+import { calculateMedian } from '../benchmark/result';
 import { buildMachine } from '../testing/builders';
 
 export const READ_AT = new Date('2027-01-12T10:00:00Z');
@@ -125,10 +126,4 @@ function calculateMedians(weeks: Deltas[]): Partial<Machine> {
     medianDailyInCents: Math.round(calculateMedian(samples.map((week) => (100 * week.in) / 7))),
     medianPayoutPct: calculateMedian(samples.map((week) => (100 * week.out) / week.in)),
   };
-}
-
-function calculateMedian(values: number[]): number {
-  const sorted = [...values].sort((left, right) => left - right);
-  const middleIndex = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middleIndex)]! + sorted[Math.ceil(middleIndex)]!) / 2;
 }
