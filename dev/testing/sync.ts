@@ -9,8 +9,6 @@ import { saveRecord } from '../../src/services/visit/editing';
 import type { FakeServer } from '../fake-server/fakeServer';
 import type { FakeDevice } from '../fakes/device';
 
-export const DAY_MS = 86_400_000;
-
 /** V001 with M001, V002 with M002, and so on. */
 export function buildRoute(venueCount: number): Required<MasterRows> {
   const suffixes = Array.from({ length: venueCount }, (_, index) => String(index + 1).padStart(3, '0'));

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { startSession } from './auth/session';
 import { deleteUnusedPhotos } from './photos';
 import { saveDraft } from './visit/drafts';
@@ -14,8 +16,6 @@ import {
   saveTestReading,
 } from '../../dev/testing/visits';
 
-const HOUR_MS = 60 * 60 * 1000;
-
 let device;
 let runtime;
 let photoId;
@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 
 async function listPhotosAfterCleanup(elapsedHours = 25) {
-  device.conditions.setState({ clockOffsetMs: elapsedHours * HOUR_MS });
+  device.conditions.setState({ clockOffsetMs: elapsedHours * millisecondsInHour });
   await deleteUnusedPhotos(runtime);
   return device.adapters.photoFiles.listPhotoIds();
 }

@@ -1,10 +1,12 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { countPendingRecords } from './overview';
 import { requestSync, startSyncScheduler } from './scheduler';
 import { createCollectorClient } from '../../../dev/api-client/collectorClient';
 import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
 import { createCashVisit, createHandOver, getStoredDayReport } from '../../../dev/testing/dayReports';
-import { DAY_MS, interceptResponses, listStoredOutboxItems, waitForSync } from '../../../dev/testing/sync';
+import { interceptResponses, listStoredOutboxItems, waitForSync } from '../../../dev/testing/sync';
 import { createRuntime } from '../startup';
 
 const PATH = '/day-reports';
@@ -125,7 +127,7 @@ test.each([0, 365])(
     const backup = server.createBackup();
     await requestSync(runtime, 'newRecord');
     server.restoreBackup(backup);
-    device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
+    device.conditions.setState({ clockOffsetMs: dayOffset * millisecondsInDay });
 
     await requestSync(runtime, 'manual');
 

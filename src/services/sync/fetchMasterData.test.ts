@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { requestSync } from './scheduler';
 import { COMPANY } from '../../../dev/seed/officeData';
 import { buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
 import { buildCashPayment } from '../../../dev/testing/submissions';
-import { DAY_MS, interceptResponses } from '../../../dev/testing/sync';
+import { interceptResponses } from '../../../dev/testing/sync';
 import {
   closeTestVisit,
   createClosedVisit,
@@ -115,7 +117,7 @@ test.each([
   'a $trigger run $dayOffset days later fetches $expectedPaths in full, once',
   async ({ trigger, dayOffset, expectedPaths }) => {
     const { device, runtime, server } = await createConnectedPhone();
-    device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
+    device.conditions.setState({ clockOffsetMs: dayOffset * millisecondsInDay });
 
     await requestSync(runtime, trigger);
     await requestSync(runtime, 'foreground');
@@ -137,7 +139,7 @@ test.each([0, 2])('a sync with nothing new %d days later makes no screen query a
   const { device, runtime } = await createConnectedPhone();
   createClosedVisit(runtime);
   await requestSync(runtime, 'newRecord');
-  device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
+  device.conditions.setState({ clockOffsetMs: dayOffset * millisecondsInDay });
   const handleChange = jest.fn();
   runtime.commitStore.subscribe(handleChange);
   runtime.authStore.subscribe(handleChange);

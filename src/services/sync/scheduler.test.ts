@@ -1,9 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { countPendingRecords } from './overview';
 import { requestSync, startSyncScheduler } from './scheduler';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
 import {
   createVisitWithPhotos,
-  DAY_MS,
   listStoredOutboxItems,
   suspendNextResponse,
   waitForSync,
@@ -122,7 +123,7 @@ test('a failed visit is retried when its backoff ends, and not by an earlier run
 
 test.each([365, -365])('a clock jump of %d days does not delay the retry', async (dayOffset) => {
   const { device, runtime } = await createPhoneInBackoff();
-  device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
+  device.conditions.setState({ clockOffsetMs: dayOffset * millisecondsInDay });
 
   await advanceTime(runtime, 10_000);
 

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { countPendingRecords } from './overview';
 import { requestSync } from './scheduler';
 import { createCollectorClient } from '../../../dev/api-client/collectorClient';
@@ -6,7 +8,6 @@ import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
 import {
   buildRoute,
   createVisitWithPhotos,
-  DAY_MS,
   listStoredOutboxItems,
   listSubmittedVisitIds,
 } from '../../../dev/testing/sync';
@@ -75,7 +76,7 @@ test('visits keep their order within a venue, whatever the clock did', async () 
   const { device, runtime, server } = await createConnectedPhone();
   server.addFault({ type: 'status', status: 503, path: '/visits', count: 1 });
   const firstId = createClosedVisit(runtime, { in: 2500 });
-  device.conditions.setState({ clockOffsetMs: -DAY_MS });
+  device.conditions.setState({ clockOffsetMs: -millisecondsInDay });
   const secondId = createClosedVisit(runtime, { in: 3000 });
 
   await requestSync(runtime, 'newRecord');

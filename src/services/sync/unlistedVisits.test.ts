@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { countPendingRecords } from './overview';
 import { requestSync } from './scheduler';
 import { buildMachine, buildVenue } from '../../../dev/testing/builders';
@@ -6,7 +8,6 @@ import {
   buildRoute,
   closeCorrection,
   createVisitWithPhotos,
-  DAY_MS,
   interceptResponses,
   listStoredOutboxItems,
   listSubmittedVisitIds,
@@ -39,7 +40,7 @@ describe('after the server is restored from a backup', () => {
     async (dayOffset) => {
       const { device, runtime, server, office, photoId, emptyBackup } = await createSyncedVisit();
       server.restoreBackup(emptyBackup);
-      device.conditions.setState({ clockOffsetMs: dayOffset * DAY_MS });
+      device.conditions.setState({ clockOffsetMs: dayOffset * millisecondsInDay });
 
       await requestSync(runtime, 'manual');
       await requestSync(runtime, 'retry');
@@ -191,7 +192,7 @@ describe('after the server is restored from a backup', () => {
 describe('a visit that the server has had for over 90 days', () => {
   async function createOldVisit() {
     const fixture = await createSyncedVisit();
-    fixture.device.conditions.setState({ clockOffsetMs: 91 * DAY_MS });
+    fixture.device.conditions.setState({ clockOffsetMs: 91 * millisecondsInDay });
     interceptResponses(fixture.device, '/visits/changes', async (response) =>
       Response.json({ ...(await response.json()), visits: [] }),
     );
@@ -221,7 +222,7 @@ describe('a visit that the server has had for over 90 days', () => {
 
 test('a clock that jumps a year ahead deletes no photo', async () => {
   const { device, runtime, photoId } = await createSyncedVisit();
-  device.conditions.setState({ clockOffsetMs: 365 * DAY_MS });
+  device.conditions.setState({ clockOffsetMs: 365 * millisecondsInDay });
 
   await requestSync(runtime, 'manual');
 

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { closeVisit } from './closing';
 import { saveRecord } from './editing';
 import { startVisit } from './opening';
@@ -108,7 +110,7 @@ test('a correction is the next revision, with the same receipt number and closed
   const visitId = createClosedVisit(runtime);
   const { receiptNumber, closedAt } = getStoredVisit(runtime, visitId).submission;
   markVisitRejected(runtime, visitId);
-  device.conditions.setState({ clockOffsetMs: 86_400_000 });
+  device.conditions.setState({ clockOffsetMs: millisecondsInDay });
 
   closeTestVisit(runtime, visitId);
 
