@@ -13,12 +13,10 @@ import (
 const importAuditBatchSize = 1000
 
 // PreviewImport returns what ImportTable would do now.
-func (s *Service) PreviewImport(ctx context.Context, table *importer.Table) (plan *importer.Plan, err error) {
-	err = s.store.ReadSnapshot(ctx, func(tx *storage.Store) (err error) {
-		plan, err = planImport(ctx, tx, tx, table)
-		return err
+func (s *Service) PreviewImport(ctx context.Context, table *importer.Table) (*importer.Plan, error) {
+	return readSnapshot(ctx, s.store, func(tx *storage.Store) (*importer.Plan, error) {
+		return planImport(ctx, tx, tx, table)
 	})
-	return plan, err
 }
 
 // ImportTable writes every row of table, or none if the returned plan has Errors.

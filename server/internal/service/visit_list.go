@@ -11,12 +11,9 @@ import (
 
 // GetVisit returns a visit's current revision with its flags and its movements' states.
 func (s *Service) GetVisit(ctx context.Context, id uuid.UUID) (domain.VisitDetail, error) {
-	var detail domain.VisitDetail
-	err := s.store.ReadSnapshot(ctx, func(tx *storage.Store) (err error) {
-		detail, err = loadVisitDetail(ctx, tx, id)
-		return err
+	return readSnapshot(ctx, s.store, func(tx *storage.Store) (domain.VisitDetail, error) {
+		return loadVisitDetail(ctx, tx, id)
 	})
-	return detail, err
 }
 
 // ListVisits returns at most limit visits, newest first. limit must be positive.
