@@ -109,12 +109,12 @@ describe('validation', () => {
 
   test('shows the error of a line that is not the last', async () => {
     await renderTotalCount();
-    await pressButton('Add payment');
+    await addPayment('Cash', 'abc');
     await pressButton('Add payment');
 
     await pressButton('Confirm');
 
-    expect(screen.getAllByRole('alert', { name: 'Enter an amount' })).toHaveLength(2);
+    expect(screen.getByRole('alert', { name: 'Use digits only, like 18.50' })).toBeVisible();
   });
 });
 
