@@ -70,7 +70,8 @@ export function listMachineOverlays(db: Database, companyId: string, machineIds:
      FROM visits AS visit INDEXED BY visits_unacknowledged
      CROSS JOIN visit_machines AS link ON link.visit_id = visit.id
      WHERE visit.company_id = ?1 AND ${IS_OVERLAY}
-       AND link.machine_id IN (SELECT value FROM json_each(?2))
+       -- The unary + makes this a filter, instead of one index lookup for each visit and machine id.
+       AND +link.machine_id IN (SELECT value FROM json_each(?2))
        AND NOT EXISTS (
          SELECT 1 FROM visit_machines AS later_link CROSS JOIN visits AS later ON later.id = later_link.visit_id
          WHERE later_link.machine_id = link.machine_id AND later_link.receipt_sequence > link.receipt_sequence
