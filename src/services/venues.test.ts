@@ -1,7 +1,7 @@
-import { findVenueDetail, listVenues } from './venues';
+import { findVenueDetail, getRouteSize, listVenues } from './venues';
 import { saveRecord } from './visit/editing';
 import { startVisit } from './visit/opening';
-import { buildVenue } from '../../dev/testing/builders';
+import { buildMachine, buildVenue } from '../../dev/testing/builders';
 import { createOfflinePhone, storeMasterRows } from '../../dev/testing/phone';
 
 function listVenueNames(runtime, query = '') {
@@ -59,4 +59,19 @@ test("the debt shown includes the open visit's loan", async () => {
   });
 
   expect(findVenueDetail(runtime, 'V001').debtCents).toBe(22000);
+});
+
+test('the route size counts only the unremoved machines at active venues', async () => {
+  const { runtime } = await createOfflinePhone({
+    venues: [buildVenue({ id: 'V001' }), buildVenue({ id: 'V002', active: false })],
+    machines: [
+      buildMachine({ id: 'M001', venueId: 'V001' }),
+      buildMachine({ id: 'M002', venueId: 'V001', status: 'removed' }),
+      buildMachine({ id: 'M003', venueId: 'V002' }),
+      buildMachine({ id: 'M004', venueId: 'V002', status: 'removed' }),
+      buildMachine({ id: 'M005', venueId: null }),
+    ],
+  });
+
+  expect(getRouteSize(runtime)).toEqual({ venueCount: 1, machineCount: 1 });
 });

@@ -53,11 +53,14 @@ export function listMachineIdsByCodeOrSerial(db: Database, text: string): string
   return selectIds(db, 'SELECT id FROM machines WHERE code = ?1 OR serial = ?1', [text]);
 }
 
+/** Subtracts the machines at inactive venues, which is faster than one lookup for each active venue. */
 export function countInstalledMachines(db: Database): number {
   return selectCount(
     db,
-    `SELECT count(*) AS row_count FROM machines
-     WHERE status <> 'removed' AND location_id IN (SELECT id FROM venues WHERE active)`,
+    `WITH unremoved AS NOT MATERIALIZED (SELECT location_id FROM machines WHERE status <> 'removed')
+     SELECT (SELECT count(*) FROM unremoved WHERE location_id IS NOT NULL)
+          - (SELECT count(*) FROM unremoved WHERE location_id IN (SELECT id FROM venues WHERE NOT active))
+       AS row_count`,
     [],
   );
 }
