@@ -10,35 +10,43 @@ import (
 
 const maxSpoolMemoryBytes = 64 << 10
 
-// spool keeps up to maxSpoolMemoryBytes of a body in memory, and the rest in a temporary file.
+// spool keeps a body in memory, and moves it to a temporary file once it exceeds maxSpoolMemoryBytes.
 // The zero value is empty.
 type spool struct {
-	head          []byte
-	file          *os.File
-	fileByteCount int64
+	memory    []byte
+	file      *os.File
+	byteCount int64
 }
 
-func (s *spool) Write(content []byte) (byteCount int, err error) {
+func (s *spool) Write(content []byte) (int, error) {
+	s.byteCount += int64(len(content))
+	if s.byteCount <= maxSpoolMemoryBytes {
+		s.memory = append(s.memory, content...)
+		return len(content), nil
+	}
 	if s.file == nil {
-		if len(s.head)+len(content) <= maxSpoolMemoryBytes {
-			s.head = append(s.head, content...)
-			return len(content), nil
-		}
-		if s.file, err = os.CreateTemp("", "tallyroute-body-"); err != nil {
-			return 0, fmt.Errorf("create a file in TMPDIR: %w", err)
+		if err := s.moveToFile(); err != nil {
+			return 0, err
 		}
 	}
-	byteCount, err = s.file.Write(content)
-	s.fileByteCount += int64(byteCount)
-	return byteCount, err
+	return s.file.Write(content)
+}
+
+func (s *spool) moveToFile() (err error) {
+	if s.file, err = os.CreateTemp("", "tallyroute-body-"); err != nil {
+		return fmt.Errorf("create a file in TMPDIR: %w", err)
+	}
+	_, err = s.file.Write(s.memory)
+	s.memory = nil
+	return err
 }
 
 // newReader reads everything that was written.
 func (s *spool) newReader() io.Reader {
 	if s.file == nil {
-		return bytes.NewReader(s.head)
+		return bytes.NewReader(s.memory)
 	}
-	return io.MultiReader(bytes.NewReader(s.head), io.NewSectionReader(s.file, 0, s.fileByteCount))
+	return io.NewSectionReader(s.file, 0, s.byteCount)
 }
 
 // Close removes the temporary file.
