@@ -78,6 +78,11 @@ test('contract terms', async ({ app, phone }) => {
   await app.captureScene('total-count-loss', 'totalCount.sharedLoss');
   await app.pressControls('totalCount.payment.add');
   await app.captureScene('total-count-pay-venue', 'totalCount.payment.amount');
+
+  await app.enterText('totalCount.payment.amount', '10');
+  await app.pressControls('totalCount.confirm', 'common.done', 'common.tabs.venues');
+  await app.openVenue('Bar Centrale');
+  await app.captureScene('venue-single-loss', 'venues.detail.manager');
 });
 
 test('long names and large figures', async ({ app, phone, office }) => {

@@ -7,13 +7,14 @@ import type { RecentNet } from '../../domain/venue';
 import { useColors } from '../../hooks/useTheme';
 
 const PLOT_HEIGHT = 56;
+const MAX_COLUMN_WIDTH = 64;
 /** BarChart keeps this space for its axes even when they have no labels. */
 const AXIS_PADDING = { top: 18, right: 14, bottom: 34, left: 10 };
 /** Keeps a net near zero visible. */
 const MIN_BAR_HEIGHT = 2;
 const EARLIER_BAR_OPACITY = 0.45;
 
-/** One bar for each net, oldest first. A loss extends below the others' base. */
+/** One bar for each net, with the latest at the right edge. A loss extends below the others' base. */
 export function NetsChart({ nets }: { nets: RecentNet[] }) {
   const colors = useColors();
   const [plotWidth, setPlotWidth] = useState(0);
@@ -34,7 +35,10 @@ export function NetsChart({ nets }: { nets: RecentNet[] }) {
   }
 
   return (
-    <View style={styles.plot} onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}>
+    <View
+      style={[styles.plot, { maxWidth: nets.length * MAX_COLUMN_WIDTH }]}
+      onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
+    >
       {plotWidth > 0 && (
         <View aria-hidden style={styles.chart}>
           <BarChart
@@ -58,6 +62,6 @@ export function NetsChart({ nets }: { nets: RecentNet[] }) {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT },
+  plot: { width: '100%', height: PLOT_HEIGHT, alignSelf: 'flex-end' },
   chart: { position: 'absolute', top: -AXIS_PADDING.top, left: -AXIS_PADDING.left, pointerEvents: 'none' },
 });
