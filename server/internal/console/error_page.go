@@ -2,7 +2,6 @@ package console
 
 import (
 	"net/http"
-	"net/url"
 
 	"tallyroute/server/internal/domain"
 )
@@ -23,7 +22,7 @@ func (h *handler) showError(r *request, cause error) {
 
 func (r *request) renderError(status int) error {
 	if status == http.StatusUnauthorized {
-		return r.redirect(loginPath + "?" + url.Values{"next": {r.getPageURL()}}.Encode())
+		return r.requestLogin()
 	}
 	if r.locale == nil {
 		if err := r.selectLocale(defaultCompany); err != nil {

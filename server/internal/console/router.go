@@ -73,7 +73,12 @@ func (routes router) prepareRequest(r *request) (err error) {
 	if !domain.IsStorableText(r.Request.URL.Path) {
 		return r.newNotFoundError()
 	}
-	r.Request.Body = http.MaxBytesReader(r.Writer, r.Request.Body, routes.maxBodyBytes)
+	return r.parseBody(routes.maxBodyBytes)
+}
+
+// parseBody fills Request.Form. It leaves a multipart body unread.
+func (r *request) parseBody(maxBytes int64) error {
+	r.Request.Body = http.MaxBytesReader(r.Writer, r.Request.Body, maxBytes)
 	if err := r.Request.ParseForm(); err != nil {
 		return domain.Errorf(domain.CodeMalformedRequest, "parse form: %v", err)
 	}

@@ -14,6 +14,8 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
+var officeCredentials = fieldValues{"username": "office", "password": apitest.Password}
+
 func TestEveryPageRequiresAnOfficeSession(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -49,7 +51,7 @@ func TestSignInReturnsToRequestedPage(t *testing.T) {
 	t.Parallel()
 	login := newBrowser(t, apitest.NewServer(t)).openPage("/console/company")
 
-	result := login.submitForm("Sign in", fieldValues{"username": "office", "password": apitest.Password})
+	result := login.submitForm("Sign in", officeCredentials)
 
 	require.Equal(t, "/console/company", result.url.Path)
 }
@@ -106,6 +108,35 @@ func TestOpeningAFormExtendsTheSession(t *testing.T) {
 	require.Equal(t, "Saved.", result.getText("[role=status]"))
 }
 
+func TestFormSubmittedAfterTheSessionEndsIsSavedAfterSignIn(t *testing.T) {
+	t.Parallel()
+	login := submitFormWithExpiredSession(t, "/console/company", "Save", fieldValues{"name": "Rossi & Figli"})
+
+	result := login.submitForm("Sign in", officeCredentials).submitForm("Save it now", nil)
+
+	require.Equal(t, "Saved.", result.getText("[role=status]"))
+	require.Equal(t, "Rossi & Figli", result.getFieldValue("name"))
+}
+
+func TestUnsavedFormIsKeptAfterAWrongPassword(t *testing.T) {
+	t.Parallel()
+	login := submitFormWithExpiredSession(t, "/console/company", "Save", fieldValues{"name": "Rossi & Figli"})
+
+	retry := login.submitForm("Sign in", fieldValues{"username": "office", "password": "incorrect"})
+
+	require.Equal(t, "Rossi & Figli", retry.submitForm("Sign in", officeCredentials).getFieldValue("name"))
+}
+
+func TestUnsavedFormOmitsPasswords(t *testing.T) {
+	t.Parallel()
+
+	login := submitFormWithExpiredSession(t, "/console/users/-/new", "Save",
+		fieldValues{"username": "m.neri", "password": "new-password", "repeatedPassword": "new-password"})
+
+	require.Contains(t, login.getFieldValue("unsavedForm"), "m.neri")
+	require.NotContains(t, login.getFieldValue("unsavedForm"), "new-password")
+}
+
 func TestCrossOriginPostIsRefused(t *testing.T) {
 	t.Parallel()
 	_, office := openConsole(t)
@@ -148,6 +179,14 @@ func TestPagesOfUnknownRecordsAreNotFound(t *testing.T) {
 			require.Equal(t, http.StatusNotFound, office.openPage(route.Path).status, route.Path)
 		}
 	}
+}
+
+func submitFormWithExpiredSession(t *testing.T, path, buttonLabel string, values fieldValues) page {
+	t.Helper()
+	server, office := openConsole(t)
+	form := office.openPage(path)
+	server.AdvanceClock(25 * time.Hour)
+	return form.submitForm(buttonLabel, values)
 }
 
 func (b *browser) disableRedirects() {

@@ -5,7 +5,12 @@ import (
 	"tallyroute/server/internal/textform"
 )
 
-const rulePasswordMismatch domain.Rule = "passwordMismatch"
+const (
+	passwordField         = "password"
+	repeatedPasswordField = "repeatedPassword"
+
+	rulePasswordMismatch domain.Rule = "passwordMismatch"
+)
 
 type newUserFormView struct {
 	Form  *form
@@ -86,10 +91,10 @@ func newUserFormRenderer(pageName string, user domain.User) formRenderer {
 // readNewPassword requires the same valid password in both fields. White space is part of a password.
 func readNewPassword(submitted *form) (string, error) {
 	var validator domain.Validator
-	password := submitted.Values["password"]
-	validator.CheckPassword("password", password)
-	if password != submitted.Values["repeatedPassword"] {
-		validator.Addf(domain.FieldError{Field: "repeatedPassword", Rule: rulePasswordMismatch}, " differs from password")
+	password := submitted.Values[passwordField]
+	validator.CheckPassword(passwordField, password)
+	if password != submitted.Values[repeatedPasswordField] {
+		validator.Addf(domain.FieldError{Field: repeatedPasswordField, Rule: rulePasswordMismatch}, " differs from password")
 	}
 	return password, validator.Err()
 }

@@ -1,7 +1,12 @@
 {{define "title"}}{{t "session.title"}}{{end}}
 
 {{define "content"}}
-<form class="card stack" method="post">
+<form class="card stack" method="post" action="/console/login">
+  {{template "hiddenField" .Form.Field "next"}}
+  {{if .Form.Values.unsavedForm}}
+  {{template "hiddenField" .Form.Field "unsavedForm"}}
+  <p class="banner warning" role="status">{{template "icon" "alert"}}{{t "session.expired"}}</p>
+  {{end}}
   {{with .FailureCode}}<p class="banner danger" role="alert">{{template "icon" "alert"}}{{t (print "session." .)}}</p>{{end}}
   <div class="field">
     <label for="username">{{t "field.username"}}</label>

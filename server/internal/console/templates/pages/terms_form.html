@@ -3,7 +3,7 @@
 {{define "content"}}
 {{if .SelectedCount}}
 <form class="form" action="{{buildPath .SectionName "-" "terms" "confirm"}}">
-  {{range $name, $values := .Selection}}{{range $values}}<input type="hidden" name="{{$name}}" value="{{.}}">{{end}}{{end}}
+  {{template "hiddenValues" .Selection}}
   <section class="card field-grid">
     <h2>{{t (print .SectionName ".terms.selected") "Count" .SelectedCount "Number" (formatNumber .SelectedCount)}}</h2>
     <p class="full-row text-secondary">{{t "terms.hint"}} {{t (print .SectionName ".terms.hint")}}</p>

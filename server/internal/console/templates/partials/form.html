@@ -4,6 +4,9 @@
 {{if .HasErrors}}<p class="banner danger" role="alert">{{template "icon" "alert"}}{{t "form.invalid"}}</p>{{end}}
 {{end}}
 
+{{/* The argument is a url.Values. */}}
+{{define "hiddenValues"}}{{range $name, $texts := .}}{{range $texts}}<input type="hidden" name="{{$name}}" value="{{.}}">{{end}}{{end}}{{end}}
+
 {{/* The argument of each template below is a formField. */}}
 {{define "controlAttributes"}}id="field-{{.Name}}" name="{{.Name}}" aria-describedby="field-{{.Name}}-help" {{if .ErrorMessage}}aria-invalid="true" autofocus=""{{end}}{{end}}
 
