@@ -13,7 +13,6 @@ type importPreviewView struct {
 	Plan        *importer.Plan
 	FileName    string
 	Fingerprint string
-	IsRefreshed bool // A confirmation was refused, because the records changed after its preview.
 	Outcomes    []importOutcomeFilter
 }
 
@@ -47,7 +46,6 @@ func (h *handler) showImportPreview(r *request, schema *importer.Schema) error {
 	}
 	return r.renderPage(http.StatusOK, "import_preview", importPreviewView{
 		listView: newListView(r, page), Plan: plan, FileName: upload.FileName, Fingerprint: fingerprint,
-		IsRefreshed: r.Query("refreshed") != "",
 		Outcomes: []importOutcomeFilter{
 			{"", len(plan.Rows)},
 			{importer.OutcomeNew, plan.Counts.New},
@@ -66,7 +64,7 @@ func (h *handler) confirmImport(r *request, schema *importer.Schema) error {
 		UploadID: id, Fingerprint: r.PostForm("fingerprint"), OpeningDebtReason: r.locale.Translate("field.openingDebt"),
 	})
 	if domain.GetErrorCode(err) == domain.CodeStateConflict {
-		return r.redirect(r.Request.URL.EscapedPath() + "?refreshed=true")
+		return r.redirectToRefreshedList(r.Request.URL.EscapedPath())
 	}
 	return finishImport(r, schema, upload, err)
 }

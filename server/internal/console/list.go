@@ -10,12 +10,15 @@ import (
 const (
 	pageSize      = 50
 	maxPageNumber = 1_000_000
+
+	refreshedParameter = "refreshed"
 )
 
 // listView is one page of a filtered list. The URLs are empty at the list's ends.
 type listView[Row any] struct {
 	Filter      *form
 	IsFiltered  bool
+	IsRefreshed bool // An action was refused, because the rows changed after the user saw them.
 	Rows        []Row
 	PreviousURL string
 	NextURL     string
@@ -33,23 +36,29 @@ func getQueryChoice[Value ~string](r *request, name string, choices []Value) Val
 }
 
 func newListView[Row any](r *request, page domain.Page[Row]) listView[Row] {
-	view := listView[Row]{Filter: r.parseForm(), Rows: page.Rows}
+	view := listView[Row]{Filter: r.parseForm(), IsRefreshed: r.Query(refreshedParameter) != "", Rows: page.Rows}
 	for _, text := range view.Filter.Values {
 		view.IsFiltered = view.IsFiltered || text != ""
 	}
 	number := r.getPageRequest().Number
 	if number > 1 {
-		view.PreviousURL = r.replaceQueryParameter("page", strconv.Itoa(number-1))
+		view.PreviousURL = r.buildPageURL(number - 1)
 	}
 	if page.HasNext {
-		view.NextURL = r.replaceQueryParameter("page", strconv.Itoa(number+1))
+		view.NextURL = r.buildPageURL(number + 1)
 	}
 	return view
 }
 
-// replaceQueryParameter returns the request's URL with one parameter set.
-func (r *request) replaceQueryParameter(name, value string) string {
+// redirectToRefreshedList shows the list at path with IsRefreshed set.
+func (r *request) redirectToRefreshedList(path string) error {
+	return r.redirect(path + "?" + refreshedParameter + "=true")
+}
+
+// buildPageURL returns the URL of another page of the current list.
+func (r *request) buildPageURL(pageNumber int) string {
 	query := r.Request.URL.Query()
-	query.Set(name, value)
+	query.Set("page", strconv.Itoa(pageNumber))
+	query.Del(refreshedParameter)
 	return r.Request.URL.EscapedPath() + "?" + query.Encode()
 }

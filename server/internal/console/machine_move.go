@@ -14,7 +14,6 @@ const (
 
 type moveFormView struct {
 	Machine       domain.MachineSummary
-	Origin        string
 	Form          *form
 	Destinations  []option
 	HasNoMatch    bool
@@ -32,10 +31,7 @@ func (h *handler) moveMachine(r *request) error {
 		addMissingSelection(&validator, "venueId")
 		return r.showRefusedForm(submitted, validator.Err(), h.renderMoveForm)
 	}
-	move := domain.MachineMove{
-		OriginVenueID: parseLocation(submitted.Values["origin"]), DestinationVenueID: parseLocation(submitted.Values["venueId"]),
-	}
-	if err := h.service.MoveMachine(r, r.actor, r.Param("id"), move); err != nil {
+	if err := h.service.MoveMachine(r, r.actor, r.Param("id"), readMachineMove(submitted)); err != nil {
 		return r.showRefusedForm(submitted, err, h.renderMoveForm)
 	}
 	return r.redirectWithNotice(buildPath("machines", r.Param("id")), "machines.move.done")
@@ -52,7 +48,7 @@ func (h *handler) renderMoveForm(r *request, f *form) error {
 		return err
 	}
 	return r.renderPage(f.getStatus(), "machine_move", moveFormView{
-		Machine: machine, Origin: formatLocation(machine.VenueID), Form: f,
+		Machine: machine, Form: f,
 		Destinations: listDestinations(r, machine.VenueID, venues.Rows),
 		HasNoMatch:   len(venues.Rows) == 0, HasMoreVenues: venues.HasNext,
 	})
@@ -68,6 +64,12 @@ func listDestinations(r *request, originVenueID *string, venues []domain.VenueSu
 		Value: warehouseLocation, Label: r.locale.Translate("machines.warehouse"), Hint: r.locale.Translate("machines.move.warehouseHint"),
 	})
 	return slices.DeleteFunc(destinations, func(destination option) bool { return destination.Value == formatLocation(originVenueID) })
+}
+
+func readMachineMove(submitted *form) domain.MachineMove {
+	return domain.MachineMove{
+		OriginVenueID: parseLocation(submitted.Values["origin"]), DestinationVenueID: parseLocation(submitted.Values["venueId"]),
+	}
 }
 
 func formatLocation(venueID *string) string {

@@ -37,7 +37,11 @@ func (h *handler) getMovement(r *request) (domain.MovementSummary, error) {
 }
 
 func (h *handler) applyMovement(r *request, movement domain.MovementSummary) error {
-	if _, err := h.service.ApplyMovement(r, r.actor, movement.ID); err != nil {
+	err := h.service.ApplyListedMovement(r, r.actor, movement.ID, readMachineMove(r.parseForm()))
+	if domain.GetErrorCode(err) == domain.CodeStateConflict {
+		return r.redirectToRefreshedList(buildPath("movements"))
+	}
+	if err != nil {
 		return err
 	}
 	return r.redirectWithNotice(buildPath("movements"), "movements.apply.done", "Name", movement.MachineCode)

@@ -86,6 +86,7 @@ func buildTemplateFuncs(l *locale.Locale) template.FuncMap {
 		"countDays":      l.CountDays,
 		"getLocale":      func() *locale.Locale { return l },
 		"describeCash":   func(cents int64) cashDifference { return describeDifference(l, cents) },
+		"formatLocation": formatLocation,
 		"buildPath":      buildPath,
 		"negate":         func(cents int64) int64 { return -cents },
 	}

@@ -52,7 +52,7 @@ func (machine *Machine) ApplyMovement(movementID uuid.UUID) {
 	}
 }
 
-// MachineMove is a change of location that the office makes itself. A nil id is the warehouse.
+// MachineMove is a change of location as an office user saw it. A nil id is the warehouse.
 type MachineMove struct {
 	OriginVenueID      *string
 	DestinationVenueID *string
@@ -66,6 +66,16 @@ func (move MachineMove) ApplyTo(fields MachineFields) (MachineFields, error) {
 	}
 	fields.VenueID = move.DestinationVenueID
 	return fields, nil
+}
+
+// ValidateMovement returns CodeStateConflict unless applying movement to a machine with fields makes this move.
+func (move MachineMove) ValidateMovement(movement PendingMovement, fields MachineFields) error {
+	if !isEqualPointee(movement.DestinationVenueID, move.DestinationVenueID) {
+		return Errorf(CodeStateConflict, "movement %s has destinationVenueId=%q, expected %q", movement.ID,
+			getValueOrDefault(movement.DestinationVenueID, ""), getValueOrDefault(move.DestinationVenueID, ""))
+	}
+	_, err := move.ApplyTo(fields)
+	return err
 }
 
 // ListOmittedMovementIDs returns the pending movements among stored that the visit does not report.

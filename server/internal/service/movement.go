@@ -11,16 +11,23 @@ import (
 
 // ApplyMovement moves a pending movement's machine to its destination. Repeating it changes nothing.
 func (s *Service) ApplyMovement(ctx context.Context, actor domain.Actor, id uuid.UUID) (domain.MovementStatus, error) {
-	return s.decideMovement(ctx, actor, domain.MovementStatus{ID: id, State: domain.MovementApplied}, domain.ActionApply)
+	return s.decideMovement(ctx, actor, domain.MovementStatus{ID: id, State: domain.MovementApplied}, domain.ActionApply, nil)
+}
+
+// ApplyListedMovement is ApplyMovement for a user who has seen the machine at expectedMove's origin.
+// It returns CodeStateConflict when the machine has gone to a third location, or the movement has another destination.
+func (s *Service) ApplyListedMovement(ctx context.Context, actor domain.Actor, id uuid.UUID, expectedMove domain.MachineMove) error {
+	_, err := s.decideMovement(ctx, actor, domain.MovementStatus{ID: id, State: domain.MovementApplied}, domain.ActionApply, &expectedMove)
+	return err
 }
 
 // CancelMovement leaves a pending movement's machine where it is. Repeating it changes nothing.
 func (s *Service) CancelMovement(ctx context.Context, actor domain.Actor, id uuid.UUID) (domain.MovementStatus, error) {
-	return s.decideMovement(ctx, actor, domain.MovementStatus{ID: id, State: domain.MovementCancelled}, domain.ActionCancel)
+	return s.decideMovement(ctx, actor, domain.MovementStatus{ID: id, State: domain.MovementCancelled}, domain.ActionCancel, nil)
 }
 
 func (s *Service) decideMovement(
-	ctx context.Context, actor domain.Actor, decision domain.MovementStatus, action domain.AuditAction,
+	ctx context.Context, actor domain.Actor, decision domain.MovementStatus, action domain.AuditAction, expectedMove *domain.MachineMove,
 ) (domain.MovementStatus, error) {
 	return decision, s.store.RunTransaction(ctx, func(tx *storage.Store) error {
 		movement, err := lockMovement(ctx, tx, decision.ID)
@@ -33,6 +40,11 @@ func (s *Service) decideMovement(
 		stored, err := tx.LockMachine(ctx, movement.MachineID)
 		if err != nil {
 			return err
+		}
+		if expectedMove != nil {
+			if err := expectedMove.ValidateMovement(movement.PendingMovement, stored.MachineFields); err != nil {
+				return err
+			}
 		}
 		updated, err := writeMovementDecision(ctx, tx, stored, decision)
 		if err != nil {

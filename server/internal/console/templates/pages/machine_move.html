@@ -11,7 +11,7 @@
     <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
   </form>
   <form class="stack" method="post">
-    <input type="hidden" name="origin" value="{{.Origin}}">
+    <input type="hidden" name="origin" value="{{formatLocation .Machine.VenueID}}">
     <section class="card stack">
       {{if .HasNoMatch}}<p class="text-secondary">{{t "machines.move.noMatch"}} <a href="/console/venues/-/new">{{t "venues.new"}}</a></p>{{end}}
       {{with .Destinations}}{{template "radioField" (($.Form.Field "venueId").WithLabel "machines.move.destination").WithOptions .}}{{end}}

@@ -6,6 +6,7 @@
 
 {{define "content"}}
 {{$isPending := eq .State "pending"}}
+{{if .IsRefreshed}}<p class="banner warning" role="alert">{{template "icon" "alert"}}{{t "movements.refreshed"}}</p>{{end}}
 {{if .Rows}}
 <section class="card table-card">
   <table>
@@ -32,6 +33,8 @@
         {{if $isPending}}
         <td class="row-actions screen-only">
           <form method="post" action="{{buildPath "movements" .ID.String "apply"}}">
+            <input type="hidden" name="origin" value="{{formatLocation .CurrentLocation.VenueID}}">
+            <input type="hidden" name="venueId" value="{{formatLocation .Target.VenueID}}">
             <button class="button small primary" aria-label="{{t "movements.apply"}} {{.MachineCode}}">{{t "movements.apply"}}</button>
             <a class="button small" href="{{buildPath "movements" .ID.String "cancel"}}" aria-label="{{t "common.cancel"}} {{.MachineCode}}">{{t "common.cancel"}}</a>
           </form>
