@@ -5,9 +5,11 @@ import { createFakeDevice } from '../fakes/device';
 import { copyDatabase, createTestDatabaseName, dropDatabase, queryDatabase } from '../go-server/database';
 import { initializeDatabase, SERVER_START_TIMEOUT_MS, startGoServer } from '../go-server/goServer';
 import { loadOfficeData } from '../seed/officeData';
+import { buildRoute } from '../testing/builders';
 import { createSyncedRuntime } from '../testing/connectedPhone';
-import { createCashVisit, createHandOver } from '../testing/dayReports';
-import { buildRoute, createVisitWithPhotos } from '../testing/sync';
+import { createHandOver } from '../testing/dayReports';
+import { createVisitWithPhotos } from '../testing/photos';
+import { createCashVisit } from '../testing/visits';
 
 const CONTENT_QUERY = `
   SELECT ARRAY(SELECT visit_id FROM visit_revisions ORDER BY 1) AS "visitIds",

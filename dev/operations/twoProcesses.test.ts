@@ -4,9 +4,10 @@ import { createFakeDevice } from '../fakes/device';
 import { createTestDatabaseName, dropDatabase } from '../go-server/database';
 import { initializeDatabase, SERVER_START_TIMEOUT_MS, startGoServer } from '../go-server/goServer';
 import { loadOfficeData } from '../seed/officeData';
+import { buildRoute } from '../testing/builders';
 import { createSyncedRuntime } from '../testing/connectedPhone';
 import { createHandOver } from '../testing/dayReports';
-import { buildRoute, createVisitWithPhotos } from '../testing/sync';
+import { createVisitWithPhotos } from '../testing/photos';
 import { createClosedVisit, getStoredVisit } from '../testing/visits';
 
 const databaseName = createTestDatabaseName();

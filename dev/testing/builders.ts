@@ -51,10 +51,18 @@ export function buildMachine(overrides: Partial<Machine> = {}): Machine {
 
 /** Machines M001, M002 and so on at venue V001, with the codes SL-001, SL-002 and so on. */
 export function buildMachines(machineCount: number): Machine[] {
-  return Array.from({ length: machineCount }, (_, index) => {
-    const digits = String(index + 1).padStart(3, '0');
-    return buildMachine({ id: `M${digits}`, code: `SL-${digits}` });
-  });
+  return listIdSuffixes(machineCount).map((suffix) =>
+    buildMachine({ id: `M${suffix}`, code: `SL-${suffix}` }),
+  );
+}
+
+/** V001 with M001, V002 with M002, and so on. */
+export function buildRoute(venueCount: number): { venues: Venue[]; machines: Machine[] } {
+  const suffixes = listIdSuffixes(venueCount);
+  return {
+    venues: suffixes.map((suffix) => buildVenue({ id: `V${suffix}` })),
+    machines: suffixes.map((suffix) => buildMachine({ id: `M${suffix}`, venueId: `V${suffix}` })),
+  };
 }
 
 export function buildLoginResult(overrides: Partial<Schemas['LoginResult']> = {}): Schemas['LoginResult'] {
@@ -79,4 +87,8 @@ export function buildLoginResult(overrides: Partial<Schemas['LoginResult']> = {}
     },
     ...overrides,
   };
+}
+
+function listIdSuffixes(rowCount: number): string[] {
+  return Array.from({ length: rowCount }, (_, index) => String(index + 1).padStart(3, '0'));
 }

@@ -1,16 +1,7 @@
-import { buildCashPayment } from './submissions';
-import { closeTestVisit, createOpenVisit } from './visits';
 import { calculateDayReportFigures, type DayReport } from '../../src/domain/dayReport/dayReport';
 import { type HandOverRequest, recordHandOver } from '../../src/services/dayReport/handOver';
 import { findPastDayReport, listUnreportedEntries } from '../../src/services/dayReport/loading';
 import type { Runtime } from '../../src/services/runtime';
-
-/** Closes a visit at V001 with one cash payment. */
-export function createCashVisit(runtime: Runtime, amountCents: number): string {
-  const visitId = createOpenVisit(runtime);
-  closeTestVisit(runtime, visitId, { payments: [buildCashPayment(amountCents)] });
-  return visitId;
-}
 
 /** By default with no float, and a count that equals the cash in hand. */
 export function createHandOver(

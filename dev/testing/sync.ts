@@ -1,44 +1,7 @@
-import { buildMachine, buildVenue } from './builders';
-import type { MasterRows } from './phone';
-import { createTestPhoto } from './photos';
-import { closeTestVisit, createOpenVisit, saveTestReading } from './visits';
 import type { OutboxItem } from '../../src/domain/sync/outboxItem';
-import type { MeterEntry } from '../../src/domain/visit/types';
 import type { Runtime } from '../../src/services/runtime';
-import { saveRecord } from '../../src/services/visit/editing';
 import type { FakeServer } from '../fake-server/fakeServer';
 import type { FakeDevice } from '../fakes/device';
-
-/** V001 with M001, V002 with M002, and so on. */
-export function buildRoute(venueCount: number): Required<MasterRows> {
-  const suffixes = Array.from({ length: venueCount }, (_, index) => String(index + 1).padStart(3, '0'));
-  return {
-    venues: suffixes.map((suffix) => buildVenue({ id: `V${suffix}` })),
-    machines: suffixes.map((suffix) => buildMachine({ id: `M${suffix}`, venueId: `V${suffix}` })),
-  };
-}
-
-/** Closes a visit at V001 with one expense for each photo. */
-export async function createVisitWithPhotos(runtime: Runtime, photoCount: number) {
-  const visitId = createOpenVisit(runtime);
-  const photoIds = await Promise.all(Array.from({ length: photoCount }, () => createTestPhoto(runtime)));
-  for (const photoId of photoIds) {
-    saveRecord(runtime, visitId, 'cashOps', {
-      id: crypto.randomUUID(),
-      type: 'expense',
-      amountCents: 100,
-      photoId,
-    });
-  }
-  closeTestVisit(runtime, visitId);
-  return { visitId, photoIds };
-}
-
-/** Changes a rejected visit's reading and closes it as its next revision. */
-export function closeCorrection(runtime: Runtime, visitId: string, entry: Partial<MeterEntry>): void {
-  saveTestReading(runtime, visitId, entry);
-  closeTestVisit(runtime, visitId);
-}
 
 export async function listStoredOutboxItems({ adapters }: FakeDevice): Promise<OutboxItem[]> {
   const keys = (await adapters.keyValueStorage.getAllKeys()).filter((key) => key.startsWith('outbox/'));

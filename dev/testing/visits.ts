@@ -1,3 +1,4 @@
+import { buildCashPayment } from './submissions';
 import { findVisit, saveVisit } from '../../src/db/repositories/visitRepository';
 import { calculateTotals } from '../../src/domain/settlement';
 import { buildSettlementInput, type ClosingInput } from '../../src/domain/visit/closing';
@@ -61,6 +62,29 @@ export function createClosedVisit(
   return visitId;
 }
 
+/** Closes a visit at V001 with one cash payment. */
+export function createCashVisit(runtime: Runtime, amountCents: number): string {
+  const visitId = createOpenVisit(runtime);
+  closeTestVisit(runtime, visitId, { payments: [buildCashPayment(amountCents)] });
+  return visitId;
+}
+
+/** Sets the phone's clock to `closedAt`, then calls `createCashVisit`. */
+export function createCashVisitAt(
+  { device, runtime }: { device: FakeDevice; runtime: Runtime },
+  closedAt: string,
+  amountCents = 10_000,
+): string {
+  device.conditions.setState({ clockOffsetMs: Date.parse(closedAt) - Date.now() });
+  return createCashVisit(runtime, amountCents);
+}
+
+/** Changes a rejected visit's reading and closes it as its next revision. */
+export function closeCorrection(runtime: Runtime, visitId: string, entry: Partial<MeterEntry>): void {
+  saveTestReading(runtime, visitId, entry);
+  closeTestVisit(runtime, visitId);
+}
+
 /** Sets the state that an acknowledgement sets, and leaves master data unchanged. */
 export function markVisitSynced(runtime: Runtime, visitId: string): void {
   storeServerState(runtime, visitId, { state: 'synced' });
@@ -84,6 +108,12 @@ export function markVisitRejected(
   });
 }
 
+/** Sets the state that voiding sets. */
+export function markVisitVoided(runtime: Runtime, visitId: string, rejection: Partial<Rejection> = {}): void {
+  markVisitRejected(runtime, visitId, rejection);
+  storeServerState(runtime, visitId, { state: 'voided' });
+}
+
 export function storeServerState(runtime: Runtime, visitId: string, changes: Partial<Visit>): void {
   const visit = getStoredVisit(runtime, visitId);
   const acknowledgedRevision = visit.submission?.revision ?? null;
@@ -94,24 +124,4 @@ export function getStoredVisit(runtime: Runtime, visitId: string): Visit {
   const visit = findVisit(runtime.db, visitId);
   if (!visit) throw new Error(`visitId=${visitId} does not exist`);
   return visit;
-}
-
-/** Sets the phone's clock to `closedAt`, then closes a visit with one cash payment. */
-export function createPaidVisit(
-  { device, runtime }: { device: FakeDevice; runtime: Runtime },
-  closedAt: string,
-  amountCents = 10000,
-): string {
-  device.conditions.setState({ clockOffsetMs: Date.parse(closedAt) - Date.now() });
-  const visitId = createOpenVisit(runtime);
-  closeTestVisit(runtime, visitId, {
-    payments: [{ id: runtime.adapters.createUuid(), method: 'cash', amountCents }],
-  });
-  return visitId;
-}
-
-/** Sets the state that voiding sets. */
-export function markVisitVoided(runtime: Runtime, visitId: string, rejection: Partial<Rejection> = {}): void {
-  markVisitRejected(runtime, visitId, rejection);
-  storeServerState(runtime, visitId, { state: 'voided' });
 }

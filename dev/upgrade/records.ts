@@ -6,11 +6,11 @@ import { saveRecord } from '../../src/services/visit/editing';
 import type { ServerConnection } from '../api-client/types';
 import { createFakeDevice, type FakeDevice } from '../fakes/device';
 import { loadOfficeData } from '../seed/officeData';
+import { buildRoute } from '../testing/builders';
 import { createSyncedRuntime } from '../testing/connectedPhone';
 import { createHandOver } from '../testing/dayReports';
 import { createTestPhoto } from '../testing/photos';
 import { buildCashPayment } from '../testing/submissions';
-import { buildRoute } from '../testing/sync';
 import { closeTestVisit, createOpenVisit } from '../testing/visits';
 
 /**

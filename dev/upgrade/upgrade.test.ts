@@ -14,8 +14,7 @@ import { createTestDatabaseName, dropDatabase } from '../go-server/database';
 import { initializeDatabase, SERVER_START_TIMEOUT_MS, startGoServer } from '../go-server/goServer';
 import { signInTestUser } from '../testing/connectedPhone';
 import { createOfflinePhone } from '../testing/phone';
-import { closeCorrection } from '../testing/sync';
-import { closeTestVisit } from '../testing/visits';
+import { closeCorrection, closeTestVisit } from '../testing/visits';
 
 const FIXTURES_DIRECTORY = path.join(__dirname, 'fixtures');
 const versions = readdirSync(FIXTURES_DIRECTORY).filter((name) => !name.startsWith('.'));

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMachines } from '../../dev/testing/builders';
-import { createCashVisit } from '../../dev/testing/dayReports';
 import { createOfflinePhone } from '../../dev/testing/phone';
 import {
   openTab,
@@ -10,7 +9,7 @@ import {
   renderApp,
   renderVisitScreen,
 } from '../../dev/testing/screens';
-import { closeTestVisit, saveTestReading } from '../../dev/testing/visits';
+import { closeTestVisit, createCashVisit, saveTestReading } from '../../dev/testing/visits';
 import { startVisit } from '../services/visit/opening';
 
 const ROW_COUNT = 40;

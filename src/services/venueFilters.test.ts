@@ -4,8 +4,8 @@ import { startVisit } from './visit/opening';
 import { buildMachine, buildVenue } from '../../dev/testing/builders';
 import { createOfflinePhone, storeMasterRows } from '../../dev/testing/phone';
 import { buildCashPayment } from '../../dev/testing/submissions';
-import { closeCorrection } from '../../dev/testing/sync';
 import {
+  closeCorrection,
   closeTestVisit,
   createClosedVisit,
   markVisitRejected,

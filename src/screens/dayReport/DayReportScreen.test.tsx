@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
-import { createCashVisit, createHandOver } from '../../../dev/testing/dayReports';
+import { createHandOver } from '../../../dev/testing/dayReports';
 import { createOfflinePhone } from '../../../dev/testing/phone';
 import {
   enterText,
@@ -12,7 +12,7 @@ import {
   renderApp,
   selectOption,
 } from '../../../dev/testing/screens';
-import { createOpenVisit, markVisitVoided } from '../../../dev/testing/visits';
+import { createCashVisit, createOpenVisit, markVisitVoided } from '../../../dev/testing/visits';
 import { listPastDayReports } from '../../services/dayReport/loading';
 import { requestSync } from '../../services/sync/scheduler';
 

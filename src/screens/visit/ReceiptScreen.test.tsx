@@ -5,9 +5,9 @@ import { createTestPhoto } from '../../../dev/testing/photos';
 import { flushUpdates, pressButton, renderApp } from '../../../dev/testing/screens';
 import {
   closeTestVisit,
+  createCashVisitAt,
   createClosedVisit,
   createOpenVisit,
-  createPaidVisit,
   markVisitRejected,
   markVisitVoided,
   storeServerState,
@@ -21,7 +21,7 @@ async function openReceipt(device) {
 
 async function renderPaidReceipt() {
   const phone = await createOfflinePhone();
-  createPaidVisit(phone, '2027-01-12T10:42', 30000);
+  createCashVisitAt(phone, '2027-01-12T10:42', 30000);
   await openReceipt(phone.device);
   return phone;
 }

@@ -5,9 +5,9 @@ import { createFakeDevice } from '../../../dev/fakes/device';
 import { createOfflinePhone, TEST_API_URL } from '../../../dev/testing/phone';
 import { pressButton, renderApp } from '../../../dev/testing/screens';
 import {
+  createCashVisitAt,
   createClosedVisit,
   createOpenVisit,
-  createPaidVisit,
   markVisitRejected,
   markVisitSynced,
   markVisitVoided,
@@ -39,19 +39,19 @@ async function scrollToLastRow() {
 /** The clock stays on 12 January. */
 async function createPhoneWithTwoDays() {
   const phone = await createOfflinePhone();
-  createPaidVisit(phone, '2027-01-11T17:20', 73550);
-  createPaidVisit(phone, '2027-01-12T08:55', 41000);
-  createPaidVisit(phone, '2027-01-12T09:48', 190500);
+  createCashVisitAt(phone, '2027-01-11T17:20', 73550);
+  createCashVisitAt(phone, '2027-01-12T08:55', 41000);
+  createCashVisitAt(phone, '2027-01-12T09:48', 190500);
   return phone;
 }
 
 test('lists open visits, then rejected ones, then the history with each state', async () => {
   const phone = await createOfflinePhone();
   const { device, runtime } = phone;
-  markVisitVoided(runtime, createPaidVisit(phone, '2027-01-08T15:05', 100));
-  markVisitRejected(runtime, createPaidVisit(phone, '2027-01-09T12:00'), { reason: 'Check SL-001' });
-  markVisitSynced(runtime, createPaidVisit(phone, '2027-01-11T17:20', 200));
-  createPaidVisit(phone, '2027-01-12T09:48', 300);
+  markVisitVoided(runtime, createCashVisitAt(phone, '2027-01-08T15:05', 100));
+  markVisitRejected(runtime, createCashVisitAt(phone, '2027-01-09T12:00'), { reason: 'Check SL-001' });
+  markVisitSynced(runtime, createCashVisitAt(phone, '2027-01-11T17:20', 200));
+  createCashVisitAt(phone, '2027-01-12T09:48', 300);
   createOpenVisit(runtime);
 
   await renderApp(device);
@@ -98,8 +98,8 @@ test('a rejected visit opens for editing', async () => {
 
 test('scrolling to the end loads older visits', async () => {
   const phone = await createOfflinePhone();
-  createPaidVisit(phone, '2026-12-01T10:00');
-  for (let index = 0; index < 50; index++) createPaidVisit(phone, '2027-01-12T10:00');
+  createCashVisitAt(phone, '2026-12-01T10:00');
+  for (let index = 0; index < 50; index++) createCashVisitAt(phone, '2027-01-12T10:00');
   await renderApp(phone.device);
   expect(screen.queryByText('1 Dec 2026')).toBeNull();
 

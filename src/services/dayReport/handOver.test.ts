@@ -2,14 +2,15 @@ import { getCashInHandCents, loadHandOverDraft, saveHandOverDraft } from './hand
 import { listPastDayReports, listUnreportedEntries } from './loading';
 import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
-import { createCashVisit, createHandOver } from '../../../dev/testing/dayReports';
+import { createHandOver } from '../../../dev/testing/dayReports';
 import { createOfflinePhone } from '../../../dev/testing/phone';
 import { buildCashPayment } from '../../../dev/testing/submissions';
 import {
   closeTestVisit,
+  createCashVisit,
+  createCashVisitAt,
   createClosedVisit,
   createOpenVisit,
-  createPaidVisit,
   markVisitRejected,
   markVisitVoided,
 } from '../../../dev/testing/visits';
@@ -25,8 +26,8 @@ async function createReportedVisit() {
 
 test('a report covers the visits of a forgotten day too', async () => {
   const phone = await createOfflinePhone();
-  createPaidVisit(phone, '2027-01-11T10:00:00Z', 10_000);
-  createPaidVisit(phone, '2027-01-12T10:00:00Z', 2_500);
+  createCashVisitAt(phone, '2027-01-11T10:00:00Z', 10_000);
+  createCashVisitAt(phone, '2027-01-12T10:00:00Z', 2_500);
 
   expect(createHandOver(phone.runtime, { openingFloatCents: 5_000 }).cashInHandCents).toBe(17_500);
 });

@@ -5,9 +5,9 @@ import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone'
 import { createTestPhoto } from '../../../dev/testing/photos';
 import {
   closeTestVisit,
+  createCashVisitAt,
   createClosedVisit,
   createOpenVisit,
-  createPaidVisit,
   markVisitVoided,
   saveTestReading,
 } from '../../../dev/testing/visits';
@@ -189,7 +189,11 @@ describe('PDF', () => {
   ])('in %s, the file of %j is named %s', async (language, name, expectedFileName) => {
     const phone = await createOfflinePhone({ venues: [buildVenue({ name })] });
 
-    const { fileName } = await shareBothFormats(phone, createPaidVisit(phone, '2027-01-12T10:42'), language);
+    const { fileName } = await shareBothFormats(
+      phone,
+      createCashVisitAt(phone, '2027-01-12T10:42'),
+      language,
+    );
 
     expect(fileName).toBe(expectedFileName);
   });

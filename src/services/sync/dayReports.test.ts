@@ -5,8 +5,9 @@ import { requestSync, startSyncScheduler } from './scheduler';
 import { createCollectorClient } from '../../../dev/api-client/collectorClient';
 import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
-import { createCashVisit, createHandOver, getStoredDayReport } from '../../../dev/testing/dayReports';
+import { createHandOver, getStoredDayReport } from '../../../dev/testing/dayReports';
 import { interceptResponses, listStoredOutboxItems, waitForSync } from '../../../dev/testing/sync';
+import { createCashVisit } from '../../../dev/testing/visits';
 import { createRuntime } from '../startup';
 
 const PATH = '/day-reports';

@@ -3,8 +3,8 @@ import { createCollectorClient } from '../../../dev/api-client/collectorClient';
 import { buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
 import { buildTestSubmission } from '../../../dev/testing/submissions';
-import { closeCorrection } from '../../../dev/testing/sync';
 import {
+  closeCorrection,
   closeTestVisit,
   createClosedVisit,
   createOpenVisit,

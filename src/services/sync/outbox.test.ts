@@ -1,8 +1,9 @@
 import { reconcileOutbox } from './outbox';
 import { requestSync } from './scheduler';
+import { buildRoute } from '../../../dev/testing/builders';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
 import { createOfflinePhone } from '../../../dev/testing/phone';
-import { buildRoute, listStoredOutboxItems, listSubmittedVisitIds } from '../../../dev/testing/sync';
+import { listStoredOutboxItems, listSubmittedVisitIds } from '../../../dev/testing/sync';
 import { createClosedVisit, getStoredVisit, markVisitSynced } from '../../../dev/testing/visits';
 import { findSession } from '../runtime';
 import { createRuntime } from '../startup';

@@ -3,12 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { countPendingRecords } from './overview';
 import { requestSync, startSyncScheduler } from './scheduler';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
-import {
-  createVisitWithPhotos,
-  listStoredOutboxItems,
-  suspendNextResponse,
-  waitForSync,
-} from '../../../dev/testing/sync';
+import { createVisitWithPhotos } from '../../../dev/testing/photos';
+import { listStoredOutboxItems, suspendNextResponse, waitForSync } from '../../../dev/testing/sync';
 import { createClosedVisit, createOpenVisit } from '../../../dev/testing/visits';
 import { updateSettings } from '../settings';
 

@@ -1,13 +1,9 @@
 import { getSyncOverview } from './overview';
 import { requestSync } from './scheduler';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
-import {
-  closeCorrection,
-  createVisitWithPhotos,
-  interceptResponses,
-  listSubmittedVisitIds,
-} from '../../../dev/testing/sync';
-import { createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
+import { createVisitWithPhotos } from '../../../dev/testing/photos';
+import { interceptResponses, listSubmittedVisitIds } from '../../../dev/testing/sync';
+import { closeCorrection, createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
 
 function listPhotoIdsByRequest(server) {
   return server.requests.filter(({ visit }) => visit).map(({ photos }) => [...photos.keys()]);

@@ -3,14 +3,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { countPendingRecords } from './overview';
 import { requestSync } from './scheduler';
 import { createCollectorClient } from '../../../dev/api-client/collectorClient';
-import { buildMachine, buildVenue } from '../../../dev/testing/builders';
+import { buildMachine, buildRoute, buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
-import {
-  buildRoute,
-  createVisitWithPhotos,
-  listStoredOutboxItems,
-  listSubmittedVisitIds,
-} from '../../../dev/testing/sync';
+import { createVisitWithPhotos } from '../../../dev/testing/photos';
+import { listStoredOutboxItems, listSubmittedVisitIds } from '../../../dev/testing/sync';
 import { closeTestVisit, createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
 import { getMetadata } from '../../db/repositories/metadataRepository';
 import { findCurrentVenue, listVenueMachines } from '../currentMasterData';

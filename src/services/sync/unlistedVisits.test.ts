@@ -2,17 +2,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { countPendingRecords } from './overview';
 import { requestSync } from './scheduler';
-import { buildMachine, buildVenue } from '../../../dev/testing/builders';
+import { buildMachine, buildRoute, buildVenue } from '../../../dev/testing/builders';
 import { createConnectedPhone } from '../../../dev/testing/connectedPhone';
-import {
-  buildRoute,
-  closeCorrection,
-  createVisitWithPhotos,
-  interceptResponses,
-  listStoredOutboxItems,
-  listSubmittedVisitIds,
-} from '../../../dev/testing/sync';
-import { createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
+import { createVisitWithPhotos } from '../../../dev/testing/photos';
+import { interceptResponses, listStoredOutboxItems, listSubmittedVisitIds } from '../../../dev/testing/sync';
+import { closeCorrection, createClosedVisit, getStoredVisit } from '../../../dev/testing/visits';
 import { findCurrentVenue, listVenueMachines } from '../currentMasterData';
 
 const REJECTION = { revision: 1, reason: 'Check the in meter' };

@@ -1,7 +1,7 @@
 import { findDayTotals, listHistoryDays } from './history';
 import { buildLoginResult } from '../../../dev/testing/builders';
 import { createOfflinePhone, TEST_API_URL } from '../../../dev/testing/phone';
-import { createPaidVisit, markVisitRejected, markVisitVoided } from '../../../dev/testing/visits';
+import { createCashVisitAt, markVisitRejected, markVisitVoided } from '../../../dev/testing/visits';
 import { startSession } from '../auth/session';
 
 function listVisitIdsByDay(runtime, day = null) {
@@ -10,26 +10,26 @@ function listVisitIdsByDay(runtime, day = null) {
 
 test('groups visits by local day, newest first', async () => {
   const phone = await createOfflinePhone();
-  const eveningId = createPaidVisit(phone, '2027-06-30T23:30+02:00');
-  const nightId = createPaidVisit(phone, '2027-07-01T00:30+02:00');
-  const morningId = createPaidVisit(phone, '2027-07-01T09:00+02:00');
+  const eveningId = createCashVisitAt(phone, '2027-06-30T23:30+02:00');
+  const nightId = createCashVisitAt(phone, '2027-07-01T00:30+02:00');
+  const morningId = createCashVisitAt(phone, '2027-07-01T09:00+02:00');
 
   expect(listVisitIdsByDay(phone.runtime)).toEqual([[morningId, nightId], [eveningId]]);
 });
 
 test('the filter covers all 25 hours of the day on which summer time ends', async () => {
   const phone = await createOfflinePhone();
-  createPaidVisit(phone, '2027-10-30T23:59+02:00');
-  const firstId = createPaidVisit(phone, '2027-10-31T00:00+02:00');
-  const lastId = createPaidVisit(phone, '2027-10-31T23:59+01:00');
-  createPaidVisit(phone, '2027-11-01T00:00+01:00');
+  createCashVisitAt(phone, '2027-10-30T23:59+02:00');
+  const firstId = createCashVisitAt(phone, '2027-10-31T00:00+02:00');
+  const lastId = createCashVisitAt(phone, '2027-10-31T23:59+01:00');
+  createCashVisitAt(phone, '2027-11-01T00:00+01:00');
 
   expect(listVisitIdsByDay(phone.runtime, new Date('2027-10-31T12:00'))).toEqual([[lastId, firstId]]);
 });
 
 test('leaves out the visits of another user', async () => {
   const phone = await createOfflinePhone();
-  createPaidVisit(phone, '2027-01-12T10:00');
+  createCashVisitAt(phone, '2027-01-12T10:00');
   const login = buildLoginResult();
 
   await startSession(phone.runtime, TEST_API_URL, { ...login, user: { ...login.user, id: 'other-user' } });
@@ -53,9 +53,9 @@ test.each([
   ],
 ])('the totals of a day count %s', async (_, markVisit, rejection, expectedTotals) => {
   const phone = await createOfflinePhone();
-  createPaidVisit(phone, '2027-01-12T09:00', 30000);
+  createCashVisitAt(phone, '2027-01-12T09:00', 30000);
 
-  markVisit(phone.runtime, createPaidVisit(phone, '2027-01-12T10:00', 5000), rejection);
+  markVisit(phone.runtime, createCashVisitAt(phone, '2027-01-12T10:00', 5000), rejection);
 
   expect(findDayTotals(phone.runtime, new Date('2027-01-12T12:00'))).toEqual(expectedTotals);
 });
