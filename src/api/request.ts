@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 
 import { ConnectionError, ProblemError } from './errors';
 import { problemSchema } from './responseSchemas';

@@ -1,21 +1,21 @@
 // These tell the API's JSON from any other response. The generated types describe the remaining fields.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const identified = z.object({ id: z.string() });
 const masterRow = identified.extend({ updatedAt: z.string() });
 
 const visitStatus = identified.extend({
-  revision: z.int(),
+  revision: z.number().int(),
   state: z.enum(['accepted', 'rejected', 'voided']),
   previousReadings: z.array(z.object({ machineId: z.string() })),
   missingPhotoIds: z.array(z.string()),
 });
 
 const dayReportStatus = identified.extend({
-  confirmation: z.object({ receivedCashCents: z.int() }).nullable(),
+  confirmation: z.object({ receivedCashCents: z.number().int() }).nullable(),
 });
 
-export const problemSchema = z.object({ status: z.int(), code: z.string(), detail: z.string() });
+export const problemSchema = z.object({ status: z.number().int(), code: z.string(), detail: z.string() });
 
 export const emptyBodySchema = z.undefined();
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { amountCentsSchema } from './fieldSchemas';
 import { sumBy } from './money';

@@ -1,8 +1,11 @@
 // The message of each issue is a translation key under `validation`.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_NOTE_LENGTH } from './limits';
 import { parseAmountCents } from './money';
+
+/** Validates a form's `Values`, and converts them to `Output`. */
+export type FormSchema<Output, Values> = z.ZodType<Output, z.ZodTypeDef, Values>;
 
 export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH, 'tooLong');
 

@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 
 /** Null when `text` is absent, is not JSON or does not match `schema`. */
 export function parseStoredJson<Value>(text: string | null, schema: ZodType<Value>): Value | null {

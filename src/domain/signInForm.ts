@@ -1,5 +1,5 @@
 // The message of each issue is a translation key under `validation`.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const MAX_CREDENTIAL_LENGTH = 200;
 
@@ -27,7 +27,12 @@ function createApiUrlSchema(allowsHttp: boolean) {
     .trim()
     .min(1, 'required')
     .transform((text) => (URL_SCHEME_PATTERN.test(text) ? text : `https://${text}`))
-    .pipe(z.url({ error: 'officeAddress.invalid' }).regex(/^https?:\/\/[^\s@?#]+$/i, 'officeAddress.invalid'))
+    .pipe(
+      z
+        .string()
+        .url('officeAddress.invalid')
+        .regex(/^https?:\/\/[^\s@?#]+$/i, 'officeAddress.invalid'),
+    )
     .transform((text) => new URL(text).href.replace(/\/+$/, ''))
     .pipe(z.string().refine((url) => allowsHttp || url.startsWith('https:'), 'officeAddress.insecure'));
 }

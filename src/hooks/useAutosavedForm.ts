@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
 import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
-import type { ZodType } from 'zod';
 
 import { useShowError } from './useShowError';
+import type { FormSchema } from '../domain/fieldSchemas';
 
 /** A form that passes every change to `saveValues`, and shows a failure to the user. */
 export function useAutosavedForm<Values extends FieldValues, Output>(
-  schema: ZodType<Output, Values>,
+  schema: FormSchema<Output, Values>,
   initialValues: Values,
   saveValues: (values: Values) => void,
 ) {

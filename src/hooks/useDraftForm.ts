@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { ZodType } from 'zod';
 
 import { useAutosavedForm } from './useAutosavedForm';
 import { useRuntime } from './useRuntime';
+import type { FormSchema } from '../domain/fieldSchemas';
 import { hasSameJson } from '../domain/json';
 import { discardDraft, type DraftKey, loadDraft, saveDraft } from '../services/visit/drafts';
 
 interface DraftFormOptions<Values extends FieldValues, Output> extends DraftKey {
-  schema: ZodType<Output, Values>;
+  schema: FormSchema<Output, Values>;
   /** The values of the saved record, or of an empty form. A draft takes precedence. */
   savedValues: Values;
 }

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { ZodType } from 'zod';
 
 import { useAction } from './useAction';
 import { useDraftForm } from './useDraftForm';
 import { type LeaveGuard, useLeaveGuard } from './useLeaveGuard';
 import { useRuntime } from './useRuntime';
+import type { FormSchema } from '../domain/fieldSchemas';
 import type { EntryKind, EntryRecordType, RecordOf } from '../domain/visit/records';
 import { useRootNavigation } from '../navigation/types';
 import { deleteRecord, saveRecord } from '../services/visit/editing';
@@ -28,7 +28,7 @@ export interface EntryActions {
 
 interface EntryFormOptions<Type extends EntryRecordType, Values extends FieldValues> {
   recordType: Type;
-  schema: ZodType<Omit<RecordOf<Type>, 'id'>, Values>;
+  schema: FormSchema<Omit<RecordOf<Type>, 'id'>, Values>;
   savedValues: NoInfer<Values>;
   /** Defaults to going back. */
   navigateAfterSave?: (record: RecordOf<Type>) => void;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { cashCountSchema, EMPTY_CASH_COUNT } from '../cashCount';
 import { amountCentsSchema, noteSchema } from '../fieldSchemas';
@@ -9,7 +9,7 @@ export const handOverFormSchema = z
       .string()
       .transform((text) => text.trim() || '0')
       .pipe(amountCentsSchema),
-    countedCash: cashCountSchema.pipe(z.number('amount.required')),
+    countedCash: cashCountSchema.pipe(z.number({ message: 'amount.required' })),
     note: noteSchema,
   })
   .transform(({ openingFloat, countedCash, note }) => ({

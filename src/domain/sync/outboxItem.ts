@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const syncErrorCodeSchema = z.enum([
   'unreachable',
@@ -19,9 +19,9 @@ export const outboxItemSchema = z.object({
   companyId: z.string(),
   userId: z.string(),
   /** Names the content to send. The content stays in SQLite, because AsyncStorage holds 6 MB on Android. */
-  payload: z.object({ revision: z.int() }),
+  payload: z.object({ revision: z.number().int() }),
   /** The failures since the item's last successful request. */
-  attempts: z.int(),
+  attempts: z.number().int(),
   lastError: syncErrorCodeSchema.nullable(),
   backoff: z.object({ startTimeMs: z.number(), delayMs: z.number() }).nullable(),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { noteSchema } from '../fieldSchemas';
 import type { Breakdown, Machine, OpenBreakdown } from '../types';

@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { amountCentsSchema, noteSchema } from '../fieldSchemas';
 import { findOnlyMachineId } from '../machine';
-import { parseAmountCents } from '../money';
+import { parseValidCents } from '../money';
 import { sumCashOps } from '../settlement';
 import type { CashOp, Machine } from '../types';
 import type { Visit } from './types';
@@ -30,7 +30,6 @@ export function createRefillFormSchema(machines: Machine[]) {
     .refine(({ type, machineId }) => type === 'advance' || machineId !== null, {
       path: ['machineId'],
       message: 'machineRequired',
-      when: () => true, // Also when `amount` is invalid, so that both errors show at once.
     })
     .transform(({ type, machineId, amount, fundingSource }): CashOpInput => ({
       type,
@@ -59,9 +58,9 @@ export function calculateDebtWithLoan(
   loanId: string | undefined,
   amountText: string,
 ): number {
-  const amount = parseAmountCents(amountText);
+  const amountCents = parseValidCents(amountText) ?? 0;
   const otherCashOps = records.cashOps.filter(({ id }) => id !== loanId);
-  return snapshot.oldResidualDebtCents + sumCashOps(otherCashOps, 'loan') + (amount.ok ? amount.cents : 0);
+  return snapshot.oldResidualDebtCents + sumCashOps(otherCashOps, 'loan') + amountCents;
 }
 
 export function getExpenseCategory({ category }: CashOp): ExpenseCategory {

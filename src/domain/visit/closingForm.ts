@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { noteSchema } from '../fieldSchemas';
 import { MAX_REFERENCE_LENGTH } from '../limits';

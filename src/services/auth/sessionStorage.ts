@@ -1,6 +1,6 @@
 // The session and its token are in two stores that cannot commit together. The token is stored with
 // its owner, so that a kill between the two writes cannot pair it with another user or address.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Adapters } from '../../adapters/types';
 import { parseStoredJson } from '../../domain/json';
@@ -15,7 +15,7 @@ interface CachedSession {
   isOffline: boolean;
 }
 
-const identified = z.looseObject({ id: z.string() });
+const identified = z.object({ id: z.string() }).passthrough();
 const cachedSessionSchema = z.object({
   session: z.object({ apiUrl: z.string(), company: identified, user: identified }),
   isOffline: z.boolean(),
