@@ -24,9 +24,14 @@ export const EMPTY_CASH_COUNT: CashCount = { mode: 'total', total: '', quantitie
 
 /** Converts a cash count to cents, or to null when nothing was entered. */
 export const cashCountSchema = cashCountValuesSchema
+  // The grid hides a typed total, so an empty grid would discard that total unseen.
+  .refine(
+    ({ mode, total, quantities }) => mode === 'total' || hasQuantities(quantities) || total.trim() === '',
+    'quantitiesRequired',
+  )
   .transform(({ mode, total, quantities }) => {
     if (mode === 'total') return total.trim() || null;
-    return Object.values(quantities).some(Boolean) ? (sumQuantities(quantities) / 100).toFixed(2) : null;
+    return hasQuantities(quantities) ? (sumQuantities(quantities) / 100).toFixed(2) : null;
   })
   .pipe(amountCentsSchema.nullable());
 
@@ -37,4 +42,8 @@ export function listDenominations(currency: string): number[] {
 
 export function sumQuantities(quantities: CashCount['quantities']): number {
   return sumBy(Object.entries(quantities), ([cents, quantity]) => Number(cents) * Number(quantity));
+}
+
+function hasQuantities(quantities: CashCount['quantities']): boolean {
+  return Object.values(quantities).some(Boolean);
 }

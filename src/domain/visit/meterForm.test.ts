@@ -34,3 +34,11 @@ test('a reading holds the counted total without the notes and coins', () => {
   expect(reading.countedCashCents).toBe(30_000);
   expect(reading).not.toHaveProperty('cashQuantities');
 });
+
+test('a counted total is not dropped by a switch to an empty grid', () => {
+  const cashCount = { mode: 'denominations', total: '300', quantities: {} };
+
+  const { error } = parseForm({ in: '1500', out: '600', cashCount });
+
+  expect(error.issues).toMatchObject([{ path: ['cashCount'], message: 'quantitiesRequired' }]);
+});

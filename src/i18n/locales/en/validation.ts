@@ -9,6 +9,7 @@ export const validation = {
   machineRequired: 'Choose a machine',
   venueRequired: 'Choose a venue',
   faultRequired: 'Describe the fault',
+  quantitiesRequired: 'Enter the notes and coins, or choose Total to keep the amount you typed',
   amount: {
     required: 'Enter an amount',
     invalid: 'Use digits only, like 18.50',

@@ -11,6 +11,7 @@ export const validation: typeof english = {
   machineRequired: 'Scegli un apparecchio',
   venueRequired: 'Scegli un locale',
   faultRequired: 'Descrivi il guasto',
+  quantitiesRequired: 'Inserisci i pezzi per taglio, oppure scegli Totale per tenere l’importo digitato',
   amount: {
     required: 'Inserisci un importo',
     invalid: 'Usa solo cifre, come 18,50',
