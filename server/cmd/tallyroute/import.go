@@ -18,7 +18,12 @@ func newImportCommand() *cobra.Command {
 	command := &cobra.Command{
 		Use:   "import venues|machines FILE",
 		Short: "Create and update venues or machines from a CSV or XLSX file, all or nothing",
-		Args:  cobra.ExactArgs(2),
+		Args: func(command *cobra.Command, args []string) error {
+			if len(args) != 2 {
+				return fmt.Errorf("usage: %s", command.UseLine())
+			}
+			return nil
+		},
 		RunE: func(command *cobra.Command, args []string) error {
 			table, err := readImportTable(args[0], args[1])
 			if err != nil {

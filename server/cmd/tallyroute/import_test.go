@@ -1,6 +1,7 @@
 package main
 
 import (
+	"io"
 	"os"
 	"path/filepath"
 	"strings"
@@ -61,4 +62,10 @@ func TestImportFailsWithRowColumnAndCause(t *testing.T) {
 
 	require.Error(t, err)
 	require.Contains(t, output, `error in row 3, column C "managerSharePct", value "120": Enter a value from 0 to 100.`)
+}
+
+func TestImportWithoutFileGivesUsage(t *testing.T) {
+	err := runCommand(t.Context(), "", io.Discard, "import", "venues")
+
+	require.EqualError(t, err, "usage: tallyroute import venues|machines FILE [flags]")
 }

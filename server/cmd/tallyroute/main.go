@@ -3,9 +3,12 @@ package main
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"os"
 	"os/signal"
+	"slices"
+	"strings"
 	"syscall"
 
 	"github.com/spf13/cobra"
@@ -27,12 +30,19 @@ func main() {
 	err := newRootCommand().ExecuteContext(ctx)
 	stop()
 	if err != nil {
+		fmt.Fprintln(os.Stderr, "Error:", formatErrorLine(err))
 		os.Exit(1)
 	}
 }
 
+// formatErrorLine joins the distinct lines of err. The database driver adds one for each connection attempt.
+func formatErrorLine(err error) string {
+	lines := slices.Compact(strings.Split(err.Error(), "\n"))
+	return strings.Join(strings.Fields(strings.Join(lines, " ")), " ")
+}
+
 func newRootCommand() *cobra.Command {
-	root := &cobra.Command{Use: "tallyroute", Short: "The Tallyroute office server", SilenceUsage: true}
+	root := &cobra.Command{Use: "tallyroute", Short: "The Tallyroute office server", SilenceUsage: true, SilenceErrors: true}
 	root.CompletionOptions.DisableDefaultCmd = true
 	root.SetOut(os.Stdout)
 	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateUserCommand(), newResetPasswordCommand(), newImportCommand())

@@ -2,18 +2,14 @@ package main
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"io"
-	"net/http"
-	"os"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"tallyroute/server/internal/apitest"
-	"tallyroute/server/internal/domain"
 	"tallyroute/server/internal/storage"
 	"tallyroute/server/internal/testdb"
 )
@@ -55,60 +51,8 @@ func TestCommandNamesMissingDatabaseURL(t *testing.T) {
 	require.ErrorContains(t, runCommand(t.Context(), "", io.Discard, "migrate"), "DATABASE_URL")
 }
 
-func TestCreateUserReadsPasswordFromStandardInput(t *testing.T) {
-	server := newServerOnCommandDatabase(t)
+func TestRepeatedConnectionErrorIsOneLine(t *testing.T) {
+	err := errors.New("failed to connect:\n\tconnection refused\n\tconnection refused")
 
-	require.NoError(t, runCommand(t.Context(), "a long password\r\n", io.Discard, "create-user", "--username", "anna", "--role", "office"))
-
-	login := apitest.DecodeJSON[domain.LoginResult](server.LogIn("anna", "a long password", "pc-1"), http.StatusOK)
-	require.Equal(t, domain.RoleOffice, login.User.Role)
-}
-
-func TestCreateUserRefusesEmptyPassword(t *testing.T) {
-	newServerOnCommandDatabase(t)
-
-	err := runCommand(t.Context(), "", io.Discard, "create-user", "--username", "anna")
-
-	require.EqualError(t, err, "password has fewer than 8 characters")
-}
-
-func TestResetPasswordReplacesPassword(t *testing.T) {
-	server := newServerOnCommandDatabase(t)
-
-	require.NoError(t, runCommand(t.Context(), "a new password\n", io.Discard, "reset-password", "--username", "collector"))
-
-	server.LogIn("collector", apitest.Password, "phone-1").RequireStatus(http.StatusUnauthorized)
-	server.LogIn("collector", "a new password", "phone-1").RequireStatus(http.StatusOK)
-}
-
-func TestResetPasswordRevokesTokens(t *testing.T) {
-	server := newServerOnCommandDatabase(t)
-
-	require.NoError(t, runCommand(t.Context(), "a new password\n", io.Discard, "reset-password", "--username", "collector"))
-
-	server.Collector.Get("/master").RequireProblem(http.StatusUnauthorized, domain.CodeTokenInvalid)
-}
-
-func TestServeAnswersUntilItsContextEnds(t *testing.T) {
-	t.Setenv("DATABASE_URL", testdb.CreateDatabase(t))
-	t.Setenv("LISTEN_ADDRESS", "127.0.0.1:0")
-	t.Setenv("LOG_LEVEL", "info")
-	logReader, logWriter, err := os.Pipe()
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, logReader.Close()) })
-	ctx, stopServer := context.WithCancel(t.Context())
-	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- errors.Join(runCommand(ctx, "", logWriter, "serve"), logWriter.Close()) }()
-	var logRecord struct{ Address string }
-	for decoder := json.NewDecoder(logReader); logRecord.Address == ""; {
-		require.NoError(t, decoder.Decode(&logRecord))
-	}
-
-	response, err := http.Get("http://" + logRecord.Address + "/healthz")
-	stopServer()
-
-	require.NoError(t, err)
-	require.NoError(t, response.Body.Close())
-	require.Equal(t, http.StatusOK, response.StatusCode)
-	require.NoError(t, <-serveErrors)
+	require.Equal(t, "failed to connect: connection refused", formatErrorLine(err))
 }

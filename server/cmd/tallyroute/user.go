@@ -1,11 +1,9 @@
 package main
 
 import (
-	"bufio"
-	"os"
+	"cmp"
 
 	"github.com/spf13/cobra"
-	"golang.org/x/term"
 
 	"tallyroute/server/internal/domain"
 )
@@ -13,17 +11,15 @@ import (
 func newCreateUserCommand() *cobra.Command {
 	var input domain.UserInput
 	command := &cobra.Command{
-		Use:   "create-user --username NAME --role office|collector",
+		Use:   "create-user --username NAME [--role office]",
 		Short: "Create a user, with the password read from standard input",
 		Args:  cobra.NoArgs,
-		RunE: func(command *cobra.Command, _ []string) (err error) {
-			if input.Password, err = readPassword(command); err != nil {
-				return err
-			}
-			if input.DisplayName == "" {
-				input.DisplayName = input.Username
-			}
-			return runApplication(command, func(app application) error {
+		RunE: func(command *cobra.Command, _ []string) error {
+			input.DisplayName = cmp.Or(input.DisplayName, input.Username)
+			return runApplication(command, func(app application) (err error) {
+				if input.Password, err = readPassword(command); err != nil {
+					return err
+				}
 				user, err := app.service.CreateUser(command.Context(), domain.Actor{}, input)
 				if err == nil {
 					command.Printf("Created %s user %q.\n", user.Role, user.Username)
@@ -45,12 +41,12 @@ func newResetPasswordCommand() *cobra.Command {
 		Short: "Set a password from standard input, and revoke the user's tokens",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			password, err := readPassword(command)
-			if err != nil {
-				return err
-			}
 			return runApplication(command, func(app application) error {
-				err := app.service.ResetPassword(command.Context(), domain.Actor{}, username, password)
+				password, err := readPassword(command)
+				if err != nil {
+					return err
+				}
+				err = app.service.ResetPassword(command.Context(), domain.Actor{}, username, password)
 				if err == nil {
 					command.Printf("Reset the password of %q.\n", username)
 				}
@@ -65,17 +61,4 @@ func newResetPasswordCommand() *cobra.Command {
 func addUsernameFlag(command *cobra.Command, username *string) {
 	command.Flags().StringVar(username, "username", "", "the name to sign in with")
 	cobra.CheckErr(command.MarkFlagRequired("username"))
-}
-
-// readPassword returns the first line of standard input. A terminal gets a prompt and no echo.
-func readPassword(command *cobra.Command) (string, error) {
-	if file, ok := command.InOrStdin().(*os.File); ok && term.IsTerminal(int(file.Fd())) {
-		command.PrintErr("Password: ")
-		password, err := term.ReadPassword(int(file.Fd()))
-		command.PrintErrln()
-		return string(password), err
-	}
-	scanner := bufio.NewScanner(command.InOrStdin())
-	scanner.Scan()
-	return scanner.Text(), scanner.Err()
 }
