@@ -26,6 +26,16 @@ func (s *Server) ExecuteSQL(statement string, args ...any) {
 	require.NoError(s.t, err)
 }
 
+// BeginTransaction runs statement in a new transaction, and leaves that transaction open with its locks.
+func (s *Server) BeginTransaction(statement string) pgx.Tx {
+	s.t.Helper()
+	transaction, err := s.ConnectDatabase().Begin(s.t.Context())
+	require.NoError(s.t, err)
+	_, err = transaction.Exec(s.t.Context(), statement)
+	require.NoError(s.t, err)
+	return transaction
+}
+
 // QueryColumn returns the values of a query with one column.
 func QueryColumn[T any](s *Server, query string, args ...any) []T {
 	s.t.Helper()

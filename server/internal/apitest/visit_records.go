@@ -6,14 +6,14 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-// NewFault returns an open breakdown of M001 that leaves it in service.
-func NewFault(description string) domain.Breakdown {
+// NewOpenBreakdown returns an open breakdown of M001 that leaves it in service.
+func NewOpenBreakdown(description string) domain.Breakdown {
 	return domain.Breakdown{MachineID: "M001", Description: description, Status: domain.BreakdownOpen}
 }
 
 // NewOutage returns an open breakdown that takes M001 out of service.
 func NewOutage(description string) domain.Breakdown {
-	outage := NewFault(description)
+	outage := NewOpenBreakdown(description)
 	outage.OutOfService = true
 	return outage
 }

@@ -18,7 +18,7 @@ func newMeterEntry(prevIn, in int64) *domain.MeterEntry {
 	}
 }
 
-func TestDetectContinuityFlags(t *testing.T) {
+func TestDiscontinuityIsFlaggedWithItsAmount(t *testing.T) {
 	withReset := newMeterEntry(1000, 50)
 	withReset.MeterReset = &domain.MeterReset{FinalIn: 1200}
 	withHigherOut := newMeterEntry(1000, 1500)

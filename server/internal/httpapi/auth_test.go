@@ -18,7 +18,7 @@ func TestLogInIgnoresUsernameCaseAndSurroundingSpaces(t *testing.T) {
 	server.LogIn("Collector ", apitest.Password, "phone-1").RequireStatus(http.StatusOK)
 }
 
-func TestLogInRejectsIncorrectPassword(t *testing.T) {
+func TestLogInRefusesIncorrectPassword(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
@@ -68,10 +68,7 @@ func TestLogInFailsWhenPasswordIsResetAfterItsCheck(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	// A login writes its device after it has verified the password.
-	transaction, err := server.ConnectDatabase().Begin(t.Context())
-	require.NoError(t, err)
-	_, err = transaction.Exec(t.Context(), "SELECT FROM devices FOR UPDATE")
-	require.NoError(t, err)
+	transaction := server.BeginTransaction("SELECT FROM devices FOR UPDATE")
 	responses := make(chan apitest.Response, 1)
 	go func() { responses <- server.LogIn("collector", apitest.Password, "device-collector") }()
 	server.WaitUntilBlocking(transaction)
@@ -91,7 +88,7 @@ func TestTokenExpiresAfterThirtyDays(t *testing.T) {
 	server.Collector.Get("/master").RequireProblem(http.StatusUnauthorized, domain.CodeTokenInvalid)
 }
 
-func TestCreateUserRejectsDuplicateUsername(t *testing.T) {
+func TestCreateUserRefusesDuplicateUsername(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	input := domain.UserInput{Username: "Collector", DisplayName: "Luca", Password: apitest.Password, Role: domain.RoleCollector}

@@ -10,15 +10,9 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-// newFix closes the first breakdown of faultVisit.
-func newFix(faultVisit domain.Visit) domain.Breakdown {
-	return domain.Breakdown{MachineID: "M001", Status: domain.BreakdownFixed, FixedBreakdownID: &faultVisit.Breakdowns[0].ID}
-}
-
-func putMachineStatus(server *apitest.Server, status domain.MachineStatus) {
-	input := apitest.NewMachineInput("V001")
-	input.Status = status
-	server.PutMachine("M001", input)
+// newFix closes the first breakdown of breakdownVisit.
+func newFix(breakdownVisit domain.Visit) domain.Breakdown {
+	return domain.Breakdown{MachineID: "M001", Status: domain.BreakdownFixed, FixedBreakdownID: &breakdownVisit.Breakdowns[0].ID}
 }
 
 func requireMachineState(t *testing.T, server *apitest.Server, expectedStatus domain.MachineStatus, expectedOpenCount int) {
@@ -32,7 +26,7 @@ func TestOpenBreakdownReachesMasterData(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 
-	visit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewFault("Hopper jam")).Submit()
+	visit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOpenBreakdown("Hopper jam")).Submit()
 
 	requireMachineState(t, server, domain.MachineActive, 1)
 	breakdown := server.GetMachine("M001").OpenBreakdowns[0]
@@ -53,9 +47,9 @@ func TestBreakdownTakesMachineOutOfService(t *testing.T) {
 func TestFixByAnotherCollectorReturnsMachineToService(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
+	breakdownVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 
-	server.CreateClient("second", domain.RoleCollector).NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+	server.CreateClient("second", domain.RoleCollector).NewVisit("V001").AddBreakdown(newFix(breakdownVisit)).Submit()
 
 	requireMachineState(t, server, domain.MachineActive, 0)
 }
@@ -63,25 +57,25 @@ func TestFixByAnotherCollectorReturnsMachineToService(t *testing.T) {
 func TestMachineStaysOutOfServiceUntilEveryOutageIsFixed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
+	breakdownVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 
-	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(newFix(breakdownVisit)).Submit()
 
 	requireMachineState(t, server, domain.MachineOutOfService, 1)
 }
 
-func TestFixThatArrivesBeforeItsFaultClosesIt(t *testing.T) {
+func TestFixThatArrivesBeforeItsBreakdownClosesIt(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Build()
-	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+	breakdownVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Build()
+	server.Collector.NewVisit("V001").AddBreakdown(newFix(breakdownVisit)).Submit()
 
-	server.Collector.SendVisit(faultVisit).RequireStatus(http.StatusCreated)
+	server.Collector.SendVisit(breakdownVisit).RequireStatus(http.StatusCreated)
 
 	requireMachineState(t, server, domain.MachineActive, 0)
 }
 
-func TestRevisionThatOmitsFaultReturnsMachineToService(t *testing.T) {
+func TestRevisionThatOmitsBreakdownReturnsMachineToService(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 	visit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
@@ -92,7 +86,7 @@ func TestRevisionThatOmitsFaultReturnsMachineToService(t *testing.T) {
 	requireMachineState(t, server, domain.MachineActive, 0)
 }
 
-func TestVoidingFaultReturnsMachineToService(t *testing.T) {
+func TestVoidingBreakdownReturnsMachineToService(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 	visit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
@@ -102,11 +96,11 @@ func TestVoidingFaultReturnsMachineToService(t *testing.T) {
 	requireMachineState(t, server, domain.MachineActive, 0)
 }
 
-func TestVoidingFixReopensFault(t *testing.T) {
+func TestVoidingFixReopensBreakdown(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
-	fixVisit := server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+	breakdownVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
+	fixVisit := server.Collector.NewVisit("V001").AddBreakdown(newFix(breakdownVisit)).Submit()
 
 	server.VoidVisit(fixVisit, false)
 
@@ -116,20 +110,20 @@ func TestVoidingFixReopensFault(t *testing.T) {
 func TestFixEndsOutageThatOfficeSet(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewFault("Hopper jam")).Submit()
+	breakdownVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOpenBreakdown("Hopper jam")).Submit()
 	putMachineStatus(server, domain.MachineOutOfService)
 
-	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(newFix(breakdownVisit)).Submit()
 
 	requireMachineState(t, server, domain.MachineActive, 0)
 }
 
-func TestMinorFaultKeepsOutageThatOfficeSet(t *testing.T) {
+func TestMinorBreakdownKeepsOutageThatOfficeSet(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
 	putMachineStatus(server, domain.MachineOutOfService)
 
-	server.Collector.NewVisit("V001").AddBreakdown(apitest.NewFault("Hopper jam")).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOpenBreakdown("Hopper jam")).Submit()
 
 	requireMachineState(t, server, domain.MachineOutOfService, 1)
 }
@@ -137,10 +131,10 @@ func TestMinorFaultKeepsOutageThatOfficeSet(t *testing.T) {
 func TestFixDoesNotActivateRemovedMachine(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	faultVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
+	breakdownVisit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("Hopper jam")).Submit()
 	putMachineStatus(server, domain.MachineRemoved)
 
-	server.Collector.NewVisit("V001").AddBreakdown(newFix(faultVisit)).Submit()
+	server.Collector.NewVisit("V001").AddBreakdown(newFix(breakdownVisit)).Submit()
 
 	requireMachineState(t, server, domain.MachineRemoved, 0)
 }

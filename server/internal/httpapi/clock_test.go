@@ -11,8 +11,6 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-const year = 365 * 24 * time.Hour
-
 func sendWithClockSkew(server *apitest.Server, visit domain.Visit, clockSkew time.Duration) apitest.Response {
 	request := server.Collector.NewVisitRequest(visit)
 	request.Header.Set("X-Device-Time", server.Now().Add(clockSkew).Format(time.RFC3339Nano))

@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"net/http"
 	"slices"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -13,22 +12,6 @@ import (
 	"tallyroute/server/internal/apitest"
 	"tallyroute/server/internal/domain"
 )
-
-// countConcurrentStatuses calls send requestCount times at once, and counts the responses by status.
-func countConcurrentStatuses(requestCount int, send func(requestIndex int) apitest.Response) map[int]int {
-	statuses := make([]int, requestCount)
-	var group sync.WaitGroup
-	for index := range statuses {
-		group.Go(func() { statuses[index] = send(index).Code })
-	}
-	group.Wait()
-
-	counts := map[int]int{}
-	for _, status := range statuses {
-		counts[status]++
-	}
-	return counts
-}
 
 func TestTwentyIdenticalRequestsStoreOneRevision(t *testing.T) {
 	t.Parallel()
@@ -110,17 +93,4 @@ func TestConcurrentIdenticalDebtAdjustmentsCountOnce(t *testing.T) {
 
 	require.Equal(t, map[int]int{http.StatusOK: 10}, counts)
 	require.Equal(t, int64(2500), server.GetVenue("V001").ResidualDebtCents)
-}
-
-func TestFailureLateInTransactionStoresNothing(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServerWithVenue(t)
-	server.ExecuteSQL("ALTER TABLE flags ADD CHECK (false)")
-	visitWithGap := server.Collector.NewVisit("V001").SetReading("M001", 1200, 1500).Build()
-
-	server.Collector.SendVisit(visitWithGap).RequireProblem(http.StatusInternalServerError, domain.CodeInternal)
-
-	require.Empty(t, server.ListVisits("").Visits)
-	require.Zero(t, server.GetVenue("V001").ResidualDebtCents)
-	require.Equal(t, new(int64(1000)), server.GetMachine("M001").LastIn)
 }

@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"encoding/json"
 	"net/http"
 	"slices"
 	"testing"
@@ -12,31 +11,6 @@ import (
 	"tallyroute/server/internal/apitest"
 	"tallyroute/server/internal/domain"
 )
-
-func listFlagCodes(server *apitest.Server, visit domain.Visit) []domain.FlagCode {
-	var codes []domain.FlagCode
-	for _, flag := range server.GetVisit(visit.ID).Flags {
-		codes = append(codes, flag.Code)
-	}
-	return codes
-}
-
-func requireSingleFlag(t *testing.T, server *apitest.Server, visit domain.Visit, expectedCode domain.FlagCode) domain.Flag {
-	t.Helper()
-	require.Equal(t, []domain.FlagCode{expectedCode}, listFlagCodes(server, visit))
-	return server.GetVisit(visit.ID).Flags[0]
-}
-
-func requireFlagDetail(t *testing.T, flag domain.Flag, expectedJSON string) {
-	t.Helper()
-	encoded, err := json.Marshal(flag.Detail)
-	require.NoError(t, err)
-	require.JSONEq(t, expectedJSON, string(encoded))
-}
-
-func markFlagsReviewed(server *apitest.Server) {
-	server.ExecuteSQL("UPDATE flags SET reviewed_at = now()")
-}
 
 func TestVisitClosedUnderOutdatedShareKeepsItAndIsFlagged(t *testing.T) {
 	t.Parallel()

@@ -12,14 +12,6 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-const debtAdjustmentsPath = "/office/venues/V001/debt-adjustments"
-
-// listLedgerEntries formats each entry as its kind, revision, amount and reason.
-func listLedgerEntries(server *apitest.Server) []string {
-	return apitest.QueryColumn[string](server,
-		"SELECT concat_ws(' ', kind, 'r' || revision, amount_cents, nullif(reason, '')) FROM ledger_entries ORDER BY id")
-}
-
 func TestTwoPhonesFromTheSameOldDebtBothCount(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)

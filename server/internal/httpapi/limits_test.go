@@ -17,16 +17,16 @@ import (
 func TestVisitWithThousandReadingsIsStored(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	insertHallMachines(server, 1000)
+	insertMachineCopies(server, 1000)
 	builder := server.Collector.NewVisit("V001")
 	for index := range 1000 {
-		builder.SetReading(fmt.Sprint("HALL-", index), 1100, 1500, apitest.WithPhoto(uuid.New()))
+		builder.SetReading(fmt.Sprint("COPY-", index), 1100, 1500, apitest.WithPhoto(uuid.New()))
 	}
 
 	visit := builder.Submit()
 
 	require.Len(t, server.GetVisit(visit.ID).Readings, 1000)
-	require.Equal(t, new(int64(1500)), server.GetMachine("HALL-999").LastIn)
+	require.Equal(t, new(int64(1500)), server.GetMachine("COPY-999").LastIn)
 }
 
 func TestVisitWithMoreThanThousandReadingsIsRefused(t *testing.T) {
@@ -34,7 +34,7 @@ func TestVisitWithMoreThanThousandReadingsIsRefused(t *testing.T) {
 	server := apitest.NewServerWithVenue(t)
 	builder := server.Collector.NewVisit("V001")
 	for index := range 1001 {
-		builder.SetReading(fmt.Sprint("HALL-", index), 1000, 1500)
+		builder.SetReading(fmt.Sprint("COPY-", index), 1000, 1500)
 	}
 
 	server.Collector.SendVisit(builder.Build()).RequireInvalidField("readings")
@@ -91,12 +91,4 @@ func TestJSONRequestIsLimitedToOneMegabyte(t *testing.T) {
 	response := server.LogIn(strings.Repeat("a", 1<<20), apitest.Password, "phone-1")
 
 	response.RequireProblem(http.StatusRequestEntityTooLarge, domain.CodeRequestTooLarge)
-}
-
-// insertHallMachines copies the only machine to the ids HALL-0, HALL-1 and so on.
-func insertHallMachines(server *apitest.Server, machineCount int) {
-	server.ExecuteSQL(`
-		INSERT INTO machines
-		SELECT (jsonb_populate_record(machines, jsonb_build_object('id', 'HALL-' || number))).*
-		FROM machines, generate_series(0, $1::int - 1) number`, machineCount)
 }

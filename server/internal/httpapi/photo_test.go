@@ -11,10 +11,6 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-func newExpense(photoID uuid.UUID) domain.CashOp {
-	return domain.CashOp{Type: domain.CashOpExpense, AmountCents: 1250, PhotoID: &photoID}
-}
-
 func requirePhotoContent(t *testing.T, client *apitest.Client, expectedPhoto domain.Photo) {
 	t.Helper()
 	response := client.Get("/photos/" + expectedPhoto.ID.String())

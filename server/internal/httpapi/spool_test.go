@@ -41,7 +41,7 @@ func TestSpooledPhotoIsStoredUnchanged(t *testing.T) {
 func TestSpooledMasterDataHasEveryMachine(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	insertHallMachines(server, 1000)
+	insertMachineCopies(server, 1000)
 
 	require.Len(t, server.GetMasterData().Machines, 1001)
 }
@@ -50,7 +50,7 @@ func TestSpooledBodiesLeaveNoTemporaryFile(t *testing.T) {
 	directory := t.TempDir()
 	t.Setenv("TMPDIR", directory)
 	server := apitest.NewServerWithVenue(t)
-	insertHallMachines(server, 200)
+	insertMachineCopies(server, 200)
 
 	server.Collector.SendVisit(buildVisitWithPhoto(server, 400_000)).RequireStatus(http.StatusCreated)
 	server.GetMasterData()
@@ -77,7 +77,7 @@ func buildVisitWithPhoto(server *apitest.Server, photoByteCount int) (domain.Vis
 	return server.Collector.NewVisit("V001").AddCashOp(newExpense(photo.ID)).Build(), photo
 }
 
-// startStalledUpload returns once the server has read sentByteCount bytes. The link breaks when the test ends.
+// startStalledUpload returns once the server has read sentByteCount bytes. The body fails when the test ends.
 func startStalledUpload(t *testing.T, server *apitest.Server, request *http.Request, sentByteCount int64) {
 	t.Helper()
 	body := request.Body

@@ -12,11 +12,6 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-func sendReview(server *apitest.Server, action string, visitID uuid.UUID, revision int, keepCashEntries bool) apitest.Response {
-	body := map[string]any{"revision": revision, "reason": "Wrong figures", "keepCashEntries": keepCashEntries}
-	return server.Office.Post(fmt.Sprintf("/office/visits/%s/%s", visitID, action), body)
-}
-
 func TestRejectionLeavesDebtAndMetersUnchanged(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)

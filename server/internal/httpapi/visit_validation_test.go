@@ -57,7 +57,7 @@ func TestInvalidVisitNamesField(t *testing.T) {
 	for _, testCase := range cases {
 		visit := server.Collector.NewVisit("V001").SetReading("M001", 1000, 1500).SetReading("M002", 1000, 1500).
 			AddCashOp(domain.CashOp{Type: domain.CashOpRefill, AmountCents: 5000, MachineID: new("M001")}).
-			AddBreakdown(apitest.NewFault("Hopper jam")).AddMovement(apitest.NewRemoval()).SetCashPayments(100).Build()
+			AddBreakdown(apitest.NewOpenBreakdown("Hopper jam")).AddMovement(apitest.NewRemoval()).SetCashPayments(100).Build()
 		testCase.modifyVisit(&visit)
 
 		response := server.Collector.SendVisit(visit)

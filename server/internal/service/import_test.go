@@ -14,13 +14,15 @@ import (
 )
 
 const (
+	openingDebtReason = "Opening balance"
+
 	venueFile   = "id,name,managerSharePct,taxRatePct,openingDebt\nV002,Bar Luna,47.5,24.8,100.50"
 	machineFile = "id,venueId,code,kind,meterMultiplier,taxRatePct,lastIn,lastOut\nM002,V002,SL-2,slot,0.1,8.6,1500,0"
 )
 
 func importFile(t testing.TB, server *apitest.Server, schema *importer.Schema, content string) *importer.Plan {
 	t.Helper()
-	plan, err := server.Service.ImportTable(t.Context(), domain.Actor{}, importer.ParseTable(schema, []byte(content)), "Opening debt")
+	plan, err := server.Service.ImportTable(t.Context(), domain.Actor{}, importer.ParseTable(schema, []byte(content)), openingDebtReason)
 	require.NoError(t, err)
 	return plan
 }
@@ -33,7 +35,7 @@ func previewVenueUpload(t *testing.T, server *apitest.Server, content string) se
 	require.NoError(t, err)
 	fingerprint, err := plan.CalculateFingerprint()
 	require.NoError(t, err)
-	return service.ImportConfirmation{UploadID: id, Fingerprint: fingerprint, OpeningDebtReason: "Opening debt"}
+	return service.ImportConfirmation{UploadID: id, Fingerprint: fingerprint, OpeningDebtReason: openingDebtReason}
 }
 
 func TestImportingTwiceChangesNothing(t *testing.T) {
@@ -75,7 +77,7 @@ func TestFailedAuditWriteRollsImportBack(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.ExecuteSQL("ALTER TABLE audit_entries ADD CHECK (entity <> 'venue')")
 
-	_, err := server.Service.ImportTable(t.Context(), domain.Actor{}, importer.ParseTable(importer.Venues, []byte(venueFile)), "Opening debt")
+	_, err := server.Service.ImportTable(t.Context(), domain.Actor{}, importer.ParseTable(importer.Venues, []byte(venueFile)), openingDebtReason)
 
 	require.Error(t, err)
 	require.Empty(t, server.GetMasterData().Venues)
@@ -93,7 +95,7 @@ func TestImportAuditsAsOfficeRoutesDo(t *testing.T) {
 	importFile(t, server, importer.Venues, "id,name,town,managerName,managerSharePct,taxRatePct,openingDebt\nV002,Bar Centrale,Forlì,Marta Rossi,50,20,100.50")
 	importFile(t, server, importer.Venues, "id,managerSharePct\nV002,60")
 
-	const query = "SELECT action || replace(changes::text, 'balance', 'debt') FROM audit_entries WHERE entity_id = $1 ORDER BY id"
+	const query = "SELECT action || changes::text FROM audit_entries WHERE entity_id = $1 ORDER BY id"
 	require.Equal(t, apitest.QueryColumn[string](server, query, "V001"), apitest.QueryColumn[string](server, query, "V002"))
 }
 
@@ -168,13 +170,10 @@ func TestConcurrentConfirmationsImportOnce(t *testing.T) {
 func TestImportConflictsWithConcurrentCreation(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)
-	creation, err := server.ConnectDatabase().Begin(t.Context())
-	require.NoError(t, err)
-	_, err = creation.Exec(t.Context(), `INSERT INTO venues SELECT (jsonb_populate_record(venues, '{"id": "V002"}')).* FROM venues`)
-	require.NoError(t, err)
+	creation := server.BeginTransaction(`INSERT INTO venues SELECT (jsonb_populate_record(venues, '{"id": "V002"}')).* FROM venues`)
 	importErrors := make(chan error)
 	go func() {
-		_, err := server.Service.ImportTable(t.Context(), domain.Actor{}, importer.ParseTable(importer.Venues, []byte(venueFile)), "Opening debt")
+		_, err := server.Service.ImportTable(t.Context(), domain.Actor{}, importer.ParseTable(importer.Venues, []byte(venueFile)), openingDebtReason)
 		importErrors <- err
 	}()
 	server.WaitUntilBlocking(creation)
