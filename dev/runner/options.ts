@@ -16,6 +16,9 @@ export function parseOptions(args: string[]) {
         'expo-port': { type: 'string', default: '8081' },
       },
     });
+    if (values['api-port'] === values['expo-port']) {
+      throw new Error(`--api-port and --expo-port are both ${values['api-port']}`);
+    }
     return {
       usesFakeServer: values.fake,
       resetsDatabase: values.reset,
