@@ -38,9 +38,14 @@ describeBothServers((createFixture) => {
     expect((await office.getDayReport(report.id)).countedCashCents).toBe(35_000);
   });
 
-  test("a collector can send neither another's report nor its id", async () => {
-    const { collector, otherCollector, report } = await createReportFixture();
+  test("a report with another collector's userId gets 403", async () => {
+    const { otherCollector, report } = await createReportFixture();
+
     await expect(otherCollector.submitDayReport(report)).rejects.toMatchObject({ status: 403 });
+  });
+
+  test("the id of another collector's report gets 403", async () => {
+    const { collector, otherCollector, report } = await createReportFixture();
     await collector.submitDayReport(report);
 
     const result = otherCollector.submitDayReport({ ...report, userId: otherCollector.login.user.id });

@@ -100,23 +100,37 @@ describeBothServers((createFixture) => {
     });
 
     test('an applied removal sends the machine to the warehouse', async () => {
-      const { office, collector, machineId, movementId } = await createRemovalFixture();
+      const { office, machineId, movementId } = await createRemovalFixture();
 
       await office.applyMovement(movementId);
 
       expect(await office.getMachine(machineId)).toMatchObject({ venueId: null, pendingMovements: [] });
+    });
+
+    test("the office's decision reaches the collector", async () => {
+      const { office, collector, movementId } = await createRemovalFixture();
+
+      await office.applyMovement(movementId);
+
       expect((await collector.getVisitChanges()).movements).toContainEqual({
         id: movementId,
         state: 'applied',
       });
     });
 
-    test('a cancelled removal leaves the machine at its venue, and cannot be applied', async () => {
+    test('a cancelled removal leaves the machine at its venue', async () => {
       const { office, venueId, machineId, movementId } = await createRemovalFixture();
 
       await office.cancelMovement(movementId);
 
       expect(await office.getMachine(machineId)).toMatchObject({ venueId, pendingMovements: [] });
+    });
+
+    test('a cancelled removal cannot be applied', async () => {
+      const { office, movementId } = await createRemovalFixture();
+
+      await office.cancelMovement(movementId);
+
       await expect(office.applyMovement(movementId)).rejects.toMatchObject({ code: 'state_conflict' });
     });
 

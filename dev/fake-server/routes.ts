@@ -1,13 +1,14 @@
 import { authorizeToken, createUser, logIn } from './accounts';
 import { confirmDayReport, getDayReportDetail, submitDayReport } from './dayReports';
 import { getMasterData, putCompany, putMachine, putVenue } from './masterData';
+import { decideMovement } from './movements';
 import { ProblemError } from './problem';
 import type { ParsedRequest } from './request';
 import type { ServerState } from './state';
 import { submitVisit } from './submission';
-import { decideMovement, getPhoto, getVisitChanges, getVisitDetail, reviewVisit } from './visits';
+import { getPhoto, getVisitChanges, getVisitDetail, reviewVisit } from './visits';
 import type { paths } from '../../src/domain/contract.gen';
-import type { Schemas } from '../../src/domain/types';
+import type { Schemas, User } from '../../src/domain/types';
 
 type Route = `${'GET' | 'POST' | 'PUT'} ${keyof paths}`;
 
@@ -37,24 +38,21 @@ export function routeRequest(state: ServerState, request: ParsedRequest): Respon
       return Response.json(getVisitChanges(state, authorizeToken(state, token, 'collector'), since));
     case 'POST /day-reports':
       return submitDayReport(state, authorizeToken(state, token, 'collector'), json as Schemas['DayReport']);
-    case 'POST /office/day-reports/{id}/confirm':
-      return Response.json(
-        confirmDayReport(
-          state,
-          authorizeToken(state, token, 'office'),
-          id,
-          json as Schemas['ConfirmationInput'],
-        ),
-      );
     case 'GET /photos/{id}':
       return getPhoto(state, authorizeToken(state, token), id);
     default:
-      if (path.startsWith('/office/')) authorizeToken(state, token, 'office');
-      return routeOfficeRequest(state, route, id, json);
+      if (!path.startsWith('/office/')) throw createUnknownRouteError(route);
+      return routeOfficeRequest(state, authorizeToken(state, token, 'office'), route, id, json);
   }
 }
 
-function routeOfficeRequest(state: ServerState, route: Route, id: string, json: unknown): Response {
+function routeOfficeRequest(
+  state: ServerState,
+  user: User,
+  route: Route,
+  id: string,
+  json: unknown,
+): Response {
   switch (route) {
     case 'POST /office/users':
       return Response.json(createUser(state, json as Schemas['UserInput']), { status: 201 });
@@ -72,11 +70,17 @@ function routeOfficeRequest(state: ServerState, route: Route, id: string, json: 
       return Response.json(reviewVisit(state, id, 'voided', json as Schemas['VoidRequest']));
     case 'GET /office/day-reports/{id}':
       return Response.json(getDayReportDetail(state, id));
+    case 'POST /office/day-reports/{id}/confirm':
+      return Response.json(confirmDayReport(state, user, id, json as Schemas['ConfirmationInput']));
     case 'POST /office/movements/{id}/apply':
       return Response.json(decideMovement(state, id, 'applied'));
     case 'POST /office/movements/{id}/cancel':
       return Response.json(decideMovement(state, id, 'cancelled'));
     default:
-      throw new ProblemError('not_found', `the fake server has no route "${route}"`);
+      throw createUnknownRouteError(route);
   }
+}
+
+function createUnknownRouteError(route: Route): ProblemError {
+  return new ProblemError('not_found', `the fake server has no route "${route}"`);
 }

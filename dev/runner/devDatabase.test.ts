@@ -1,8 +1,8 @@
 import { createLoadedDatabase } from './devDatabase';
-import { dropDatabase, hasDatabase } from '../go-server/database';
+import { createTestDatabaseName, dropDatabase, hasDatabase } from '../go-server/database';
 import { SERVER_START_TIMEOUT_MS } from '../go-server/goServer';
 
-const databaseName = `tallyroute_test_${crypto.randomUUID()}`;
+const databaseName = createTestDatabaseName();
 
 afterAll(() => Promise.all([databaseName, `${databaseName}_loading`].map(dropDatabase)));
 

@@ -33,10 +33,15 @@ test('has 25 venues and 100 machines', () => {
   expect([master.venues.length, master.machines.length]).toEqual([25, 100]);
 });
 
-test('has eight collections at each of 23 venues and one service stop, none of them flagged', async () => {
+test('has eight collections at each of 23 venues and one service stop', async () => {
   const { visits } = await office.listVisits({ limit: 200 });
 
   expect(visits).toHaveLength(8 * 23 + 1);
+});
+
+test('no visit is flagged', async () => {
+  const { visits } = await office.listVisits({ limit: 200 });
+
   expect(visits.flatMap(({ flags }) => flags)).toEqual([]);
 });
 
@@ -83,8 +88,11 @@ test('Tabacchi Stazione is in credit', () => {
   expect(getVenueByName('Tabacchi Stazione').residualDebtCents).toBeLessThan(0);
 });
 
-test('two breakdowns are open and two movements are pending', () => {
+test('two breakdowns are open', () => {
   expect(master.machines.flatMap(({ openBreakdowns }) => openBreakdowns)).toHaveLength(2);
+});
+
+test('two movements are pending', () => {
   expect(master.machines.flatMap(({ pendingMovements }) => pendingMovements)).toHaveLength(2);
 });
 

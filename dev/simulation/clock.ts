@@ -1,10 +1,5 @@
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 // It is in the past, so PostgreSQL's real `updated_at` is always within the server's 90 days of changes.
 const START_TIME_MS = Date.parse('2025-03-24T20:00:00Z');
 

@@ -1,16 +1,16 @@
 import { inspect, isDeepStrictEqual } from 'node:util';
 
 /** A value of the system under test that is not the expected one. */
-export class Difference extends Error {
+export class DifferenceError extends Error {
   constructor(subject: string, expected: unknown, actual: unknown) {
     super(`${subject}\n  expected: ${formatValue(expected)}\n  actual:   ${formatValue(actual)}`);
   }
 }
 
-/** Throws a Difference that names the first unequal field, at any depth. */
+/** Throws a DifferenceError that names the first unequal field, at any depth. */
 export function assertEqual(subject: string, expected: unknown, actual: unknown): void {
   if (isDeepStrictEqual(expected, actual)) return;
-  if (!isObject(expected) || !isObject(actual)) throw new Difference(subject, expected, actual);
+  if (!isObject(expected) || !isObject(actual)) throw new DifferenceError(subject, expected, actual);
   for (const key of Object.keys({ ...expected, ...actual })) {
     assertEqual(`${subject} > ${key}`, expected[key], actual[key]);
   }

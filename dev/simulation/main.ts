@@ -1,6 +1,6 @@
 // The entry point of `npm run simulate`.
 import { VirtualClock } from './clock';
-import { Difference } from './difference';
+import { DifferenceError } from './difference';
 import { FaultInjector } from './faults';
 import { Model } from './model/model';
 import { parseOptions } from './options';
@@ -40,7 +40,7 @@ async function runCommand(): Promise<void> {
     );
   } catch (error) {
     if (error instanceof SetupError) throw error;
-    console.error('\nFAILED:', error instanceof Difference ? error.message : error);
+    console.error('\nFAILED:', error instanceof DifferenceError ? error.message : error);
     console.error(`Replay: npm run simulate -- --seed ${seed} --visits ${visitCount}`);
     process.exitCode = 1;
   } finally {

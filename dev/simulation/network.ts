@@ -1,8 +1,14 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from './clock';
+import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+
 import type { SimulationContext } from './context';
-import { Difference } from './difference';
-import type { SubmissionKey } from './model/model';
-import { buildResponse, readRequest, type RequestMessage, type ResponseMessage } from './serverProcess';
+import { DifferenceError } from './difference';
+import {
+  buildResponse,
+  findSubmission,
+  readRequest,
+  type RequestMessage,
+  type ResponseMessage,
+} from './httpMessage';
 import { REQUEST_TIMEOUT_MS } from '../../src/api/request';
 
 // No fault justifies a 409, a 422 or a 5xx: a phone sends only valid visits, and never changes a revision.
@@ -59,7 +65,10 @@ export class FaultyNetwork {
       return this.transmitResponse(exchange, page);
     }
     if (faults.injectFault('requestDuplicatedLater')) {
-      const delayMs = random.getInteger(1, random.selectItem([SECOND_MS, MINUTE_MS, HOUR_MS]));
+      const delayMs = random.getInteger(
+        1,
+        random.selectItem([millisecondsInSecond, millisecondsInMinute, millisecondsInHour]),
+      );
       clock.startTimer(async () => this.executeRequest(await exchange.request), delayMs);
     }
     clock.startTimer(async () => {
@@ -84,14 +93,15 @@ export class FaultyNetwork {
   /** The phone sees either a reset connection or its own timeout. */
   private dropExchange(exchange: Exchange): void {
     const { clock, random } = this.context;
-    if (random.getBoolean(0.5)) clock.startTimer(exchange.resetConnection, random.getInteger(1, SECOND_MS));
+    if (random.getBoolean(0.5))
+      clock.startTimer(exchange.resetConnection, random.getInteger(1, millisecondsInSecond));
   }
 
   /** About half of the delays exceed the phone's timeout. */
   private getLatencyMs(faultName: 'requestDelayed' | 'responseDelayed'): number {
     const { faults, random } = this.context;
     return faults.injectFault(faultName)
-      ? random.getInteger(2 * SECOND_MS, 2 * REQUEST_TIMEOUT_MS)
+      ? random.getInteger(2 * millisecondsInSecond, 2 * REQUEST_TIMEOUT_MS)
       : random.getInteger(20, 800);
   }
 
@@ -112,7 +122,8 @@ export class FaultyNetwork {
         ? this.executeConcurrentCopies(request)
         : this.executeRequest(request);
     }
-    this.serverDowntimeEndMs = clock.timeMs + random.getInteger(SECOND_MS, 2 * MINUTE_MS);
+    this.serverDowntimeEndMs =
+      clock.timeMs + random.getInteger(millisecondsInSecond, 2 * millisecondsInMinute);
     return null;
   }
 
@@ -128,7 +139,7 @@ export class FaultyNetwork {
     const submission = findSubmission(request);
     if (!EXPECTED_STATUSES.includes(response.status)) {
       const content = submission ? ` with visitId=${submission.id} revision=${submission.revision}` : '';
-      throw new Difference(
+      throw new DifferenceError(
         `status of ${request.method} ${request.path}${content}`,
         EXPECTED_STATUSES,
         response,
@@ -139,11 +150,4 @@ export class FaultyNetwork {
     }
     return response;
   }
-}
-
-/** The `visit` part is the first line of the multipart body that holds a JSON object. */
-function findSubmission({ path, body }: RequestMessage): SubmissionKey | null {
-  if (path !== '/visits') return null;
-  const startIndex = body.indexOf('\n{');
-  return JSON.parse(body.toString('utf8', startIndex, body.indexOf('\r', startIndex))) as SubmissionKey;
 }

@@ -3,44 +3,24 @@ import { Agent, type IncomingMessage, request as createHttpRequest } from 'node:
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text as readText } from 'node:stream/consumers';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 
 import { Client } from 'pg';
 
 import type { VirtualClock } from './clock';
+import {
+  API_URL,
+  buildResponse,
+  readRequest,
+  type RequestMessage,
+  type ResponseMessage,
+} from './httpMessage';
 import type { ServerConnection } from '../api-client/types';
 import { waitForExit } from '../childProcess';
-import { dropDatabase, getDatabaseUrl } from '../go-server/database';
+import { createTestDatabaseName, dropDatabase, getDatabaseUrl } from '../go-server/database';
 import { type GoServer, initializeDatabase, startGoServer } from '../go-server/goServer';
 
-/** Only its path and query are used, because the server's port can change at a restart. */
-export const API_URL = 'http://127.0.0.1';
-
 const REAL_TIMEOUT_MS = 60_000;
-
-/** A request that can be sent any number of times. */
-export interface RequestMessage {
-  method: string;
-  path: string;
-  headers: Record<string, string>;
-  body: Buffer;
-}
-
-export interface ResponseMessage {
-  status: number;
-  body: string;
-}
-
-export async function readRequest(request: Request): Promise<RequestMessage> {
-  const headers: RequestMessage['headers'] = {};
-  request.headers.forEach((value, name) => (headers[name] = value));
-  const body = Buffer.from(await request.arrayBuffer());
-  return { method: request.method, path: request.url.slice(API_URL.length), headers, body };
-}
-
-export function buildResponse({ status, body }: ResponseMessage): Response {
-  return new Response(body || null, { status });
-}
 
 /** The Go server on its own database and on the virtual clock. */
 export class ServerProcess {
@@ -52,7 +32,7 @@ export class ServerProcess {
       buildResponse(await this.sendRequest(await readRequest(new Request(input, init)))),
   };
 
-  private readonly databaseName = `tallyroute_simulation_${crypto.randomUUID().replaceAll('-', '')}`;
+  private readonly databaseName = createTestDatabaseName();
   private readonly clockDirectory = mkdtempSync(path.join(tmpdir(), 'tallyroute-simulation-'));
   private readonly clockPath = path.join(this.clockDirectory, 'clock');
   private readonly agent = new Agent({ keepAlive: true });
@@ -136,7 +116,7 @@ export class ServerProcess {
          WHERE NOT granted AND mode = 'RowExclusiveLock' AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`,
       );
       if (blockedLocks.length > 0) return;
-      await sleep(2);
+      await waitForDelay(2);
     }
     throw new Error(`a new revision caused no write to ledger_entries within ${REAL_TIMEOUT_MS} ms`);
   }

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { Office } from './actors/office';
 import { Phone } from './actors/phone';
 import {
@@ -8,15 +10,15 @@ import {
   findPendingWork,
 } from './checks/phone';
 import { checkServer } from './checks/server';
-import { HOUR_MS } from './clock';
 import type { SimulationContext } from './context';
-import { assertEqual, Difference } from './difference';
+import { assertEqual, DifferenceError } from './difference';
 import { FaultyNetwork } from './network';
 
 const PHONE_COUNT = 6;
+const PROGRESS_LOG_VISIT_COUNT = 500;
 /** Longer than any outage, and than the delay of any duplicate. */
-const FAULT_EXPIRY_MS = HOUR_MS;
-const PROGRESS_TIMEOUT_MS = 6 * HOUR_MS;
+const FAULT_EXPIRY_MS = millisecondsInHour;
+const PROGRESS_TIMEOUT_MS = 6 * millisecondsInHour;
 
 /** Rejects with the first difference, or with the first error that an app logs. */
 export async function runSimulation(context: SimulationContext): Promise<void> {
@@ -55,10 +57,11 @@ function createPhones(context: SimulationContext): Phone[] {
 async function closeVisits({ clock, model, visitCount }: SimulationContext): Promise<void> {
   for (let closedCount = 1; closedCount <= visitCount; closedCount++) {
     if (!(await clock.runUntil(() => model.visits.size >= closedCount, PROGRESS_TIMEOUT_MS))) {
-      throw new Difference('closed visit count', visitCount, model.visits.size);
+      throw new DifferenceError('closed visit count', visitCount, model.visits.size);
     }
-    if (closedCount % 500 === 0)
+    if (closedCount % PROGRESS_LOG_VISIT_COUNT === 0) {
       console.log(`${closedCount} visits closed in ${Math.round(process.uptime())} s`);
+    }
   }
 }
 

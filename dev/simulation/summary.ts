@@ -1,4 +1,5 @@
-import { HOUR_MS } from './clock';
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { SimulationContext } from './context';
 
 const STORED_COUNTS_QUERY = `
@@ -31,7 +32,7 @@ export async function formatSummary({ clock, faults, model, server }: Simulation
       'On the server',
       storedCounts.map(({ name, count }) => [name, Number(count)]),
     ),
-    `requests=${server.requestCount} virtualHours=${Math.round(clock.getElapsedMs() / HOUR_MS)} ledgerHash=${ledger?.hash}`,
+    `requests=${server.requestCount} virtualHours=${Math.round(clock.getElapsedMs() / millisecondsInHour)} ledgerHash=${ledger?.hash}`,
   ].join('\n\n');
 }
 

@@ -1,4 +1,5 @@
 import type { Machine, Schemas, Venue } from '../../src/domain/types';
+import { COMPANY } from '../seed/officeData';
 
 const UPDATED_AT = '2027-01-01T00:00:00Z';
 
@@ -77,14 +78,7 @@ export function buildLoginResult(overrides: Partial<Schemas['LoginResult']> = {}
       role: 'collector',
       active: true,
     },
-    company: {
-      id: 'c0a80101-0000-4000-8000-000000000001',
-      name: 'Romagna Giochi S.r.l.',
-      address: 'Via Emilia 120, 47122 Forlì',
-      taxId: 'IT01234567890',
-      currency: 'EUR',
-      timeZone: 'Europe/Rome',
-    },
+    company: { id: 'c0a80101-0000-4000-8000-000000000001', ...COMPANY },
     ...overrides,
   };
 }

@@ -1,7 +1,10 @@
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+
 import { confirmVisit } from './closing';
 import type { CollectorContext } from './collectorContext';
-import { addRecord, capturePhoto, editRecord, enterReading } from './entries';
+import { addRecord, capturePhoto, editRecord } from './entries';
 import { handOverCash } from './handOver';
+import { enterReading } from './readings';
 import { listVisitsByState } from '../../../src/db/repositories/visitRepository';
 import { listUnreadMachines } from '../../../src/domain/visit/machines';
 import { isEditable } from '../../../src/domain/visit/records';
@@ -12,7 +15,6 @@ import { findSession } from '../../../src/services/runtime';
 import { requestSync } from '../../../src/services/sync/scheduler';
 import { findVisitDetail } from '../../../src/services/visit/loading';
 import { discardVisit, startVisit } from '../../../src/services/visit/opening';
-import { MINUTE_MS, SECOND_MS } from '../clock';
 
 const MAX_STEPS_PER_VISIT = 100;
 
@@ -31,7 +33,7 @@ export async function runCollector(context: CollectorContext): Promise<never> {
       phone.swapUsers(); // The visit that has just closed is still unsent.
       continue;
     }
-    await waitRandomTime(context, 5 * MINUTE_MS);
+    await waitRandomTime(context, 5 * millisecondsInMinute);
     if (faults.isEnabled && random.getBoolean(0.005)) void requestSync(runtime, 'manual');
     if (faults.isEnabled && random.getBoolean(0.1)) phone.returnToForeground();
   }
@@ -75,7 +77,7 @@ async function completeVisit(context: CollectorContext, visitId: string): Promis
   const { model, random, runtime, visitCount } = context;
   for (let stepCount = 0; stepCount < MAX_STEPS_PER_VISIT; stepCount++) {
     const photoId = random.getBoolean(0.2) ? await capturePhoto(context) : null;
-    await waitRandomTime(context, 40 * SECOND_MS);
+    await waitRandomTime(context, 40 * millisecondsInSecond);
     const detail = findVisitDetail(runtime, visitId);
     if (!detail || !isEditable(detail.visit)) return;
 

@@ -1,27 +1,15 @@
 // Each function saves through the app, and records the values in the model once the save has returned.
 import { createHash } from 'node:crypto';
 
-import type { CollectorContext } from './collectorContext';
-import type { CashOp, Machine } from '../../../src/domain/types';
+import type { CollectorContext, EntryStep } from './collectorContext';
+import { enterReading } from './readings';
+import type { CashOp } from '../../../src/domain/types';
 import { listEarlierBreakdowns } from '../../../src/domain/visit/breakdownForm';
 import { importPhoto } from '../../../src/services/photos';
-import {
-  adoptCurrentTerms,
-  deleteRecord,
-  saveMeterEntry,
-  saveRecord,
-} from '../../../src/services/visit/editing';
-import type { VisitDetail } from '../../../src/services/visit/loading';
+import { adoptCurrentTerms, deleteRecord, saveRecord } from '../../../src/services/visit/editing';
 import { listMovableMachines } from '../../../src/services/visit/movements';
-import type { TypedReading } from '../model/types';
-import { advanceMeters } from '../route';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-
-/** The visit as the screen shows it, and a photo that the step's record can take. */
-interface EntryStep extends VisitDetail {
-  photoId: string | null;
-}
 
 /** Each photo has its own content, so that one stored under another's id is a difference. */
 export async function capturePhoto({ model, random, runtime }: CollectorContext): Promise<string> {
@@ -29,26 +17,6 @@ export async function capturePhoto({ model, random, runtime }: CollectorContext)
   const photoId = await importPhoto(runtime, `data:image/jpeg;base64,${content.toString('base64')}`);
   model.photoHashes.set(photoId, createHash('md5').update(content).digest('hex'));
   return photoId;
-}
-
-export function enterReading(
-  context: CollectorContext,
-  { visit, photoId }: EntryStep,
-  machine: Machine,
-): void {
-  const { model, random, runtime } = context;
-  const { readings } = model.getTypedRecords(visit.id);
-  const earlierReading = readings.get(machine.id);
-  const reading: TypedReading = {
-    machineId: machine.id,
-    ...(earlierReading ? retypeMeters(context, machine, earlierReading) : readMeters(context, machine)),
-    countedCashCents: random.getBoolean(0.05) ? random.getInteger(0, 100_000) : null,
-    photoId: photoId ?? earlierReading?.photoId ?? null,
-  };
-  const previous = { in: machine.lastIn ?? 0, out: machine.lastOut ?? 0 };
-  const rolloverMeters = (['in', 'out'] as const).filter((name) => reading[name] < previous[name]);
-  saveMeterEntry(runtime, visit.id, { ...reading, rolloverMeters });
-  readings.set(machine.id, reading);
 }
 
 export function addRecord(context: CollectorContext, step: EntryStep): void {
@@ -73,37 +41,6 @@ export function editRecord(context: CollectorContext, step: EntryStep): void {
     deleteRecord(runtime, visit.id, target, record.id);
     records.delete(record.id);
   }
-}
-
-function readMeters({ random, route }: CollectorContext, { id }: Machine) {
-  const machine = route.machines.get(id)!;
-  const final = advanceMeters(random, machine);
-  if (!random.getBoolean(0.01)) return { ...final, meterReset: null };
-
-  const initial = { in: random.getInteger(0, 9), out: random.getInteger(0, 9) };
-  machine.meters = initial;
-  const meterReset = {
-    finalIn: final.in,
-    finalOut: final.out,
-    initialIn: initial.in,
-    initialOut: initial.out,
-  };
-  return { ...advanceMeters(random, machine), meterReset };
-}
-
-/** Corrects a typing error. A value that the previous reading has passed is raised to that reading. */
-function retypeMeters({ random }: CollectorContext, machine: Machine, earlierReading: TypedReading) {
-  const modulus = 10 ** machine.meterDigits;
-  function retypeValue(earlierValue: number, previousValue: number | null): number {
-    const value = (earlierValue + random.getInteger(-20, 20) + modulus) % modulus;
-    const isPassed = previousValue !== null && (value - previousValue + modulus) % modulus > modulus / 2;
-    return isPassed ? previousValue : value;
-  }
-  return {
-    in: retypeValue(earlierReading.in, machine.lastIn),
-    out: retypeValue(earlierReading.out, machine.lastOut),
-    meterReset: null,
-  };
 }
 
 function addCashOp(

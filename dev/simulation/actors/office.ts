@@ -1,6 +1,7 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { createOfficeClient, type OfficeClient } from '../../api-client/officeClient';
 import { loadOfficeData } from '../../seed/officeData';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../clock';
 import type { SimulationContext } from '../context';
 import type { ModelVisit } from '../model/types';
 import { generateTerms, selectLocation } from '../route';
@@ -29,21 +30,30 @@ export class Office {
     clock.startTimer(
       async () => {
         if (!faults.isEnabled) return;
-        if (Date.parse(this.client.login.expiresAt) < clock.timeMs + 7 * DAY_MS) {
+        if (Date.parse(this.client.login.expiresAt) < clock.timeMs + 7 * millisecondsInDay) {
           this.client = await createOfficeClient(server.connection);
         }
         await this.selectAction().call(this);
         this.scheduleAction();
       },
-      random.getInteger(1, 4 * MINUTE_MS),
+      random.getInteger(1, 4 * millisecondsInMinute),
     );
   }
 
+  /** A repeated action is more likely. */
   private selectAction(): () => Promise<void> {
     return this.context.random.selectItem([
-      ...[this.rejectVisit, this.rejectVisit, this.rejectVisit, this.voidVisit],
-      ...[this.decideMovement, this.decideMovement, this.decideMovement, this.moveMachine],
-      ...[this.adjustDebt, this.correctMeters, this.changeTerms],
+      this.rejectVisit,
+      this.rejectVisit,
+      this.rejectVisit,
+      this.voidVisit,
+      this.decideMovement,
+      this.decideMovement,
+      this.decideMovement,
+      this.moveMachine,
+      this.adjustDebt,
+      this.correctMeters,
+      this.changeTerms,
     ]);
   }
 
@@ -137,6 +147,6 @@ export class Office {
     const { clock, faults, random } = this.context;
     await sendRequest();
     if (faults.injectFault('officeRequestDuplicated'))
-      clock.startTimer(sendRequest, random.getInteger(1, HOUR_MS));
+      clock.startTimer(sendRequest, random.getInteger(1, millisecondsInHour));
   }
 }

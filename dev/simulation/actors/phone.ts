@@ -1,3 +1,10 @@
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInSecond,
+} from 'date-fns/constants';
+
 import { runCollector } from './collector';
 import type { Adapters } from '../../../src/adapters/types';
 import type { Schemas } from '../../../src/domain/types';
@@ -8,11 +15,17 @@ import { startSyncScheduler } from '../../../src/services/sync/scheduler';
 import { createFakeDevice, type FakeDevice } from '../../fakes/device';
 import { createFakePhotoFiles } from '../../fakes/photoFiles';
 import { AppProcess } from '../appProcess';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock';
 import type { SimulationContext } from '../context';
-import { API_URL } from '../serverProcess';
+import { API_URL } from '../httpMessage';
 
-const MAX_CLOCK_OFFSETS_MS = [0, 0, MINUTE_MS, HOUR_MS, DAY_MS, 400 * DAY_MS];
+const MAX_CLOCK_OFFSETS_MS = [
+  0,
+  0,
+  millisecondsInMinute,
+  millisecondsInHour,
+  millisecondsInDay,
+  400 * millisecondsInDay,
+];
 
 /** A device whose storage outlives each launch of the app. A killed app is launched again. */
 export class Phone {
@@ -80,7 +93,7 @@ export class Phone {
           if (sessions.length > 0) faults.countFault('tokenExpired');
         }
       },
-      random.getInteger(0, 5 * MINUTE_MS),
+      random.getInteger(0, 5 * millisecondsInMinute),
     );
   }
 
@@ -90,7 +103,7 @@ export class Phone {
     conditions.setState({ networkType: 'none' });
     clock.startTimer(
       () => conditions.setState({ networkType: random.selectItem(['wifi', 'mobile']) }),
-      random.getInteger(SECOND_MS, random.selectItem([MINUTE_MS, HOUR_MS])),
+      random.getInteger(millisecondsInSecond, random.selectItem([millisecondsInMinute, millisecondsInHour])),
     );
   }
 
@@ -114,7 +127,10 @@ export class Phone {
 
   private scheduleLaunch(): void {
     const { clock, random } = this.context;
-    clock.startTimer(() => void this.launchApp(), random.getInteger(SECOND_MS, MINUTE_MS));
+    clock.startTimer(
+      () => void this.launchApp(),
+      random.getInteger(millisecondsInSecond, millisecondsInMinute),
+    );
   }
 
   /** Starts what `<App>` starts. */

@@ -36,7 +36,7 @@ export function countUnits(reading: ModelReading, meterName: 'In' | 'Out'): numb
   return (end - start + 10 ** meterDigits) % 10 ** meterDigits;
 }
 
-/** What the venue owes for its machines' takings. */
+/** What the readings add to the venue's debt. */
 function sumChargeCents({ terms, readings }: ModelRevision): number {
   const groups = new Map<
     string,
