@@ -47,6 +47,11 @@ func Errorf(code ErrorCode, format string, args ...any) error {
 	return &Error{Code: code, Message: fmt.Sprintf(format, args...)}
 }
 
+// NewNotFoundError returns the CodeNotFound Error that names entity and key.
+func NewNotFoundError(entity string, key any) error {
+	return Errorf(CodeNotFound, "%s %q does not exist", entity, key)
+}
+
 // FieldErrorf returns an Error for one field that breaks rule.
 func FieldErrorf(code ErrorCode, field string, rule Rule, format string, args ...any) error {
 	message := fmt.Sprintf(format, args...)

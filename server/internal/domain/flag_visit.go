@@ -7,7 +7,6 @@ import (
 )
 
 // OfficeRecords is what the server's records say about a visit's subjects.
-// Machines are as they were before the revision was stored.
 type OfficeRecords struct {
 	Venue                Venue
 	Machines             map[string]Machine

@@ -16,9 +16,16 @@ type MeterEntry struct {
 }
 
 // MeterWindow is the part of one machine's history around a visit. Each entry can be nil:
-// Current is nil when the visit's reading was removed.
+// Current when the visit's reading was removed, and Previous also when Current is known to continue it.
 type MeterWindow struct {
 	Previous, Current, Next *MeterEntry
+}
+
+// MeterHistoryEnd holds a machine's last readings.
+type MeterHistoryEnd struct {
+	MachineID       string
+	LastIn, LastOut *int64
+	LastReadAt      *time.Time
 }
 
 // GetOpeningEntry returns nil for a machine that was created without meter values.
@@ -29,15 +36,10 @@ func (machine Machine) GetOpeningEntry() *MeterEntry {
 	return &MeterEntry{Reading: Reading{MachineID: machine.ID, In: *machine.OpeningIn, Out: *machine.OpeningOut}}
 }
 
-// UpdateLastReadings takes the last readings from window, if it is the end of the history.
-func (machine *Machine) UpdateLastReadings(window MeterWindow) {
-	if window.Next != nil {
-		return
-	}
-	machine.LastIn, machine.LastOut, machine.LastReadAt = nil, nil, nil
-	if last := cmp.Or(window.Current, window.Previous); last != nil {
-		machine.LastIn, machine.LastOut, machine.LastReadAt = &last.In, &last.Out, last.EffectiveAt
-	}
+// IsContinuedBy reports whether entry is later than end, and starts from its values.
+func (end MeterHistoryEnd) IsContinuedBy(entry MeterEntry) bool {
+	return isEqualPointee(entry.PrevIn, end.LastIn) && isEqualPointee(entry.PrevOut, end.LastOut) &&
+		(end.LastReadAt == nil || entry.EffectiveAt.After(*end.LastReadAt))
 }
 
 // GetNextVisitID returns nil unless the next entry is a visit's reading.

@@ -38,6 +38,11 @@ func (visit StoredVisit) BuildPendingMovements() []StoredMovement {
 	return movements
 }
 
+// UpdatePendingMovements replaces the pending movements. Nil becomes an empty list, as the contract requires.
+func (machine *Machine) UpdatePendingMovements(pending []PendingMovement) {
+	machine.PendingMovements = append([]PendingMovement{}, pending...)
+}
+
 // ApplyMovement moves the machine to the destination of one of its PendingMovements. A movement
 // that precedes an applied one is not among them, and leaves the machine where it is.
 func (machine *Machine) ApplyMovement(movementID uuid.UUID) {

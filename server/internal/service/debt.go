@@ -23,11 +23,12 @@ func (s *Service) AdjustDebt(ctx context.Context, actor domain.Actor, venueID st
 		if err := adjustment.CheckDebtVersion(stored); err != nil {
 			return domain.Venue{}, err
 		}
-		venues, err := tx.PostLedgerEntries(ctx, domain.BuildAdjustmentEntry(venueID, adjustment, s.now()))
-		if err != nil {
+		entries := []domain.LedgerEntry{domain.BuildAdjustmentEntry(venueID, adjustment, s.now())}
+		venues := map[string]*domain.Venue{}
+		if err := tx.RunBatch(ctx, func(batch *storage.Batch) { batch.PostLedgerEntries(entries, venues) }); err != nil {
 			return domain.Venue{}, err
 		}
-		return venues[venueID], s.recordAudit(ctx, tx, actor, auditEvent{
+		return *venues[venueID], s.recordAudit(ctx, tx, actor, auditEvent{
 			action: domain.ActionAdjustDebt, entity: domain.EntityVenue, entityID: venueID,
 			before: stored,
 			after:  map[string]any{"residualDebtCents": venues[venueID].ResidualDebtCents, "reason": adjustment.Reason},

@@ -40,9 +40,7 @@ func (s *Service) appendMeterCorrection(
 	if err := tx.InsertMeterCorrection(ctx, machine.ID, correction, effectiveAt); err != nil {
 		return err
 	}
-	corrected := machine
-	corrected.LastIn, corrected.LastOut, corrected.LastReadAt = &correction.LastIn, &correction.LastOut, &effectiveAt
-	if err := tx.UpdateDerivedMachineColumns(ctx, map[string]domain.Machine{machine.ID: corrected}); err != nil {
+	if err := tx.RunBatch(ctx, func(batch *storage.Batch) { batch.UpdateMachineMeters(machine.ID) }); err != nil {
 		return err
 	}
 	return s.recordAudit(ctx, tx, actor, auditEvent{

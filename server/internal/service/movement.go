@@ -64,7 +64,7 @@ func lockMovement(ctx context.Context, tx *storage.Store, id uuid.UUID) (domain.
 	if err != nil {
 		return domain.StoredMovement{}, err
 	}
-	if err := tx.LockVisitID(ctx, movement.VisitID); err != nil {
+	if _, err := tx.LockVisit(ctx, movement.VisitID); err != nil {
 		return domain.StoredMovement{}, err
 	}
 	return tx.GetMovement(ctx, id)
@@ -77,23 +77,12 @@ func writeMovementDecision(ctx context.Context, tx *storage.Store, machine domai
 	if decision.State == domain.MovementApplied {
 		machine.ApplyMovement(decision.ID)
 	}
-	machines := map[string]domain.Machine{machine.ID: machine}
-	if err := reloadPendingMovements(ctx, tx, machines); err != nil {
+	pendingMovements, err := tx.ListPendingMovements(ctx, []string{machine.ID})
+	if err != nil {
 		return domain.Machine{}, err
 	}
-	return machines[machine.ID], tx.UpdateDerivedMachineColumns(ctx, machines)
-}
-
-func reloadPendingMovements(ctx context.Context, tx *storage.Store, machines map[string]domain.Machine) error {
-	pendingMovements, err := tx.ListPendingMovements(ctx, listKeys(machines))
-	if err != nil {
-		return err
-	}
-	for machineID, machine := range machines {
-		machine.PendingMovements = append([]domain.PendingMovement{}, pendingMovements[machineID]...)
-		machines[machineID] = machine
-	}
-	return nil
+	machine.UpdatePendingMovements(pendingMovements[machine.ID])
+	return machine, tx.UpdateMachineState(ctx, &machine)
 }
 
 // replaceMovements stores the visit's counted movements and cancels its other pending ones.

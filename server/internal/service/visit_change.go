@@ -1,11 +1,12 @@
 package service
 
 import (
-	"cmp"
 	"context"
-	"maps"
+	"reflect"
 	"slices"
 	"time"
+
+	"github.com/google/uuid"
 
 	"tallyroute/server/internal/domain"
 	"tallyroute/server/internal/storage"
@@ -13,123 +14,123 @@ import (
 
 // visitChange replaces the effects of previous with those of current, which is a new revision or
 // the same one voided. previous is nil on first arrival.
-// The number of statements does not depend on the number of records.
 type visitChange struct {
 	tx       *storage.Store
 	previous *domain.StoredVisit
 	current  domain.StoredVisit
-	machines map[string]domain.Machine // of both revisions, as they were before the change
-	venues   map[string]domain.Venue   // of both revisions, as replaceEffects left them
+	revision *domain.VisitRevision // nil when current is previous voided
+
+	// applyChange sets the remaining fields.
+	historyEnds         map[string]domain.MeterHistoryEnd // of both revisions' machines, before the change
+	machines            []domain.Machine                  // those and the venue's other ones, after the change
+	venues              map[string]*domain.Venue          // of both revisions, after the change
+	recentEntries       []domain.LedgerEntry              // of venues, from the visit's time on
+	sameReceiptVisitIDs []uuid.UUID
 }
 
-// beginVisitChange locks the venues and machines of both revisions, and writes the visit's own row.
-// The transaction must hold the visit id's lock.
-func beginVisitChange(ctx context.Context, tx *storage.Store, previous *domain.StoredVisit, current domain.StoredVisit) (*visitChange, error) {
-	venueIDs := []string{current.VenueID}
-	if previous != nil {
-		venueIDs = append(venueIDs, previous.VenueID)
+// applyChange rewrites the visit, its records and movements, the ledger, the derived columns and the flags.
+// The transaction must hold the visit's lock.
+func (c *visitChange) applyChange(ctx context.Context, now time.Time) error {
+	if err := c.lockMasterData(ctx); err != nil {
+		return err
 	}
-	lockedVenueIDs, err := tx.LockVenues(ctx, venueIDs)
-	if err != nil {
-		return nil, err
-	}
-	change := &visitChange{tx: tx, previous: previous, current: current}
-	if change.machines, err = tx.LockMachines(ctx, listAffectedMachineIDs(previous, current.Visit)); err != nil {
-		return nil, err
-	}
-	targetVenueIDs, err := tx.ListExistingVenueIDs(ctx, current.ListTargetVenueIDs())
-	if err != nil {
-		return nil, err
-	}
-	if err := current.ValidateReferences(slices.Concat(lockedVenueIDs, targetVenueIDs), listKeys(change.machines)); err != nil {
-		return nil, err
-	}
-
-	if previous == nil {
-		return change, tx.InsertVisit(ctx, &change.current)
-	}
-	return change, tx.UpdateVisit(ctx, current)
-}
-
-// replaceEffects rewrites the records, movements, ledger, derived columns and flags.
-func (c *visitChange) replaceEffects(ctx context.Context, now time.Time) error {
-	if c.previous != nil {
-		if err := c.tx.DeleteVisitRecords(ctx, c.current.ID); err != nil {
-			return err
-		}
-	}
-	if err := c.tx.InsertVisitRecords(ctx, c.current); err != nil {
+	if err := c.writeVisit(ctx, now); err != nil {
 		return err
 	}
 	movements, err := c.replaceMovements(ctx)
 	if err != nil {
 		return err
 	}
-	if c.venues, err = c.tx.PostLedgerEntries(ctx, domain.BuildVisitEntries(c.previous, c.current, now)...); err != nil {
-		return err
-	}
-	windows, err := c.loadMeterWindows(ctx)
-	if err != nil {
-		return err
-	}
-	if err := c.updateMachines(ctx, windows, len(movements) > 0); err != nil {
-		return err
-	}
-	return c.updateFlags(ctx, windows, movements)
-}
-
-// loadMeterWindows returns the history around the visit for each machine that either revision read.
-func (c *visitChange) loadMeterWindows(ctx context.Context) (map[string]domain.MeterWindow, error) {
-	currentEntries := map[string]*domain.MeterEntry{}
-	for _, reading := range c.getPreviousRecords().Readings {
-		currentEntries[reading.MachineID] = nil
-	}
-	for _, reading := range c.current.GetCountedRecords().Readings {
-		currentEntries[reading.MachineID] = &domain.MeterEntry{Reading: reading, VisitID: &c.current.ID, EffectiveAt: &c.current.EffectiveAt}
-	}
-	previousEntries, nextEntries, err := c.tx.ListAdjacentMeterEntries(ctx, listKeys(currentEntries), c.current.HistoryPosition)
-	if err != nil {
-		return nil, err
-	}
-	windows := make(map[string]domain.MeterWindow, len(currentEntries))
-	for machineID, entry := range currentEntries {
-		windows[machineID] = domain.MeterWindow{
-			Previous: cmp.Or(previousEntries[machineID], c.machines[machineID].GetOpeningEntry()),
-			Current:  entry,
-			Next:     nextEntries[machineID],
-		}
-	}
-	return windows, nil
-}
-
-func (c *visitChange) updateMachines(ctx context.Context, windows map[string]domain.MeterWindow, hasMovements bool) error {
-	medians, err := c.tx.CalculateMachineMedians(ctx, listKeys(windows))
-	if err != nil {
-		return err
-	}
-	machines := maps.Clone(c.machines)
-	for machineID, window := range windows {
-		machine := machines[machineID]
-		machine.UpdateLastReadings(window)
-		machine.MachineMedians = medians[machineID]
-		machines[machineID] = machine
-	}
-	if len(c.getPreviousRecords().Breakdowns)+len(c.current.Breakdowns) > 0 {
-		openBreakdowns, err := c.tx.ListOpenBreakdowns(ctx, listKeys(machines))
-		if err != nil {
-			return err
-		}
-		for machineID, machine := range machines {
-			machine.UpdateOpenBreakdowns(openBreakdowns[machineID], c.current.GetCountedRecords().Breakdowns)
-			machines[machineID] = machine
-		}
-	}
-	if hasMovements {
-		if err := reloadPendingMovements(ctx, c.tx, machines); err != nil {
+	if len(movements)+len(c.getPreviousRecords().Breakdowns)+len(c.current.Breakdowns) > 0 {
+		if err := c.updateMachineStates(ctx); err != nil {
 			return err
 		}
 	}
-	return c.tx.UpdateDerivedMachineColumns(ctx, machines)
+	return c.updateFlags(ctx, movements)
+}
+
+// lockMasterData locks the venues and machines of both revisions, and checks that those of current exist.
+// A new visit draws its arrival number under those locks.
+func (c *visitChange) lockMasterData(ctx context.Context) error {
+	var lockedVenueIDs []string
+	var historyEnds []domain.MeterHistoryEnd
+	err := c.tx.RunBatch(ctx, func(batch *storage.Batch) {
+		batch.LockVenues(c.listVenueIDs(), &lockedVenueIDs)
+		batch.LockMachines(listAffectedMachineIDs(c.previous, c.current.Visit), &historyEnds)
+		if c.previous == nil {
+			batch.GetNextArrivalNumber(&c.current.ArrivalNumber)
+		}
+	})
+	if err != nil {
+		return err
+	}
+	c.historyEnds = indexByKey(historyEnds, func(end domain.MeterHistoryEnd) string { return end.MachineID })
+	targetVenueIDs, err := c.tx.ListExistingVenueIDs(ctx, c.current.ListTargetVenueIDs())
+	if err != nil {
+		return err
+	}
+	return c.current.ValidateReferences(slices.Concat(lockedVenueIDs, targetVenueIDs), c.listMachineIDs())
+}
+
+// writeVisit writes the visit with its effects on debts and meters, and reads what the later steps need.
+func (c *visitChange) writeVisit(ctx context.Context, now time.Time) error {
+	c.venues = map[string]*domain.Venue{}
+	return c.tx.RunBatch(ctx, func(batch *storage.Batch) {
+		if c.previous == nil {
+			batch.InsertVisit(c.current)
+		} else {
+			batch.ReplaceVisit(c.current)
+		}
+		if c.revision != nil {
+			batch.InsertVisitRevision(*c.revision)
+			batch.ResolveFailedSubmissions(c.current.Visit, now)
+		}
+		batch.PostLedgerEntries(domain.BuildVisitEntries(c.previous, c.current, now), c.venues)
+		batch.UpdateMachineMeters(c.listMachineIDs()...)
+		batch.ListVenueMachines(c.current.VenueID, c.listMachineIDs(), &c.machines)
+		batch.ListLedgerEntriesSince(c.listVenueIDs(), c.current.EffectiveAt, &c.recentEntries)
+		batch.FindSameReceiptVisitID(c.current, &c.sameReceiptVisitIDs)
+	})
+}
+
+// updateMachineStates follows the stored breakdowns and movements.
+func (c *visitChange) updateMachineStates(ctx context.Context) error {
+	openBreakdowns, err := c.tx.ListOpenBreakdowns(ctx, c.listMachineIDs())
+	if err != nil {
+		return err
+	}
+	pendingMovements, err := c.tx.ListPendingMovements(ctx, c.listMachineIDs())
+	if err != nil {
+		return err
+	}
+	for index, stored := range c.machines {
+		if _, isLocked := c.historyEnds[stored.ID]; !isLocked {
+			continue
+		}
+		machine := &c.machines[index]
+		machine.UpdateOpenBreakdowns(openBreakdowns[machine.ID], c.current.GetCountedRecords().Breakdowns)
+		machine.UpdatePendingMovements(pendingMovements[machine.ID])
+		if reflect.DeepEqual(*machine, stored) {
+			continue
+		}
+		if err := c.tx.UpdateMachineState(ctx, machine); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// listMachineIDs returns the machines that lockMasterData locked.
+func (c *visitChange) listMachineIDs() []string {
+	return listKeys(c.historyEnds)
+}
+
+// listVenueIDs returns the venues of both revisions. An id can repeat.
+func (c *visitChange) listVenueIDs() []string {
+	if c.previous == nil {
+		return []string{c.current.VenueID}
+	}
+	return []string{c.current.VenueID, c.previous.VenueID}
 }
 
 // getPreviousRecords returns a visit with no records on first arrival.
@@ -146,8 +147,4 @@ func listAffectedMachineIDs(previous *domain.StoredVisit, visit domain.Visit) []
 		return visit.ListMachineIDs()
 	}
 	return append(visit.ListMachineIDs(), previous.ListMachineIDs()...)
-}
-
-func listKeys[K comparable, V any](values map[K]V) []K {
-	return slices.Collect(maps.Keys(values))
 }

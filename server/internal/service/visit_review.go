@@ -30,11 +30,8 @@ func (s *Service) VoidVisit(ctx context.Context, actor domain.Actor, id uuid.UUI
 		if err != nil || !changed {
 			return err
 		}
-		change, err := beginVisitChange(ctx, tx, &stored, voided)
-		if err != nil {
-			return err
-		}
-		if err := change.replaceEffects(ctx, s.now()); err != nil {
+		change := visitChange{tx: tx, previous: &stored, current: voided}
+		if err := change.applyChange(ctx, s.now()); err != nil {
 			return err
 		}
 		return s.recordAudit(ctx, tx, actor, buildReviewEvent(domain.ActionVoid, stored, voided))
@@ -46,14 +43,14 @@ func (s *Service) reviewVisit(
 	ctx context.Context, id uuid.UUID, callback func(tx *storage.Store, stored domain.StoredVisit) error,
 ) (domain.VisitDetail, error) {
 	return runTransaction(ctx, s.store, func(tx *storage.Store) (domain.VisitDetail, error) {
-		if err := tx.LockVisitID(ctx, id); err != nil {
-			return domain.VisitDetail{}, err
-		}
-		stored, err := tx.GetVisit(ctx, id)
+		stored, err := tx.LockVisit(ctx, id)
 		if err != nil {
 			return domain.VisitDetail{}, err
 		}
-		if err := callback(tx, stored); err != nil {
+		if stored == nil {
+			return domain.VisitDetail{}, domain.NewNotFoundError("visit", id)
+		}
+		if err := callback(tx, *stored); err != nil {
 			return domain.VisitDetail{}, err
 		}
 		return loadVisitDetail(ctx, tx, id)

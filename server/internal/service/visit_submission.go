@@ -35,10 +35,7 @@ func (s *Service) SubmitVisit(ctx context.Context, actor domain.Actor, submissio
 }
 
 func (s *Service) processSubmission(ctx context.Context, tx *storage.Store, actor domain.Actor, submission domain.Submission) (SubmissionResult, error) {
-	if err := tx.LockVisitID(ctx, submission.Visit.ID); err != nil {
-		return SubmissionResult{}, err
-	}
-	previous, err := tx.FindVisit(ctx, submission.Visit.ID)
+	previous, err := tx.LockVisit(ctx, submission.Visit.ID)
 	if err != nil {
 		return SubmissionResult{}, err
 	}
@@ -47,14 +44,9 @@ func (s *Service) processSubmission(ctx context.Context, tx *storage.Store, acto
 		return SubmissionResult{}, err
 	}
 
-	machineIDs := listAffectedMachineIDs(previous, submission.Visit)
 	switch decision {
 	case domain.DecisionStore:
-		change, err := s.storeRevision(ctx, tx, actor, submission, previous)
-		if err != nil {
-			return SubmissionResult{}, err
-		}
-		acknowledgement, err := acknowledgeSubmission(ctx, tx, submission, change.current, change.venues[change.current.VenueID], machineIDs)
+		acknowledgement, err := s.storeRevision(ctx, tx, actor, submission, previous)
 		return SubmissionResult{Acknowledgement: acknowledgement, IsNewRevision: true}, err
 	case domain.DecisionRecordVoidedCorrection:
 		cause := domain.Errorf(domain.CodeStateConflict, "revision=%d corrects the voided visit %s", submission.Visit.Revision, previous.ID)
@@ -66,39 +58,39 @@ func (s *Service) processSubmission(ctx context.Context, tx *storage.Store, acto
 	if err != nil {
 		return SubmissionResult{}, err
 	}
-	acknowledgement, err := acknowledgeSubmission(ctx, tx, submission, *previous, venue, machineIDs)
+	machines, err := tx.ListVenueMachines(ctx, venue.ID, listAffectedMachineIDs(previous, submission.Visit))
+	if err != nil {
+		return SubmissionResult{}, err
+	}
+	acknowledgement, err := acknowledgeSubmission(ctx, tx, submission, *previous, venue, machines)
 	return SubmissionResult{Acknowledgement: acknowledgement}, err
 }
 
 func (s *Service) storeRevision(
 	ctx context.Context, tx *storage.Store, actor domain.Actor, submission domain.Submission, previous *domain.StoredVisit,
-) (_ *visitChange, err error) {
+) (_ domain.VisitAcknowledgement, err error) {
 	visit := submission.Visit
 	var storedPhotoIDs []uuid.UUID
 	if previous != nil {
 		if storedPhotoIDs, err = tx.ListPhotoIDs(ctx, visit.ID); err != nil {
-			return nil, err
+			return domain.VisitAcknowledgement{}, err
 		}
 	}
-	change, err := beginVisitChange(ctx, tx, previous, domain.AcceptSubmission(submission, previous, storedPhotoIDs))
-	if err != nil {
-		return nil, err
+	change := visitChange{
+		tx: tx, previous: previous, current: domain.AcceptSubmission(submission, previous, storedPhotoIDs),
+		revision: &domain.VisitRevision{
+			VisitID: visit.ID, Revision: visit.Revision, Content: visit, DeviceID: actor.DeviceID, ReceivedAt: submission.ReceivedAt,
+		},
 	}
-	revision := domain.VisitRevision{
-		VisitID: visit.ID, Revision: visit.Revision, Content: visit, DeviceID: actor.DeviceID, ReceivedAt: submission.ReceivedAt,
+	if err := change.applyChange(ctx, s.now()); err != nil {
+		return domain.VisitAcknowledgement{}, err
 	}
-	if err := tx.InsertVisitRevision(ctx, revision); err != nil {
-		return nil, err
-	}
-	if err := change.replaceEffects(ctx, s.now()); err != nil {
-		return nil, err
-	}
-	return change, tx.ResolveFailedSubmissions(ctx, visit, s.now())
+	return acknowledgeSubmission(ctx, tx, submission, change.current, *change.venues[visit.VenueID], change.machines)
 }
 
-// acknowledgeSubmission adds the submission's photos to visit, and reads the state that the phone must store.
+// acknowledgeSubmission adds the submission's photos to visit, and returns the state that the phone must store.
 func acknowledgeSubmission(
-	ctx context.Context, tx *storage.Store, submission domain.Submission, visit domain.StoredVisit, venue domain.Venue, machineIDs []string,
+	ctx context.Context, tx *storage.Store, submission domain.Submission, visit domain.StoredVisit, venue domain.Venue, machines []domain.Machine,
 ) (domain.VisitAcknowledgement, error) {
 	visit, err := addMissingPhotos(ctx, tx, visit, submission.Photos)
 	if err != nil {
@@ -108,9 +100,7 @@ func acknowledgeSubmission(
 	if err := attachPreviousReadings(ctx, tx, statuses); err != nil {
 		return domain.VisitAcknowledgement{}, err
 	}
-	acknowledgement := domain.VisitAcknowledgement{
-		VisitStatus: statuses[0], Venue: venue, RefusedPhotoIDs: submission.ListRefusedPhotoIDs(visit.MissingPhotoIDs),
-	}
-	acknowledgement.Machines, err = tx.ListVenueMachines(ctx, visit.VenueID, machineIDs)
-	return acknowledgement, err
+	return domain.VisitAcknowledgement{
+		VisitStatus: statuses[0], Venue: venue, Machines: machines, RefusedPhotoIDs: submission.ListRefusedPhotoIDs(visit.MissingPhotoIDs),
+	}, nil
 }

@@ -22,11 +22,11 @@ func (s *Store) UpsertFailedSubmission(ctx context.Context, failure domain.Faile
 }
 
 // ResolveFailedSubmissions marks the failed attempts at visit, up to its revision, as resolved.
-func (s *Store) ResolveFailedSubmissions(ctx context.Context, visit domain.Visit, now time.Time) error {
-	return s.db.WithContext(ctx).Exec(`
+func (b *Batch) ResolveFailedSubmissions(visit domain.Visit, now time.Time) {
+	b.queueWrite(b.builder.Exec(`
 		UPDATE failed_submissions SET resolved_at = ?
 		WHERE visit_id = ? AND user_id = ? AND coalesce(revision, 0) <= ? AND resolved_at IS NULL`,
-		now, visit.ID, visit.UserID, visit.Revision).Error
+		now, visit.ID, visit.UserID, visit.Revision))
 }
 
 // ResolveFailedDayReports marks the failed attempts at report as resolved.

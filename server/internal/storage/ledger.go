@@ -10,25 +10,18 @@ import (
 )
 
 // PostLedgerEntries appends entries, and updates the derived columns of their venues, which the
-// transaction must have locked. It returns those venues by id. Every change to a visit posts an entry,
-// so this also keeps the last visit and the recent nets current: write the visit first.
-func (s *Store) PostLedgerEntries(ctx context.Context, entries ...domain.LedgerEntry) (map[string]domain.Venue, error) {
-	if err := insertRows(s.db.WithContext(ctx), "ledger_entries", entries); err != nil {
-		return nil, err
-	}
+// transaction must have locked. Every change to a visit posts an entry, so this also keeps the last
+// visit and the recent nets current: write the visit first.
+func (b *Batch) PostLedgerEntries(entries []domain.LedgerEntry, updatedVenuesByID map[string]*domain.Venue) {
+	b.queueWrite(b.builder.Create(&entries))
 	debtChanges := map[string]int64{}
 	for _, entry := range entries {
 		debtChanges[entry.VenueID] += entry.AmountCents
 	}
-	venues := map[string]domain.Venue{}
 	for venueID, debtChangeCents := range debtChanges {
-		venue, err := s.updateDerivedVenueColumns(ctx, venueID, debtChangeCents)
-		if err != nil {
-			return nil, err
-		}
-		venues[venueID] = venue
+		updatedVenuesByID[venueID] = &domain.Venue{}
+		b.updateDerivedVenueColumns(venueID, debtChangeCents, updatedVenuesByID[venueID])
 	}
-	return venues, nil
 }
 
 // HasDebtAdjustment reports whether the adjustment with this id is already posted.
@@ -36,17 +29,14 @@ func (s *Store) HasDebtAdjustment(ctx context.Context, id uuid.UUID) (bool, erro
 	return hasRow(s.db.WithContext(ctx).Table("ledger_entries").Where("adjustment_id = ?", id))
 }
 
-// ListLedgerEntriesSince returns the venues' entries with effective_at >= since.
-func (s *Store) ListLedgerEntriesSince(ctx context.Context, venueIDs []string, since time.Time) ([]domain.LedgerEntry, error) {
-	var entries []domain.LedgerEntry
+// ListLedgerEntriesSince finds the venues' entries with effective_at >= since.
+func (b *Batch) ListLedgerEntriesSince(venueIDs []string, since time.Time, entries *[]domain.LedgerEntry) {
 	// The subquery hides the value of since from the planner, which would otherwise plan every call again.
-	err := s.db.WithContext(ctx).Where("venue_id IN ? AND effective_at >= (SELECT ?::timestamptz)", venueIDs, since).Find(&entries).Error
-	return entries, err
+	b.queueQuery(b.builder.Where("venue_id IN ? AND effective_at >= (SELECT ?::timestamptz)", venueIDs, since).Find(entries))
 }
 
-func (s *Store) updateDerivedVenueColumns(ctx context.Context, venueID string, debtChangeCents int64) (domain.Venue, error) {
-	var venue domain.Venue
-	err := s.db.WithContext(ctx).Raw(`
+func (b *Batch) updateDerivedVenueColumns(venueID string, debtChangeCents int64, updated *domain.Venue) {
+	b.queueQuery(b.builder.Raw(`
 		UPDATE venues SET
 			residual_debt_cents = residual_debt_cents + ?,
 			(last_visit_id, last_visit_at) = (
@@ -63,6 +53,5 @@ func (s *Store) updateDerivedVenueColumns(ctx context.Context, venueID string, d
 					WHERE venue_id = venues.id AND state <> 'voided' AND kind = 'collection'
 					ORDER BY effective_at DESC, arrival_number DESC LIMIT 10) recent)
 		WHERE id = ?
-		RETURNING *`, debtChangeCents, venueID).Scan(&venue).Error
-	return venue, err
+		RETURNING *`, debtChangeCents, venueID).Find(updated))
 }

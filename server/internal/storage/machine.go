@@ -2,13 +2,10 @@ package storage
 
 import (
 	"context"
-	"encoding/json"
-	"fmt"
 	"iter"
-	"maps"
-	"slices"
 	"time"
 
+	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"tallyroute/server/internal/domain"
@@ -35,15 +32,11 @@ func (s *Store) LockMachine(ctx context.Context, id string) (domain.Machine, err
 	return takeRow[domain.Machine](s.db.WithContext(ctx).Clauses(rowLock).Where("id = ?", id), "machine", id)
 }
 
-// LockMachines locks the machines among ids that exist, and returns them by id.
-func (s *Store) LockMachines(ctx context.Context, ids []string) (map[string]domain.Machine, error) {
-	var rows []domain.Machine
-	err := s.db.WithContext(ctx).Clauses(rowLock).Where("id IN ?", ids).Order("id").Find(&rows).Error
-	machines := make(map[string]domain.Machine, len(rows))
-	for _, machine := range rows {
-		machines[machine.ID] = machine
-	}
-	return machines, err
+// LockMachines locks the machines among ids that exist.
+func (b *Batch) LockMachines(ids []string, historyEnds *[]domain.MeterHistoryEnd) {
+	b.queueQuery(b.builder.Raw(`
+		SELECT id AS machine_id, last_in, last_out, last_read_at FROM machines
+		WHERE id IN ? ORDER BY id FOR NO KEY UPDATE`, ids).Find(historyEnds))
 }
 
 // InsertMachineIfAbsent reports whether it inserted machine.
@@ -57,21 +50,11 @@ func (s *Store) UpdateMachineFields(ctx context.Context, machine domain.Machine)
 	return s.db.WithContext(ctx).Select(machineFieldColumns).Updates(&machine).Error
 }
 
-// UpdateDerivedMachineColumns writes, in one statement, what meters, breakdowns and movements
-// determine. The transaction must have read machines under their row locks.
-func (s *Store) UpdateDerivedMachineColumns(ctx context.Context, machines map[string]domain.Machine) error {
-	encoded, err := json.Marshal(machines)
-	if err != nil {
-		return fmt.Errorf("encode machines: %w", err)
-	}
-	return s.db.WithContext(ctx).Exec(`
-		UPDATE machines
-		SET (venue_id, status, last_in, last_out, last_read_at, open_breakdowns, pending_movements,
-		     median_daily_in_cents, median_payout_pct) = (
-			SELECT * FROM jsonb_to_record(?::jsonb -> machines.id) AS (
-				"venueId" text, status text, "lastIn" bigint, "lastOut" bigint, "lastReadAt" timestamptz,
-				"openBreakdowns" jsonb, "pendingMovements" jsonb, "medianDailyInCents" bigint, "medianPayoutPct" double precision))
-		WHERE id IN ?`, string(encoded), slices.Collect(maps.Keys(machines))).Error
+// UpdateMachineState writes what breakdowns and movements determine, and sets machine.UpdatedAt.
+// The transaction must have read machine under its row lock.
+func (s *Store) UpdateMachineState(ctx context.Context, machine *domain.Machine) error {
+	return s.db.WithContext(ctx).Clauses(clause.Returning{Columns: []clause.Column{{Name: "updated_at"}}}).
+		Select("venue_id", "status", "open_breakdowns", "pending_movements").Updates(machine).Error
 }
 
 // StreamMachinesUpdatedSince yields the machines with updated_at >= since.
@@ -81,7 +64,16 @@ func (s *Store) StreamMachinesUpdatedSince(ctx context.Context, since time.Time)
 
 // ListVenueMachines returns a venue's machines together with those in additionalIDs.
 func (s *Store) ListVenueMachines(ctx context.Context, venueID string, additionalIDs []string) ([]domain.Machine, error) {
-	machines := []domain.Machine{}
-	err := s.db.WithContext(ctx).Where("venue_id = ? OR id IN ?", venueID, additionalIDs).Order("id").Find(&machines).Error
+	var machines []domain.Machine
+	err := findVenueMachines(s.db.WithContext(ctx), venueID, additionalIDs, &machines).Error
 	return machines, err
+}
+
+// ListVenueMachines finds a venue's machines together with those in additionalIDs.
+func (b *Batch) ListVenueMachines(venueID string, additionalIDs []string, machines *[]domain.Machine) {
+	b.queueQuery(findVenueMachines(b.builder, venueID, additionalIDs, machines))
+}
+
+func findVenueMachines(db *gorm.DB, venueID string, additionalIDs []string, machines *[]domain.Machine) *gorm.DB {
+	return db.Where("venue_id = ? OR id IN ?", venueID, additionalIDs).Order("id").Find(machines)
 }

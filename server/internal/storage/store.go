@@ -14,6 +14,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/stdlib"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -30,8 +31,9 @@ var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // Store runs queries on a connection pool, or within one transaction.
 type Store struct {
-	db   *gorm.DB
-	pool *sql.DB
+	db         *gorm.DB
+	pool       *sql.DB
+	connection *sql.Conn // nil outside a transaction
 }
 
 // Open connects to the PostgreSQL database at databaseURL.
@@ -41,7 +43,6 @@ func Open(databaseURL string, maxConnections int) (*Store, error) {
 		Logger:                 logger.Discard, // GORM's log would contain query parameters.
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
-		CreateBatchSize:        insertBatchSize,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
@@ -56,9 +57,9 @@ func Open(databaseURL string, maxConnections int) (*Store, error) {
 	return &Store{db: db, pool: pool}, nil
 }
 
-// configureSession is for the reports. JIT compilation takes longer than it saves on them, and
-// with the default work_mem their groups spill to disk.
 func configureSession(ctx context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap()) // Without it, the driver converts each uuid to text and back.
+	// For the reports: JIT compilation takes longer than it saves, and with the default work_mem their groups spill to disk.
 	_, err := connection.Exec(ctx, "SET jit = off; SET work_mem = '16MB'")
 	return err
 }
@@ -95,9 +96,11 @@ func (s *Store) GetSyncCursor(ctx context.Context) (time.Time, error) {
 }
 
 func (s *Store) runTransaction(ctx context.Context, options *sql.TxOptions, callback func(tx *Store) error) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return callback(&Store{db: tx, pool: s.pool})
-	}, options)
+	return s.db.WithContext(ctx).Connection(func(db *gorm.DB) error {
+		return db.Transaction(func(tx *gorm.DB) error {
+			return callback(&Store{db: tx, pool: s.pool, connection: db.Statement.ConnPool.(*sql.Conn)})
+		}, options)
+	})
 }
 
 // takeRow returns the one row that query matches, or a CodeNotFound error that names entity and key.
@@ -105,7 +108,7 @@ func takeRow[T any](query *gorm.DB, entity string, key any) (T, error) {
 	var row T
 	err := query.Take(&row).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, domain.Errorf(domain.CodeNotFound, "%s %q does not exist", entity, key)
+		return row, domain.NewNotFoundError(entity, key)
 	}
 	return row, err
 }
@@ -139,7 +142,7 @@ func insertRows[T any](db *gorm.DB, table string, rows []T) error {
 	if len(rows) == 0 {
 		return nil
 	}
-	return db.Table(table).Create(&rows).Error
+	return db.Table(table).CreateInBatches(&rows, insertBatchSize).Error
 }
 
 // hasRow reports whether query matches a row.

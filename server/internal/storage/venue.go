@@ -5,7 +5,6 @@ import (
 	"iter"
 	"time"
 
-	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"tallyroute/server/internal/domain"
@@ -27,14 +26,19 @@ func (s *Store) LockVenue(ctx context.Context, id string) (domain.Venue, error) 
 	return takeRow[domain.Venue](s.db.WithContext(ctx).Clauses(rowLock).Where("id = ?", id), "venue", id)
 }
 
-// LockVenues locks the venues among ids that exist, and returns their ids.
-func (s *Store) LockVenues(ctx context.Context, ids []string) ([]string, error) {
-	return listVenueIDs(s.db.WithContext(ctx).Clauses(rowLock), ids)
+// LockVenues locks the venues among ids that exist.
+func (b *Batch) LockVenues(ids []string, existingIDs *[]string) {
+	b.queueQuery(b.builder.Raw("SELECT id FROM venues WHERE id IN ? ORDER BY id FOR NO KEY UPDATE", ids).Find(existingIDs))
 }
 
 // ListExistingVenueIDs returns those of ids that exist.
 func (s *Store) ListExistingVenueIDs(ctx context.Context, ids []string) ([]string, error) {
-	return listVenueIDs(s.db.WithContext(ctx), ids)
+	if len(ids) == 0 {
+		return nil, nil
+	}
+	var existingIDs []string
+	err := s.db.WithContext(ctx).Table("venues").Where("id IN ?", ids).Pluck("id", &existingIDs).Error
+	return existingIDs, err
 }
 
 // InsertVenueIfAbsent reports whether it inserted venue.
@@ -51,13 +55,4 @@ func (s *Store) UpdateVenueInput(ctx context.Context, venue domain.Venue) error 
 // StreamVenuesUpdatedSince yields the venues with updated_at >= since.
 func (s *Store) StreamVenuesUpdatedSince(ctx context.Context, since time.Time) iter.Seq2[domain.Venue, error] {
 	return streamRows[domain.Venue](s.db.WithContext(ctx).Table("venues").Where("updated_at >= ?", since))
-}
-
-func listVenueIDs(db *gorm.DB, ids []string) ([]string, error) {
-	if len(ids) == 0 {
-		return nil, nil
-	}
-	var existingIDs []string
-	err := db.Table("venues").Where("id IN ?", ids).Order("id").Pluck("id", &existingIDs).Error
-	return existingIDs, err
 }

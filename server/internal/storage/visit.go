@@ -1,67 +1,103 @@
 package storage
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"tallyroute/server/internal/domain"
 )
 
-// LockVisitID serializes the transactions that write one visit, its photos or its movements.
-// The lock is advisory, because the visit's row may not exist yet.
-func (s *Store) LockVisitID(ctx context.Context, id uuid.UUID) error {
-	return s.db.WithContext(ctx).Exec("SELECT pg_advisory_xact_lock(uuid_hash_extended(?, 0))", id.String()).Error
+// visitRow is a visit's row with the content of its current revision.
+type visitRow struct {
+	domain.StoredVisit
+	Content domain.Visit `gorm:"serializer:json"`
+}
+
+// LockVisit is FindVisit with a lock that serializes the transactions that write one visit, its photos or
+// its movements. The lock is advisory, because the visit's row may not exist yet.
+func (s *Store) LockVisit(ctx context.Context, id uuid.UUID) (*domain.StoredVisit, error) {
+	var row visitRow
+	err := s.RunBatch(ctx, func(b *Batch) {
+		b.queueWrite(b.builder.Exec("SELECT pg_advisory_xact_lock(uuid_hash_extended(?, 0))", id))
+		b.queueQuery(findVisitRow(b.builder, id, &row))
+	})
+	return row.buildVisit(), err
 }
 
 // FindVisit returns nil for an unknown id.
 func (s *Store) FindVisit(ctx context.Context, id uuid.UUID) (*domain.StoredVisit, error) {
-	visit, err := s.GetVisit(ctx, id)
-	if domain.GetErrorCode(err) == domain.CodeNotFound {
-		return nil, nil
-	}
-	return &visit, err
+	var row visitRow
+	err := findVisitRow(s.db.WithContext(ctx), id, &row).Error
+	return row.buildVisit(), err
 }
 
 // GetVisit returns CodeNotFound for an unknown id.
 func (s *Store) GetVisit(ctx context.Context, id uuid.UUID) (domain.StoredVisit, error) {
-	type visitRow struct {
-		domain.StoredVisit
-		Content domain.Visit `gorm:"serializer:json"`
+	visit, err := s.FindVisit(ctx, id)
+	if visit == nil {
+		return domain.StoredVisit{}, cmp.Or(err, domain.NewNotFoundError("visit", id))
 	}
-	row, err := takeRow[visitRow](s.db.WithContext(ctx).
-		Table("visits v").Select("v.*, r.content").
-		Joins("JOIN visit_revisions r ON r.visit_id = v.id AND r.revision = v.revision").
-		Where("v.id = ?", id), "visit", id)
-	row.Visit = row.Content
-	return row.StoredVisit, err
+	return *visit, err
 }
 
-// InsertVisit stores a new visit without its records, and sets its ArrivalNumber.
-func (s *Store) InsertVisit(ctx context.Context, visit *domain.StoredVisit) error {
-	return s.db.WithContext(ctx).Table("visits").Create(visit).Error
+func findVisitRow(db *gorm.DB, id uuid.UUID, row *visitRow) *gorm.DB {
+	return db.Raw(`
+		SELECT v.*, r.content FROM visits v JOIN visit_revisions r ON r.visit_id = v.id AND r.revision = v.revision
+		WHERE v.id = ?`, id).Find(row)
+}
+
+// buildVisit returns nil when no row was found.
+func (row *visitRow) buildVisit() *domain.StoredVisit {
+	if row.State == "" {
+		return nil
+	}
+	row.Visit = row.Content
+	return &row.StoredVisit
+}
+
+// GetNextArrivalNumber draws from the sequence that orders equal times in a history.
+func (b *Batch) GetNextArrivalNumber(arrivalNumber *int64) {
+	b.queueQuery(b.builder.Raw("SELECT nextval('arrival_numbers')").Find(arrivalNumber))
+}
+
+// InsertVisit stores a new visit with its counted records.
+func (b *Batch) InsertVisit(visit domain.StoredVisit) {
+	b.queueWrite(b.builder.Table("visits").Create(&visit))
+	b.insertVisitRecords(visit)
+}
+
+// ReplaceVisit overwrites a stored visit and its counted records.
+func (b *Batch) ReplaceVisit(visit domain.StoredVisit) {
+	b.queueWrite(updateVisitRow(b.builder, visit))
+	b.deleteVisitRecords(visit.ID)
+	b.insertVisitRecords(visit)
 }
 
 // UpdateVisit writes every column of visit, and none of its records.
 func (s *Store) UpdateVisit(ctx context.Context, visit domain.StoredVisit) error {
-	return s.db.WithContext(ctx).Table("visits").Where("id = ?", visit.ID).Select("*").Updates(&visit).Error
+	return updateVisitRow(s.db.WithContext(ctx), visit).Error
+}
+
+func updateVisitRow(db *gorm.DB, visit domain.StoredVisit) *gorm.DB {
+	return db.Table("visits").Where("id = ?", visit.ID).Select("*").Updates(&visit)
 }
 
 // InsertVisitRevision keeps a revision permanently.
-func (s *Store) InsertVisitRevision(ctx context.Context, revision domain.VisitRevision) error {
-	return s.db.WithContext(ctx).Create(&revision).Error
+func (b *Batch) InsertVisitRevision(revision domain.VisitRevision) {
+	b.queueWrite(b.builder.Create(&revision))
 }
 
-// FindSameReceiptVisitID returns the first visit that arrived before visit with its receipt number, or nil.
-func (s *Store) FindSameReceiptVisitID(ctx context.Context, visit domain.StoredVisit) (*uuid.UUID, error) {
-	var row struct{ ID *uuid.UUID }
-	err := s.db.WithContext(ctx).
-		Raw("SELECT id FROM visits WHERE receipt_number = ? AND arrival_number < ? ORDER BY arrival_number LIMIT 1",
-			visit.ReceiptNumber, visit.ArrivalNumber).
-		Scan(&row).Error
-	return row.ID, err
+// FindSameReceiptVisitID finds the first visit that arrived before visit with its receipt number.
+// ids is left empty when there is none.
+func (b *Batch) FindSameReceiptVisitID(visit domain.StoredVisit, ids *[]uuid.UUID) {
+	b.queueQuery(b.builder.Raw(
+		"SELECT id FROM visits WHERE receipt_number = ? AND arrival_number < ? ORDER BY arrival_number LIMIT 1",
+		visit.ReceiptNumber, visit.ArrivalNumber).Find(ids))
 }
 
 // ListDebtDependentVisits returns, without their records, the visits whose old debt must be compared

@@ -1,11 +1,7 @@
 package storage
 
 import (
-	"context"
-	"database/sql"
-
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"tallyroute/server/internal/domain"
 )
@@ -25,13 +21,11 @@ type breakdownColumns struct {
 	domain.HistoryPosition
 }
 
-// InsertVisitRecords stores the visit's counted readings, cash operations, payments and breakdowns.
-func (s *Store) InsertVisitRecords(ctx context.Context, visit domain.StoredVisit) error {
+// insertVisitRecords stores the visit's counted readings, cash operations, payments and breakdowns.
+func (b *Batch) insertVisitRecords(visit domain.StoredVisit) {
 	counted := visit.GetCountedRecords()
 	groups, err := domain.CalculateTermsGroups(counted.Terms, counted.Readings)
-	if err != nil {
-		return err
-	}
+	b.addError(err)
 	var readings []readingColumns
 	for _, group := range groups {
 		for _, reading := range group.Readings {
@@ -43,32 +37,27 @@ func (s *Store) InsertVisitRecords(ctx context.Context, visit domain.StoredVisit
 		breakdowns = append(breakdowns, breakdownColumns{breakdown, visit.HistoryPosition})
 	}
 
-	db := s.db.WithContext(ctx)
-	if err := insertRecords(db, "readings", visit.ID, readings); err != nil {
-		return err
-	}
-	if err := insertRecords(db, "cash_ops", visit.ID, counted.CashOps); err != nil {
-		return err
-	}
-	if err := insertRecords(db, "payments", visit.ID, counted.Payments); err != nil {
-		return err
-	}
-	return insertRecords(db, "breakdowns", visit.ID, breakdowns)
+	insertRecords(b, "readings", visit.ID, readings)
+	insertRecords(b, "cash_ops", visit.ID, counted.CashOps)
+	insertRecords(b, "payments", visit.ID, counted.Payments)
+	insertRecords(b, "breakdowns", visit.ID, breakdowns)
 }
 
-// DeleteVisitRecords removes what InsertVisitRecords stored.
-func (s *Store) DeleteVisitRecords(ctx context.Context, visitID uuid.UUID) error {
-	return s.db.WithContext(ctx).Exec(`
-		WITH deleted_readings AS (DELETE FROM readings WHERE visit_id = @VisitID),
-		     deleted_cash_ops AS (DELETE FROM cash_ops WHERE visit_id = @VisitID),
-		     deleted_payments AS (DELETE FROM payments WHERE visit_id = @VisitID)
-		DELETE FROM breakdowns WHERE visit_id = @VisitID`, sql.Named("VisitID", visitID)).Error
+// deleteVisitRecords removes what insertVisitRecords stored.
+func (b *Batch) deleteVisitRecords(visitID uuid.UUID) {
+	for _, table := range []string{"readings", "cash_ops", "payments", "breakdowns"} {
+		b.queueWrite(b.builder.Table(table).Where("visit_id = ?", visitID).Delete(nil))
+	}
 }
 
-func insertRecords[T any](db *gorm.DB, table string, visitID uuid.UUID, records []T) error {
+// insertRecords needs one statement, because the contract allows no more than insertBatchSize records.
+func insertRecords[T any](b *Batch, table string, visitID uuid.UUID, records []T) {
+	if len(records) == 0 {
+		return
+	}
 	rows := make([]recordRow[T], len(records))
 	for index, record := range records {
 		rows[index] = recordRow[T]{visitID, record}
 	}
-	return insertRows(db, table, rows)
+	b.queueWrite(b.builder.Table(table).Create(&rows))
 }

@@ -1,6 +1,7 @@
 package service
 
 import (
+	"cmp"
 	"context"
 	"maps"
 	"slices"
@@ -12,25 +13,54 @@ import (
 )
 
 // updateFlags recomputes the visit's flags, and those of later visits that depend on its meters or debt.
-func (c *visitChange) updateFlags(ctx context.Context, windows map[string]domain.MeterWindow, movements []domain.StoredMovement) error {
-	recentEntries, err := c.tx.ListLedgerEntriesSince(ctx, listKeys(c.venues), c.current.EffectiveAt)
+func (c *visitChange) updateFlags(ctx context.Context, movements []domain.StoredMovement) error {
+	machines := indexByKey(c.machines, func(machine domain.Machine) string { return machine.ID })
+	windows, err := c.loadMeterWindows(ctx, machines)
 	if err != nil {
 		return err
 	}
-	records := domain.OfficeRecords{Venue: c.venues[c.current.VenueID], Machines: c.machines, MeterWindows: windows, Movements: movements}
-	records.ExpectedOldDebtCents = domain.CalculateDebtBefore(c.current.HistoryPosition, records.Venue, recentEntries)
-	if records.SameReceiptVisitID, err = c.tx.FindSameReceiptVisitID(ctx, c.current); err != nil {
-		return err
+	venue := *c.venues[c.current.VenueID]
+	records := domain.OfficeRecords{
+		Venue: venue, Machines: machines, MeterWindows: windows, Movements: movements,
+		ExpectedOldDebtCents: domain.CalculateDebtBefore(c.current.HistoryPosition, venue, c.recentEntries),
+	}
+	if len(c.sameReceiptVisitIDs) > 0 {
+		records.SameReceiptVisitID = &c.sameReceiptVisitIDs[0]
 	}
 	if err := c.updateOwnFlags(ctx, records); err != nil {
 		return err
 	}
 	for _, venue := range c.venues {
-		if err := c.updateLaterDebtFlags(ctx, venue, recentEntries); err != nil {
+		if err := c.updateLaterDebtFlags(ctx, *venue); err != nil {
 			return err
 		}
 	}
 	return c.updateNextReadingFlags(ctx, windows)
+}
+
+// loadMeterWindows returns the history around the visit for each machine that either revision read.
+func (c *visitChange) loadMeterWindows(ctx context.Context, machines map[string]domain.Machine) (map[string]domain.MeterWindow, error) {
+	windows := map[string]domain.MeterWindow{}
+	for _, reading := range c.getPreviousRecords().Readings {
+		windows[reading.MachineID] = domain.MeterWindow{}
+	}
+	continuesHistories := c.previous == nil
+	for _, reading := range c.current.GetCountedRecords().Readings {
+		entry := domain.MeterEntry{Reading: reading, VisitID: &c.current.ID, EffectiveAt: &c.current.EffectiveAt}
+		windows[reading.MachineID] = domain.MeterWindow{Current: &entry}
+		continuesHistories = continuesHistories && c.historyEnds[reading.MachineID].IsContinuedBy(entry)
+	}
+	if continuesHistories {
+		return windows, nil // The usual case: no entry follows, and those before leave no gap to flag.
+	}
+
+	previousEntries, nextEntries, err := c.tx.ListAdjacentMeterEntries(ctx, listKeys(windows), c.current.HistoryPosition)
+	for machineID, window := range windows {
+		window.Previous = cmp.Or(previousEntries[machineID], machines[machineID].GetOpeningEntry())
+		window.Next = nextEntries[machineID]
+		windows[machineID] = window
+	}
+	return windows, err
 }
 
 func (c *visitChange) updateOwnFlags(ctx context.Context, records domain.OfficeRecords) error {
@@ -48,7 +78,7 @@ func (c *visitChange) updateOwnFlags(ctx context.Context, records domain.OfficeR
 	return replaceFlags(ctx, c.tx, stored, detected)
 }
 
-func (c *visitChange) updateLaterDebtFlags(ctx context.Context, venue domain.Venue, recentEntries []domain.LedgerEntry) error {
+func (c *visitChange) updateLaterDebtFlags(ctx context.Context, venue domain.Venue) error {
 	if venue.LastVisitID == nil || *venue.LastVisitID == c.current.ID {
 		return nil
 	}
@@ -60,7 +90,7 @@ func (c *visitChange) updateLaterDebtFlags(ctx context.Context, venue domain.Ven
 	var detected []domain.Flag
 	for _, visit := range visits {
 		visitIDs = append(visitIDs, visit.ID)
-		expectedOldDebtCents := domain.CalculateDebtBefore(visit.HistoryPosition, venue, recentEntries)
+		expectedOldDebtCents := domain.CalculateDebtBefore(visit.HistoryPosition, venue, c.recentEntries)
 		detected = append(detected, domain.DetectOutdatedDebtFlags(visit.Visit, expectedOldDebtCents)...)
 	}
 	stored, err := c.tx.ListFlags(ctx, visitIDs, domain.FlagOutdatedDebt)
