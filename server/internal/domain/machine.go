@@ -1,7 +1,6 @@
 package domain
 
 import (
-	"fmt"
 	"math"
 	"strconv"
 	"time"
@@ -88,16 +87,6 @@ type PendingMovement struct {
 	DestinationVenueID *string        `json:"destinationVenueId"`
 }
 
-// MeterCorrection is a pair of meter values that the office appends to a machine's history.
-type MeterCorrection struct {
-	ID      uuid.UUID `json:"id"`
-	LastIn  int64     `json:"lastIn"`
-	LastOut int64     `json:"lastOut"`
-	Reason  string    `json:"reason"`
-	// ExpectedMeterVersion, unless nil, is the Machine.GetMeterVersion that the correction replaces.
-	ExpectedMeterVersion *string `json:"-" gorm:"-"`
-}
-
 // GetDefaultMachineFields returns the starting values for a new machine.
 // A change machine's difference goes to the operator, so it has no tax and no venue share.
 func GetDefaultMachineFields(kind MachineKind) MachineFields {
@@ -146,29 +135,6 @@ func (machine Machine) ValidateMeterDigits(meterDigits int) error {
 			"=%d cannot hold the last reading %d", meterDigits, highestValue)
 	}
 	return v.Err()
-}
-
-// Validate reports every field that is invalid for a machine with meterDigits digits.
-func (correction MeterCorrection) Validate(meterDigits int) error {
-	var v Validator
-	v.checkMeterValue("lastIn", &correction.LastIn, meterDigits)
-	v.checkMeterValue("lastOut", &correction.LastOut, meterDigits)
-	v.CheckRequiredText("reason", correction.Reason, MaxNoteLength)
-	return v.Err()
-}
-
-// GetMeterVersion returns text that changes whenever the machine's last reading does.
-func (machine Machine) GetMeterVersion() string {
-	return fmt.Sprint(getValueOrDefault(machine.LastIn, -1), getValueOrDefault(machine.LastOut, -1),
-		getValueOrDefault(machine.LastReadAt, time.Time{}).UnixMicro())
-}
-
-// CheckMeterVersion returns CodeStateConflict when machine has another last reading than the expected one.
-func (correction MeterCorrection) CheckMeterVersion(machine Machine) error {
-	if expected := correction.ExpectedMeterVersion; expected != nil && *expected != machine.GetMeterVersion() {
-		return Errorf(CodeStateConflict, "machine %q has meterVersion=%q, expected %q", machine.ID, machine.GetMeterVersion(), *expected)
-	}
-	return nil
 }
 
 // getMeterModulus returns the value at which a meter of meterDigits digits returns to 0.

@@ -70,7 +70,7 @@ func CalculateTotals(visit Visit) (Totals, error) {
 		totals.AmountDueCents += totals.TaxCents
 	}
 	for _, payment := range visit.Payments {
-		totals.PaidCents += payment.SignedAmountCents()
+		totals.PaidCents += payment.GetSignedAmountCents()
 	}
 	totals.DebtAdjustmentCents = visit.NewResidualDebtCents - (totals.AmountDueCents - totals.PaidCents)
 	return totals, nil
@@ -114,8 +114,8 @@ func (group *TermsGroup) addReading(reading Reading, amounts ReadingAmounts, bas
 	group.TaxCents, group.VenueShareCents = taxCents, venueShareCents
 }
 
-// SignedAmountCents is negative for a payment to the venue.
-func (payment Payment) SignedAmountCents() int64 {
+// GetSignedAmountCents is negative for a payment to the venue.
+func (payment Payment) GetSignedAmountCents() int64 {
 	if payment.Direction == DirectionToVenue {
 		return -payment.AmountCents
 	}

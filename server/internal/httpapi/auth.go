@@ -14,8 +14,3 @@ func (h *handler) LogIn(ctx context.Context, request LogInRequestObject) (LogInR
 func (h *handler) LogOut(ctx context.Context, _ LogOutRequestObject) (LogOutResponseObject, error) {
 	return LogOut204Response{}, h.service.LogOut(ctx, getToken(ctx))
 }
-
-func (h *handler) CreateUser(ctx context.Context, request CreateUserRequestObject) (CreateUserResponseObject, error) {
-	user, err := h.service.CreateUser(ctx, getActor(ctx), *request.Body)
-	return CreateUser201JSONResponse(user), err
-}

@@ -72,8 +72,3 @@ func encodeArrayItems[T any](writer *bufio.Writer, items iter.Seq2[T, error]) er
 	}
 	return nil
 }
-
-func (h *handler) PutCompany(ctx context.Context, request PutCompanyRequestObject) (PutCompanyResponseObject, error) {
-	company, err := h.service.PutCompany(ctx, getActor(ctx), *request.Body)
-	return PutCompany200JSONResponse(company), err
-}

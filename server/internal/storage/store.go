@@ -7,9 +7,7 @@ package storage
 import (
 	"context"
 	"database/sql"
-	"errors"
 	"fmt"
-	"iter"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -17,17 +15,8 @@ import (
 	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
-
-	"tallyroute/server/internal/domain"
 )
-
-// insertBatchSize keeps a multi-row INSERT below PostgreSQL's limit of 65,535 parameters.
-const insertBatchSize = 1000
-
-// rowLock excludes other writers of a row, but not the foreign key checks that refer to it.
-var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 // Store runs queries on a connection pool, or within one transaction.
 type Store struct {
@@ -85,79 +74,10 @@ func (s *Store) ReadSnapshot(ctx context.Context, callback func(tx *Store) error
 	return s.runTransaction(ctx, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true}, callback)
 }
 
-// GetSyncCursor returns a time that no uncommitted row's updated_at precedes.
-// Call it outside any transaction, before reading the rows.
-func (s *Store) GetSyncCursor(ctx context.Context) (time.Time, error) {
-	var cursor time.Time
-	err := s.db.WithContext(ctx).
-		Raw("SELECT min(xact_start) FROM pg_stat_activity WHERE datname = current_database()").
-		Scan(&cursor).Error
-	return cursor.UTC(), err
-}
-
 func (s *Store) runTransaction(ctx context.Context, options *sql.TxOptions, callback func(tx *Store) error) error {
 	return s.db.WithContext(ctx).Connection(func(db *gorm.DB) error {
 		return db.Transaction(func(tx *gorm.DB) error {
 			return callback(&Store{db: tx, pool: s.pool, connection: db.Statement.ConnPool.(*sql.Conn)})
 		}, options)
 	})
-}
-
-// takeRow returns the one row that query matches, or a CodeNotFound error that names entity and key.
-func takeRow[T any](query *gorm.DB, entity string, key any) (T, error) {
-	var row T
-	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, domain.NewNotFoundError(entity, key)
-	}
-	return row, err
-}
-
-// streamRows runs query when the iteration starts, and yields each row as it arrives. An error ends the
-// sequence. Until it ends, the query's connection cannot run another statement.
-func streamRows[T any](query *gorm.DB) iter.Seq2[T, error] {
-	return func(yield func(T, error) bool) {
-		var zero T
-		rows, err := query.Rows()
-		if err != nil {
-			yield(zero, err)
-			return
-		}
-		defer func() { _ = rows.Close() }() // Err reports a failure of a complete iteration.
-		scanner := query.Session(&gorm.Session{NewDB: true})
-		for rows.Next() {
-			var row T
-			if err := scanner.ScanRows(rows, &row); !yield(row, err) || err != nil {
-				return
-			}
-		}
-		if err := rows.Err(); err != nil {
-			yield(zero, err)
-		}
-	}
-}
-
-// insertRows inserts rows into table in batches of insertBatchSize. No rows means no statement.
-func insertRows[T any](db *gorm.DB, table string, rows []T) error {
-	if len(rows) == 0 {
-		return nil
-	}
-	return db.Table(table).CreateInBatches(&rows, insertBatchSize).Error
-}
-
-// hasRow reports whether query matches a row.
-func hasRow(query *gorm.DB) (bool, error) {
-	var rowCount int64
-	err := query.Count(&rowCount).Error
-	return rowCount > 0, err
-}
-
-// groupRows splits each row into a key and a value, and keeps the order of each key's values.
-func groupRows[R any, K comparable, V any](rows []R, splitRow func(R) (K, V)) map[K][]V {
-	groups := map[K][]V{}
-	for _, row := range rows {
-		key, value := splitRow(row)
-		groups[key] = append(groups[key], value)
-	}
-	return groups
 }
