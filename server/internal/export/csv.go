@@ -13,6 +13,7 @@ import (
 const (
 	byteOrderMark = "\uFEFF" // Without it, Excel reads the file in the system's code page.
 
+	separators           = ",;\r\n"
 	maxFormulaTextLength = 255 // Excel's limit for a string literal
 	monthNamePattern     = `(?:jan|gen|feb|mar|apr|ma[yg]|ju[nl]|giu|lug|aug|ago|se[pt]|o[ct]t|nov|d[ei]c)[a-z]*`
 )
@@ -20,7 +21,7 @@ const (
 var (
 	formulaPattern = regexp.MustCompile(`^(?:[\t\r\n]|\s*[=+\-@])`)
 	// innerFormulaPattern matches where a formula would start if Excel split the file on the other separator.
-	innerFormulaPattern = regexp.MustCompile(`([,;\r\n])("*[=+\-@])`)
+	innerFormulaPattern = regexp.MustCompile(`([` + separators + `])("*[=+\-@])`)
 	// convertiblePattern matches what Excel could read as a number, a date, a time or a boolean, such as 007, 1E5 or MAR-01.
 	convertiblePattern = regexp.MustCompile(
 		`(?i)^(?:(?:` + monthNamePattern + `)?[^\pL"]*\d(?:[^\pL"]|e|[ap]m?|` + monthNamePattern + `)*|true|false|vero|falso)$`)
@@ -54,7 +55,7 @@ func (w *CSVWriter) WriteRow(cells []any) error {
 		case string:
 			record[index] = protectText(value)
 		case Cents:
-			record[index] = strings.Replace(value.convertToDecimal().StringFixed(2), ".", w.decimalSeparator, 1)
+			record[index] = value.formatDecimal(w.decimalSeparator)
 		case time.Time:
 			record[index] = value.Format(time.DateTime)
 		default:
@@ -73,8 +74,12 @@ func (w *CSVWriter) Flush() error {
 // protectText works around the lack of types in CSV, where quotes do not stop Excel from converting a field.
 // The ="…" form displays exactly, and is used only for text that has no quote.
 func protectText(text string) string {
-	text = innerFormulaPattern.ReplaceAllString(text, "$1'$2")
+	if strings.ContainsAny(text, separators) {
+		text = innerFormulaPattern.ReplaceAllString(text, "$1'$2")
+	}
 	switch {
+	case text == "":
+		return text
 	case formulaPattern.MatchString(text):
 		return "'" + text
 	case !convertiblePattern.MatchString(text):

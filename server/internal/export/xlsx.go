@@ -7,6 +7,7 @@ import (
 	"strconv"
 	"time"
 
+	"github.com/klauspost/compress/zip"
 	"github.com/xuri/excelize/v2"
 )
 
@@ -34,6 +35,7 @@ type Workbook struct {
 // NewWorkbook returns a workbook that needs AddSheet before its first row.
 func NewWorkbook() (*Workbook, error) {
 	w := &Workbook{file: excelize.NewFile()}
+	w.file.SetZipWriter(newZipWriter)
 	var errs [4]error
 	w.headerStyle, errs[0] = w.file.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}})
 	w.textStyle, errs[1] = w.file.NewStyle(&excelize.Style{NumFmt: textFormatID})
@@ -114,10 +116,15 @@ func (w *Workbook) styleCell(cell any) any {
 	case string:
 		return excelize.Cell{StyleID: w.textStyle, Value: value}
 	case Cents:
-		return excelize.Cell{StyleID: w.amountStyle, Value: value.convertToDecimal().InexactFloat64()}
+		return excelize.Cell{StyleID: w.amountStyle, Value: float64(value) / 100}
 	case time.Time:
 		return excelize.Cell{StyleID: w.dateTimeStyle, Value: value.Truncate(time.Second)}
 	default:
 		return value
 	}
+}
+
+// newZipWriter has a faster compressor than the standard library's, which takes a third of an export's time.
+func newZipWriter(output io.Writer) excelize.ZipWriter {
+	return zip.NewWriter(output)
 }

@@ -42,6 +42,10 @@ type PlannedRow struct {
 	before, after any // before is nil for a new record.
 }
 
+func newPlan(table *Table) *Plan {
+	return &Plan{Table: table, Rows: make([]PlannedRow, 0, len(table.rows))}
+}
+
 // IsWritable reports whether the plan has changes and no errors.
 func (plan *Plan) IsWritable() bool {
 	return plan.Errors.Count == 0 && plan.Counts.New+plan.Counts.Changed > 0

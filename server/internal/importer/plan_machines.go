@@ -18,7 +18,8 @@ type StoredMachines struct {
 
 // PlanMachines validates each row of table, and compares it with the stored machine.
 func PlanMachines(table *Table, stored StoredMachines) *Plan {
-	plan := &Plan{Table: table}
+	plan := newPlan(table)
+	plan.NewMachines = slices.Grow(plan.NewMachines, max(len(table.rows)-len(stored.Machines), 0))
 	similarIDs, sortedVenueIDs := newSimilarIDIndex(stored.AllIDs), slices.Sorted(slices.Values(stored.AllVenueIDs))
 	for source := range table.readRecords() {
 		venueID := source.values["venueId"]

@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"slices"
 	"strings"
 
 	"tallyroute/server/internal/domain"
@@ -19,7 +20,8 @@ type StoredVenues struct {
 
 // PlanVenues validates each row of table, and compares it with the stored venue.
 func PlanVenues(table *Table, stored StoredVenues) *Plan {
-	plan := &Plan{Table: table}
+	plan := newPlan(table)
+	plan.NewVenues = slices.Grow(plan.NewVenues, max(len(table.rows)-len(stored.Venues), 0))
 	similarIDs := newSimilarIDIndex(stored.AllIDs)
 	for source := range table.readRecords() {
 		var row PlannedRow

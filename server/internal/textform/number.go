@@ -2,12 +2,16 @@ package textform
 
 import (
 	"regexp"
+	"strconv"
 	"strings"
 
 	"github.com/shopspring/decimal"
 
 	"tallyroute/server/internal/domain"
 )
+
+// maxIntegerDigits keeps a number of cents within an int64.
+const maxIntegerDigits = 15
 
 // ambiguityPolicy decides how to read "1.000", whose separator can group thousands or start decimals.
 type ambiguityPolicy int
@@ -25,7 +29,7 @@ var (
 	// accountingNegativePattern matches "(12.50)" and "12.50-".
 	accountingNegativePattern = regexp.MustCompile(`^(?:\((.*\d)\p{Zs}?\)|(.*\d)-)$`)
 
-	// Each pattern captures the integer part and the decimals. 15 digits of cents fit in an int64.
+	// Each pattern captures the integer part, of at most maxIntegerDigits, and the decimals.
 	numberPatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(\d{0,15})(?:[.,](\d{0,20}))?$`),                             // 1234.50 or 1234,50
 		regexp.MustCompile(`^([1-9]\d{0,2}(?:,\d{3}){1,4})(?:\.(\d{0,20}))?$`),            // 1,234.50
@@ -39,6 +43,10 @@ func parseNumber(text string, policy ambiguityPolicy) (decimal.Decimal, domain.R
 	text = strings.Replace(strings.TrimSpace(text), "−", "-", 1)
 	if text == "" {
 		return decimal.Zero, domain.RuleRequired
+	}
+	// Most cells of an import are plain integers, and the patterns below would take a quarter of its time.
+	if integer, err := strconv.ParseInt(text, 10, 64); err == nil && len(text) <= maxIntegerDigits {
+		return decimal.NewFromInt(integer), ""
 	}
 	text = accountingNegativePattern.ReplaceAllString(text, "-$1$2")
 	sign := ""
