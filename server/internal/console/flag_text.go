@@ -20,13 +20,6 @@ type flagView struct {
 	Differences               []valueDifference // of outdated terms, from the visit's to the office's
 }
 
-// flagPriorities orders flags, those that concern money first.
-var flagPriorities = []domain.FlagCode{
-	domain.FlagMeterOverlap, domain.FlagMeterGap, domain.FlagCashVariance, domain.FlagDebtAdjustment,
-	domain.FlagOutdatedTerms, domain.FlagOutdatedDebt, domain.FlagMeterReset, domain.FlagRollover, domain.FlagWrongVenue,
-	domain.FlagInactiveVenue, domain.FlagDuplicateReceiptNumber, domain.FlagClockSkew, domain.FlagMissingPhoto,
-}
-
 // GetTone returns the CSS class that colours the flag.
 func (view flagView) GetTone() string {
 	switch {
@@ -41,7 +34,7 @@ func (view flagView) GetTone() string {
 
 func sortFlagsByPriority(flags []domain.Flag) []domain.Flag {
 	return slices.SortedStableFunc(slices.Values(flags), func(a, b domain.Flag) int {
-		return cmp.Compare(slices.Index(flagPriorities, a.Code), slices.Index(flagPriorities, b.Code))
+		return cmp.Compare(slices.Index(domain.FlagPriorities, a.Code), slices.Index(domain.FlagPriorities, b.Code))
 	})
 }
 

@@ -36,6 +36,16 @@ func TestMachineFiltersNarrowTheList(t *testing.T) {
 	}
 }
 
+func TestSearchFindsAMachineByItsCurrentCodeOnly(t *testing.T) {
+	t.Parallel()
+	_, office := openConsoleWithMachine(t)
+
+	office.openPage(machinePath).followLink("Edit").submitForm("Save", fieldValues{"code": "AWP-77"})
+
+	require.Contains(t, office.openPage("/console/machines?search=awp-77").getText("tbody"), "AWP-77")
+	require.Empty(t, office.openPage("/console/machines?search=sl-001").getText("tbody"))
+}
+
 // putWarehouseMachine stores a slot with no serial number, whose id is its code.
 func putWarehouseMachine(server *apitest.Server, code string, modifiers ...func(*domain.MachineFields)) {
 	input := apitest.NewMachineInput("")

@@ -25,10 +25,10 @@ type attentionFormatter struct {
 }
 
 func (f attentionFormatter) listItems(attention domain.Attention) []attentionItem {
-	describeFlags := func(domain.VisitSummary) attentionItem { return f.describeMainFlag(attention) }
+	describeVisit := func(visit domain.FlaggedVisit) attentionItem { return f.describeFlaggedVisit(visit, attention.Names) }
 	return slices.Concat(
 		summarizeList(f.locale, attention.FailedSubmissions, failedSubmissionsPath, f.describeFailure),
-		summarizeList(f.locale, attention.FlaggedVisits, buildPath("visits")+"?flagged=true", describeFlags),
+		summarizeList(f.locale, attention.FlaggedVisits, buildPath("visits")+"?flagged=true", describeVisit),
 		summarizeList(f.locale, attention.UnconfirmedDayReports, buildPath("day-reports")+"?state=unconfirmed", f.describeDayReport),
 		summarizeList(f.locale, attention.PendingMovements, buildPath("movements"), f.describeMovement),
 		summarizeList(f.locale, attention.OpenBreakdowns, buildPath("breakdowns"), f.describeBreakdown),
@@ -44,10 +44,10 @@ func summarizeList[Row any](l *locale.Locale, list domain.Page[Row], listPath st
 	}
 	item := describeRow(list.Rows[0])
 	item.Path, item.ListPath = cmp.Or(item.Path, listPath), listPath
-	if list.HasNext {
-		item.MoreText = l.Translate("attention.manyMore", "Number", len(list.Rows))
-	} else if len(list.Rows) > 1 {
-		item.MoreText = l.Translate("attention.more", "Number", len(list.Rows))
+	if list.RowCount > domain.MaxAttentionCount {
+		item.MoreText = l.Translate("attention.manyMore", "Number", domain.MaxAttentionCount)
+	} else if list.RowCount > 1 {
+		item.MoreText = l.Translate("attention.more", "Number", list.RowCount)
 	}
 	return []attentionItem{item}
 }
@@ -60,21 +60,14 @@ func (f attentionFormatter) describeFailure(failure domain.FailedSubmissionRow) 
 	}
 }
 
-// describeMainFlag takes the flag with the highest priority among those of every listed visit.
-func (f attentionFormatter) describeMainFlag(attention domain.Attention) attentionItem {
-	visits := attention.FlaggedVisits.Rows
-	var flags []domain.Flag
-	for _, visit := range visits {
-		flags = append(flags, visit.Flags...)
-	}
-	flag := describeFlag(f.locale, attention.Names, listOpenFlags(flags)[0])
-	visit := visits[slices.IndexFunc(visits, func(visit domain.VisitSummary) bool { return visit.ID == flag.VisitID })]
+func (f attentionFormatter) describeFlaggedVisit(visit domain.FlaggedVisit, names domain.DisplayNames) attentionItem {
+	flag := describeFlag(f.locale, names, visit.Flag)
 	receipts := f.locale.Translate("visits.title", "Number", visit.ReceiptNumber)
 	if flag.RelatedVisitID != nil {
 		receipts = f.locale.Translate("attention.twoReceipts", "First", flag.RelatedReceiptNumber, "Second", visit.ReceiptNumber)
 	}
 	return attentionItem{
-		Icon: "flag", Tone: flag.GetTone(), ActionID: "attention.review", Path: buildPath("visits", visit.ID.String()),
+		Icon: "flag", Tone: flag.GetTone(), ActionID: "attention.review", Path: buildPath("visits", visit.VisitID.String()),
 		Title: visit.VenueName + ": " + flag.Title, Detail: joinTexts(receipts, flag.AmountText),
 	}
 }

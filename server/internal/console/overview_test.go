@@ -2,6 +2,7 @@ package console_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
@@ -118,6 +119,27 @@ func TestAttentionItemLinksToTheOthersOfItsKind(t *testing.T) {
 	server.Collector.NewVisit("V001").Submit()
 
 	require.Equal(t, []string{"Bar Luna", "Bar Sole"}, office.openPage("/console").followLink("See all 2").listTexts("tbody a"))
+}
+
+func TestAttentionItemCountsUpToAHundred(t *testing.T) {
+	t.Parallel()
+	server, office := openConsole(t)
+	putNamedVenues(server, slices.Repeat([]string{"Bar Luna"}, 102)...)
+	server.Collector.NewVisit("V001").Submit()
+
+	require.Equal(t, "See all 100+", office.openPage("/console").getText("#attention a.quiet"))
+}
+
+func TestAttentionItemShowsAnOlderFlagWithHigherPriority(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	server.Collector.NewVisit("V001").SetReading("M001", 1000, 1100, apitest.WithCountedCash(8800)).Submit()
+	server.Collector.NewVisit("V001").SetOldDebt(1).Submit()
+
+	overview := office.openPage("/console")
+
+	require.Equal(t, "Bar Centrale: Cash short in SL-001", overview.getText("#attention h3"))
+	require.Equal(t, "See all 2", overview.getText("#attention a.quiet"))
 }
 
 func TestOverviewSaysWhenNothingNeedsAttention(t *testing.T) {

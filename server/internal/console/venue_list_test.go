@@ -21,6 +21,16 @@ func TestVenueSearchTreatsInputAsText(t *testing.T) {
 	}
 }
 
+func TestSearchFindsAVenueByItsCurrentNameOnly(t *testing.T) {
+	t.Parallel()
+	server, office := openConsole(t)
+	putNamedVenues(server, "Bar Luna", "Bar Sole")
+
+	putNamedVenues(server, "Sala Aurora", "Caffè Luna")
+
+	require.Equal(t, []string{"Caffè Luna"}, office.openPage("/console/venues?search=luna").listTexts("tbody a"))
+}
+
 func TestVenueListContinuesOnSecondPage(t *testing.T) {
 	t.Parallel()
 

@@ -1,14 +1,25 @@
 package domain
 
-// MaxAttentionItems is the number of rows after which each list of Attention stops.
-const MaxAttentionItems = 100
+// MaxAttentionCount is the largest exact RowCount of a list of Attention.
+const MaxAttentionCount = 100
+
+// FlagPriorities orders flags, those that concern money first.
+var FlagPriorities = []FlagCode{
+	FlagMeterOverlap, FlagMeterGap, FlagCashVariance, FlagDebtAdjustment, FlagOutdatedTerms, FlagOutdatedDebt, FlagMeterReset,
+	FlagRollover, FlagWrongVenue, FlagInactiveVenue, FlagDuplicateReceiptNumber, FlagClockSkew, FlagMissingPhoto,
+}
 
 // Overview is the state of the route in one period.
 type Overview struct {
-	Setup      SetupProgress
+	Setup     SetupProgress
+	Attention Attention
+	PeriodFigures
+}
+
+// PeriodFigures is the money of an Overview.
+type PeriodFigures struct {
 	Totals     ReportAmounts
 	WeeklyNets []PeriodNet // oldest first, up to the week in which the period ends
-	Attention  Attention
 }
 
 // SetupProgress says which first steps a new office has taken.
@@ -27,9 +38,17 @@ type PeriodNet struct {
 	NetCents int64
 }
 
-// Attention holds what waits for the office now, whatever the period. Names covers the visits' flags.
+// FlaggedVisit is a visit's unreviewed flag with the highest priority.
+type FlaggedVisit struct {
+	Flag
+	ReceiptNumber string
+	VenueName     string
+}
+
+// Attention holds the first row and the RowCount of each list that waits for the office now, whatever
+// the period. Names covers the flag.
 type Attention struct {
-	FlaggedVisits         Page[VisitSummary]
+	FlaggedVisits         Page[FlaggedVisit]
 	FailedSubmissions     Page[FailedSubmissionRow]
 	UnconfirmedDayReports Page[StoredDayReport]
 	PendingMovements      Page[MovementSummary]

@@ -4,10 +4,13 @@ package domain
 type PageRequest struct {
 	Number int
 	Size   int
+	// MaxRowCount, unless it is 0, requests Page.RowCount and limits it.
+	MaxRowCount int
 }
 
 // Page is one page of a list.
 type Page[T any] struct {
-	Rows    []T
-	HasNext bool
+	Rows     []T
+	HasNext  bool
+	RowCount int // Of the whole list.
 }

@@ -84,7 +84,7 @@ func (s *Service) GetDayReport(ctx context.Context, id uuid.UUID) (domain.DayRep
 		if err != nil {
 			return domain.DayReportDetail{}, err
 		}
-		visits, err := tx.GetVisitCashFlows(ctx, []uuid.UUID{id})
+		visits, err := tx.GetVisitCashFlows(ctx, report)
 		return domain.CheckDayReport(report, visits), err
 	})
 }
@@ -96,12 +96,8 @@ func (s *Service) ListDayReports(ctx context.Context, filter domain.DayReportFil
 		if err != nil {
 			return page, err
 		}
-		ids := make([]uuid.UUID, len(reports.Rows))
-		for index, report := range reports.Rows {
-			ids[index] = report.ID
-		}
-		visits, err := tx.GetVisitCashFlows(ctx, ids)
-		page.Rows, page.HasNext = make([]domain.DayReportDetail, len(ids)), reports.HasNext
+		visits, err := tx.GetVisitCashFlows(ctx, reports.Rows...)
+		page.Rows, page.HasNext = make([]domain.DayReportDetail, len(reports.Rows)), reports.HasNext
 		for index, report := range reports.Rows {
 			page.Rows[index] = domain.CheckDayReport(report, visits)
 		}

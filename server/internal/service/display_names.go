@@ -26,7 +26,7 @@ func (references *nameReferences) addVisit(visit domain.Visit) {
 	}
 }
 
-func (references *nameReferences) addFlags(flags []domain.Flag) {
+func (references *nameReferences) addFlags(flags ...domain.Flag) {
 	for _, flag := range flags {
 		references.machineIDs = appendPointee(references.machineIDs, flag.MachineID)
 		references.visitIDs = appendPointee(references.visitIDs, flag.RelatedVisitID)

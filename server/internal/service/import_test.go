@@ -128,6 +128,17 @@ func TestImportKeepsDebtOfVenueWithLedgerEntries(t *testing.T) {
 	require.EqualValues(t, 7000, server.GetVenue("V001").ResidualDebtCents)
 }
 
+func TestSearchFindsImportedAndRenamedVenues(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServerWithVenue(t)
+
+	importFile(t, server, importer.Venues, "id,name,managerSharePct,taxRatePct\nV001,Sala Luna,50,20\nV002,Bar Luna,50,20")
+
+	page, err := server.Service.ListVenues(t.Context(), domain.VenueFilter{Search: "luna"}, domain.PageRequest{Number: 1, Size: 10})
+	require.NoError(t, err)
+	require.Len(t, page.Rows, 2)
+}
+
 func TestImportStoresZeroValues(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServerWithVenue(t)

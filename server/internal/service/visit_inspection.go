@@ -16,7 +16,11 @@ func (s *Service) ListVisitPage(
 	ctx context.Context, filter domain.VisitFilter, page domain.PageRequest,
 ) (domain.Page[domain.VisitSummary], error) {
 	return readSnapshot(ctx, s.store, func(tx *storage.Store) (domain.Page[domain.VisitSummary], error) {
-		return loadVisitPage(ctx, tx, filter, page)
+		visits, err := tx.ListVisitSummaryPage(ctx, filter, page)
+		if err != nil {
+			return visits, err
+		}
+		return visits, attachFlags(ctx, tx, visits.Rows)
 	})
 }
 
@@ -67,16 +71,6 @@ func (s *Service) ReviewFlag(ctx context.Context, actor domain.Actor, visitID uu
 	})
 }
 
-func loadVisitPage(
-	ctx context.Context, tx *storage.Store, filter domain.VisitFilter, page domain.PageRequest,
-) (domain.Page[domain.VisitSummary], error) {
-	visits, err := tx.ListVisitSummaryPage(ctx, filter, page)
-	if err != nil {
-		return visits, err
-	}
-	return visits, attachFlags(ctx, tx, visits.Rows)
-}
-
 // attachVisitHistory sets the Revisions, the OpenFailures and the Names.
 func attachVisitHistory(ctx context.Context, tx *storage.Store, inspection *domain.VisitInspection) error {
 	failures, err := tx.ListFailedSubmissions(ctx,
@@ -90,7 +84,7 @@ func attachVisitHistory(ctx context.Context, tx *storage.Store, inspection *doma
 	}
 
 	var references nameReferences
-	references.addFlags(inspection.Flags)
+	references.addFlags(inspection.Flags...)
 	for _, revision := range inspection.Revisions {
 		references.addVisit(revision.Content)
 	}

@@ -12,10 +12,15 @@ import (
 
 type cashFlowsByVisit = map[domain.UserVisitKey]domain.CashFlows
 
-// GetVisitCashFlows covers every visit that has an entry in one of the reports.
-func (s *Store) GetVisitCashFlows(ctx context.Context, dayReportIDs []uuid.UUID) (flows domain.VisitCashFlows, err error) {
+// GetVisitCashFlows covers every visit that has an entry in one of reports.
+func (s *Store) GetVisitCashFlows(ctx context.Context, reports ...domain.StoredDayReport) (flows domain.VisitCashFlows, err error) {
+	var visitIDs []uuid.UUID
+	for _, report := range reports {
+		for _, entry := range report.Entries {
+			visitIDs = append(visitIDs, entry.VisitID)
+		}
+	}
 	db := s.db.WithContext(ctx)
-	visitIDs := db.Table("day_report_entries").Select("visit_id").Where("day_report_id IN ?", dayReportIDs)
 	if flows.Reported, err = sumReportedFlows(db, visitIDs); err != nil {
 		return flows, err
 	}
@@ -26,17 +31,23 @@ func (s *Store) GetVisitCashFlows(ctx context.Context, dayReportIDs []uuid.UUID)
 // ListUnreportedCash returns one row for each collector with an unreported visit at or after since, oldest visit first.
 func (s *Store) ListUnreportedCash(ctx context.Context, since time.Time) ([]domain.UnreportedCash, error) {
 	db := s.db.WithContext(ctx)
-	visits := db.Table("visits").Where(`effective_at >= ? AND (state <> 'voided' OR keep_cash_entries)
+	var visitIDs []uuid.UUID
+	err := db.Table("visits").Where(`effective_at >= ? AND (state <> 'voided' OR keep_cash_entries)
 		AND NOT EXISTS (SELECT FROM day_report_entries e WHERE e.visit_id = visits.id AND e.user_id = visits.user_id)`, since).
-		Session(&gorm.Session{})
+		Pluck("id", &visitIDs).Error
+	if err != nil || len(visitIDs) == 0 {
+		return nil, err
+	}
 	var rows []domain.UnreportedCash
-	err := visits.Select("user_id, display_name AS user_display_name, count(*) AS visit_count, min(effective_at) AS first_visit_at").
-		Joins("JOIN users ON users.id = user_id").Group("user_id, display_name").Order("first_visit_at, user_id").Scan(&rows).Error
-	if err != nil || len(rows) == 0 {
+	err = db.Raw(`
+		SELECT user_id, display_name AS user_display_name, count(*) AS visit_count, min(effective_at) AS first_visit_at
+		FROM visits JOIN users ON users.id = user_id WHERE visits.id = ANY(?)
+		GROUP BY user_id, display_name ORDER BY first_visit_at, user_id`, newArrayParameter(visitIDs)).Scan(&rows).Error
+	if err != nil {
 		return nil, err
 	}
 
-	flowsByVisit, err := sumStoredFlows(db, visits.Select("id"))
+	flowsByVisit, err := sumStoredFlows(db, visitIDs)
 	flowsByUserID := map[uuid.UUID]domain.CashFlows{}
 	for key, flows := range flowsByVisit {
 		flowsByUserID[key.UserID] = flowsByUserID[key.UserID].Add(flows)
@@ -47,9 +58,9 @@ func (s *Store) ListUnreportedCash(ctx context.Context, since time.Time) ([]doma
 	return rows, err
 }
 
-func sumReportedFlows(db, visitIDs *gorm.DB) (cashFlowsByVisit, error) {
+func sumReportedFlows(db *gorm.DB, visitIDs []uuid.UUID) (cashFlowsByVisit, error) {
 	var entries []dayReportEntryRow
-	err := db.Table("day_report_entries").Where("visit_id IN (?)", visitIDs).Find(&entries).Error
+	err := db.Table("day_report_entries").Where("visit_id = ANY(?)", newArrayParameter(visitIDs)).Find(&entries).Error
 	sums := cashFlowsByVisit{}
 	for _, entry := range entries {
 		sums[entry.UserVisitKey] = sums[entry.UserVisitKey].Add(entry.Flows)
@@ -57,7 +68,7 @@ func sumReportedFlows(db, visitIDs *gorm.DB) (cashFlowsByVisit, error) {
 	return sums, err
 }
 
-func sumStoredFlows(db, visitIDs *gorm.DB) (cashFlowsByVisit, error) {
+func sumStoredFlows(db *gorm.DB, visitIDs []uuid.UUID) (cashFlowsByVisit, error) {
 	flowsByVisitID := map[uuid.UUID]domain.CashFlows{}
 	if err := addRecordFlows[domain.Payment](db.Table("payments"), visitIDs, flowsByVisitID); err != nil {
 		return nil, err
@@ -66,7 +77,7 @@ func sumStoredFlows(db, visitIDs *gorm.DB) (cashFlowsByVisit, error) {
 		return nil, err
 	}
 	var keys []domain.UserVisitKey
-	err := db.Table("visits").Select("user_id, id AS visit_id").Where("id IN (?)", visitIDs).Find(&keys).Error
+	err := db.Table("visits").Select("user_id, id AS visit_id").Where("id = ANY(?)", newArrayParameter(visitIDs)).Find(&keys).Error
 	sums := cashFlowsByVisit{}
 	for _, key := range keys {
 		sums[key] = flowsByVisitID[key.VisitID]
@@ -74,12 +85,14 @@ func sumStoredFlows(db, visitIDs *gorm.DB) (cashFlowsByVisit, error) {
 	return sums, err
 }
 
-func addRecordFlows[Record interface{ GetCashFlows() domain.CashFlows }](table, visitIDs *gorm.DB, sums map[uuid.UUID]domain.CashFlows) error {
+func addRecordFlows[Record interface{ GetCashFlows() domain.CashFlows }](
+	table *gorm.DB, visitIDs []uuid.UUID, sums map[uuid.UUID]domain.CashFlows,
+) error {
 	var rows []struct {
 		VisitID uuid.UUID
 		Record  Record `gorm:"embedded"`
 	}
-	err := table.Where("visit_id IN (?)", visitIDs).Find(&rows).Error
+	err := table.Where("visit_id = ANY(?)", newArrayParameter(visitIDs)).Find(&rows).Error
 	for _, row := range rows {
 		sums[row.VisitID] = sums[row.VisitID].Add(row.Record.GetCashFlows())
 	}

@@ -73,7 +73,7 @@ func (s *Store) ListDayReports(ctx context.Context, filter domain.DayReportFilte
 		query = query.Where("confirmation IS NOT NULL")
 	}
 	rows, err := findPage[dayReportRow](query, request)
-	page := domain.Page[domain.StoredDayReport]{HasNext: rows.HasNext}
+	page := domain.Page[domain.StoredDayReport]{HasNext: rows.HasNext, RowCount: rows.RowCount}
 	for _, row := range rows.Rows {
 		page.Rows = append(page.Rows, row.getReport())
 	}

@@ -15,7 +15,7 @@ func (s *Store) GetMachineSummary(ctx context.Context, id string) (domain.Machin
 
 // ListMachines returns one page of machines, by code.
 func (s *Store) ListMachines(ctx context.Context, filter domain.MachineFilter, page domain.PageRequest) (domain.Page[domain.MachineSummary], error) {
-	query := s.applyMachineFilter(s.selectMachineSummaries(ctx), filter)
+	query := applyMachineFilter(s.selectMachineSummaries(ctx), filter)
 	return findPage[domain.MachineSummary](query.Order("machines.search_text, machines.id"), page)
 }
 
@@ -26,17 +26,14 @@ func (s *Store) selectMachineSummaries(ctx context.Context) *gorm.DB {
 		Joins("LEFT JOIN venues v ON v.id = machines.venue_id")
 }
 
-func (s *Store) applyMachineFilter(query *gorm.DB, filter domain.MachineFilter) *gorm.DB {
-	query = applySearch(query, "machines.search_text", filter.Search)
+func applyMachineFilter(query *gorm.DB, filter domain.MachineFilter) *gorm.DB {
+	query = applyIndexedSearch(query, "machines.id", machineSearchTable, filter.Search)
+	query = applyIndexedSearch(query, "machines.venue_id", venueSearchTable, filter.VenueSearch)
 	if filter.ID != "" {
 		query = query.Where("machines.id = ?", filter.ID)
 	}
 	if filter.VenueID != "" {
 		query = query.Where("machines.venue_id = ?", filter.VenueID)
-	}
-	if filter.VenueSearch != "" {
-		venueIDs := applySearch(s.db.Table("venues").Select("venues.id"), "venues.search_text", filter.VenueSearch)
-		query = query.Where("machines.venue_id IN (?)", venueIDs)
 	}
 	if filter.Kind != "" {
 		query = query.Where("machines.kind = ?", filter.Kind)

@@ -30,6 +30,22 @@ func (s *Store) SumNetCents(ctx context.Context, period domain.Period) (int64, e
 	return netCents, err
 }
 
+// ListFlaggedVisits returns the visit with the newest unreviewed flag of the highest priority, and counts
+// at most maxRowCount visits with unreviewed flags.
+func (s *Store) ListFlaggedVisits(ctx context.Context, maxRowCount int) (page domain.Page[domain.FlaggedVisit], err error) {
+	db := s.db.WithContext(ctx)
+	err = db.Raw(`
+		SELECT flag.*, visits.receipt_number, (SELECT name FROM venues WHERE id = visits.venue_id) AS venue_name
+		FROM (SELECT * FROM flags WHERE reviewed_at IS NULL ORDER BY array_position(?::text[], code), id DESC LIMIT 1) flag
+		JOIN visits ON visits.id = flag.visit_id`, newArrayParameter(domain.FlagPriorities)).Scan(&page.Rows).Error
+	if err != nil {
+		return page, err
+	}
+	err = db.Raw("SELECT count(*) FROM (SELECT DISTINCT visit_id FROM flags WHERE reviewed_at IS NULL LIMIT ?) counted", maxRowCount).
+		Scan(&page.RowCount).Error
+	return page, err
+}
+
 // ListUnsyncedDevices returns one page of the active collectors' unrevoked devices that have not synced
 // since a time, the longest without a sync first. A device that never synced counts from its login.
 func (s *Store) ListUnsyncedDevices(ctx context.Context, since time.Time, page domain.PageRequest) (domain.Page[domain.DeviceSummary], error) {

@@ -35,23 +35,25 @@ const countedVisitSums = `
 	sum(expenses_cents) AS expenses_cents, sum(refills_cents) AS refills_cents, sum(advances_cents) AS advances_cents,
 	sum(loans_cents) AS loans_cents, sum(paid_cents) AS paid_cents `
 
-// venueDebtsQuery counts back from the current debt, so it reads no ledger entry before the period.
-const venueDebtsQuery = `
-	SELECT id AS venue_id, name AS venue_name, town, search_text, office_adjustment_cents,
-		residual_debt_cents - coalesce(since_start_cents, 0) AS opening_debt_cents,
-		residual_debt_cents - coalesce(since_end_cents, 0) AS closing_debt_cents
-	FROM venues LEFT JOIN (
-		SELECT venue_id AS id, sum(amount_cents) AS since_start_cents,
-			sum(amount_cents) FILTER (WHERE effective_at >= @End) AS since_end_cents,
-			sum(amount_cents) FILTER (WHERE effective_at < @End AND kind = 'adjustment') AS office_adjustment_cents
-		FROM ledger_entries WHERE effective_at >= @Start GROUP BY venue_id) ledger USING (id)`
+const ledgerSums = `
+	sum(amount_cents) AS since_start_cents, sum(amount_cents) FILTER (WHERE effective_at >= @End) AS since_end_cents,
+	sum(amount_cents) FILTER (WHERE effective_at < @End AND kind = 'adjustment') AS office_adjustment_cents
+	FROM ledger_entries WHERE effective_at >= @Start `
+
+// debtColumns counts back from the current debt, so no ledger entry before the period is read.
+const debtColumns = `
+	office_adjustment_cents, residual_debt_cents - coalesce(since_start_cents, 0) AS opening_debt_cents,
+	residual_debt_cents - coalesce(since_end_cents, 0) AS closing_debt_cents `
 
 const reportTotalsQuery = `
-	SELECT * FROM
+	SELECT visit_sums.*, ` + debtColumns + ` FROM
 		(SELECT ` + countedVisitSums + ` FROM (` + countedVisitsQuery + `) v) visit_sums,
-		(SELECT sum(opening_debt_cents) AS opening_debt_cents, sum(closing_debt_cents) AS closing_debt_cents,
-			sum(office_adjustment_cents) AS office_adjustment_cents
-		FROM (` + venueDebtsQuery + `) debts) debt_sums`
+		(SELECT ` + ledgerSums + `) ledger,
+		(SELECT sum(residual_debt_cents) AS residual_debt_cents FROM venues) debts`
+
+const venueDebtsQuery = `
+	SELECT id AS venue_id, name AS venue_name, town, search_text, ` + debtColumns + `
+	FROM venues LEFT JOIN (SELECT venue_id AS id, ` + ledgerSums + ` GROUP BY venue_id) ledger USING (id)`
 
 const venueReportQuery = `
 	SELECT * FROM (` + venueDebtsQuery + `) debts

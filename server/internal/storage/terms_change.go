@@ -67,7 +67,7 @@ func (s *Store) selectTermsRows(ctx context.Context, selection domain.TermsSelec
 	if selection.Entity == domain.EntityVenue {
 		return applyVenueFilter(query, selection.VenueFilter, now).Select("id, name, tax_rate_pct, manager_share_pct")
 	}
-	return s.applyMachineFilter(query, selection.MachineFilter).Select("id, code AS name, kind, tax_rate_pct, manager_share_pct")
+	return applyMachineFilter(query, selection.MachineFilter).Select("id, code AS name, kind, tax_rate_pct, manager_share_pct")
 }
 
 func findTermsRows(query *gorm.DB) ([]domain.TermsRow, error) {

@@ -31,7 +31,7 @@ func (s *Store) selectVenueSummaries(ctx context.Context, now time.Time) *gorm.D
 }
 
 func applyVenueFilter(query *gorm.DB, filter domain.VenueFilter, now time.Time) *gorm.DB {
-	query = applySearch(query, "search_text", filter.Search)
+	query = applyIndexedSearch(query, "id", venueSearchTable, filter.Search)
 	switch filter.Status {
 	case "":
 		return query

@@ -31,11 +31,10 @@ func (s *Store) ListVisitSummaries(
 	return summaries, err
 }
 
+// selectVisitSummaries has subqueries in place of joins, so that they run for one page of rows only.
 func (s *Store) selectVisitSummaries(ctx context.Context) *gorm.DB {
-	return s.db.WithContext(ctx).Table("visits v").
-		Select("v.*, venues.name AS venue_name, users.display_name AS user_display_name").
-		Joins("JOIN venues ON venues.id = v.venue_id").
-		Joins("JOIN users ON users.id = v.user_id")
+	return s.db.WithContext(ctx).Table("visits v").Select(`v.*, (SELECT name FROM venues WHERE id = v.venue_id) AS venue_name,
+		(SELECT display_name FROM users WHERE id = v.user_id) AS user_display_name`)
 }
 
 func applyVisitFilter(query *gorm.DB, filter domain.VisitFilter) *gorm.DB {
@@ -67,8 +66,7 @@ func applyVisitFilter(query *gorm.DB, filter domain.VisitFilter) *gorm.DB {
 // how many venues match, so they are counted first. ANY(ARRAY(...)) makes it read and sort every visit
 // of those venues, and IN makes it read the newest visits until the page is full.
 func applyVisitSearch(query *gorm.DB, search string) *gorm.DB {
-	db := query.Session(&gorm.Session{NewDB: true})
-	selectVenueIDs := func() *gorm.DB { return applySearch(db.Table("venues").Select("id"), "search_text", search) }
+	selectVenueIDs := func() *gorm.DB { return selectMatchingIDs(query, venueSearchTable, search) }
 	var venueCount int64
 	if result := selectVenueIDs().Count(&venueCount); result.Error != nil {
 		return result
