@@ -57,24 +57,30 @@ export async function queryDatabase<Row>(name: string, statement: string): Promi
 }
 
 function getAdminUrl(): string {
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const url = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  // pg would take the host of "HOST:PORT" for a scheme, and connect to its own default server.
+  if (!/^postgres(ql)?:\/\//.test(url) || !URL.canParse(url)) throw createConnectionError('invalid URL');
+  return url;
+}
+
+function createConnectionError(reason?: string): SetupError {
+  return new SetupError(
+    `Cannot use PostgreSQL (${reason}): set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/postgres, with a role that can create databases.`,
+  );
 }
 
 async function executeStatement(statement: string, values: string[] = []) {
-  let client: Client | undefined;
+  const client = new Client({
+    connectionString: getAdminUrl(),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
-    client = new Client({
-      connectionString: new URL(getAdminUrl()).href,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    });
     await client.connect();
     return await client.query(statement, values);
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
-    throw new SetupError(
-      `Cannot use PostgreSQL (${message || code}): set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/postgres, with a role that can create databases.`,
-    );
+    throw createConnectionError(message || code);
   } finally {
-    await client?.end();
+    await client.end();
   }
 }

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { MAX_PORT, parseIntegerOption } from '../integerOption';
 import { SetupError } from '../setupError';
 
-const USAGE = 'Options: --api-port PORT, --expo-port PORT, --reset.';
+const USAGE = 'The options, after "--", are --api-port PORT, --expo-port PORT, --reset.';
 
 export function parseOptions(args: string[]) {
   try {

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { MAX_PORT, parseIntegerOption } from '../integerOption';
 import { SetupError } from '../setupError';
 
-const USAGE = 'Options: --seed NUMBER, --visits COUNT, --port PORT.';
+const USAGE = 'The options, after "--", are --seed NUMBER, --visits COUNT, --port PORT.';
 const MAX_SEED = 999_999_999;
 const MAX_VISIT_COUNT = 50_000;
 

@@ -28,6 +28,10 @@ type Database struct {
 
 // RunTests is the TestMain of a package that calls AcquireDatabase. It drops the databases afterwards.
 func RunTests(m *testing.M) {
+	// Without this check, every test would print the same connection error.
+	if err := executeSQL(adminURL, "SELECT"); err != nil {
+		log.Fatal(err)
+	}
 	pool.isOpen = true
 	m.Run()
 	for _, database := range pool.databases {
