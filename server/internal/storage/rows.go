@@ -1,6 +1,8 @@
 package storage
 
 import (
+	"cmp"
+	"database/sql"
 	"errors"
 	"iter"
 
@@ -12,6 +14,9 @@ import (
 
 // insertBatchSize keeps a multi-row INSERT below PostgreSQL's limit of 65,535 parameters.
 const insertBatchSize = 1000
+
+// streamChunkSize is the number of rows that streamRows scans at once. GORM maps columns to fields for each scan.
+const streamChunkSize = 100
 
 // rowLock excludes other writers of a row, but not the foreign key checks that refer to it.
 var rowLock = clause.Locking{Strength: "NO KEY UPDATE"}
@@ -37,17 +42,32 @@ func streamRows[T any](query *gorm.DB) iter.Seq2[T, error] {
 			return
 		}
 		defer func() { _ = rows.Close() }() // Err reports a failure of a complete iteration.
-		scanner := query.Session(&gorm.Session{NewDB: true})
-		for rows.Next() {
-			var row T
-			if err := scanner.ScanRows(rows, &row); !yield(row, err) || err != nil {
+		var chunk []T
+		scanner := query.Session(&gorm.Session{NewDB: true, DryRun: true}).Find(&chunk)
+		for hasMore := true; hasMore; hasMore = len(chunk) == streamChunkSize {
+			gorm.Scan(&limitedRows{rows, streamChunkSize}, scanner, 0)
+			if err := cmp.Or(scanner.Error, rows.Err()); err != nil {
+				yield(zero, err)
 				return
 			}
-		}
-		if err := rows.Err(); err != nil {
-			yield(zero, err)
+			for _, row := range chunk {
+				if !yield(row, nil) {
+					return
+				}
+			}
 		}
 	}
+}
+
+// limitedRows ends after remainingCount rows, and leaves the rest unread.
+type limitedRows struct {
+	*sql.Rows
+	remainingCount int
+}
+
+func (rows *limitedRows) Next() bool {
+	rows.remainingCount--
+	return rows.remainingCount >= 0 && rows.Rows.Next()
 }
 
 // insertRows inserts rows into table in batches of insertBatchSize. No rows means no statement.
