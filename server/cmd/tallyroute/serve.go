@@ -12,6 +12,7 @@ func newServeCommand() *cobra.Command {
 		Short: "Apply pending migrations, then serve HTTP on LISTEN_ADDRESS",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
+			configureGarbageCollector()
 			return runApplication(command, func(app application) error {
 				router, err := httpserver.NewRouter(app.settings, app.service, app.logger)
 				if err != nil {
