@@ -36,7 +36,7 @@ export function useDayReport() {
   );
   const countedCashCents = cashCountSchema.safeParse(countedCash).data ?? null;
 
-  function askForConfirmation(input: HandOverInput): void {
+  function requestConfirmation(input: HandOverInput): void {
     const id = runtime.adapters.createUuid();
     setUnconfirmedRequest({ ...input, id, expectedCashInHandCents: figures.cashInHandCents });
   }
@@ -47,7 +47,7 @@ export function useDayReport() {
     // Only the total field can take the focus, and so show a missing count.
     if (countedCash.mode === 'denominations' && cashCountSchema.safeParse(countedCash).data === null)
       form.setValue('countedCash', EMPTY_CASH_COUNT);
-    return form.handleSubmit(askForConfirmation, () => runtime.adapters.playHaptic('warning'))();
+    return form.handleSubmit(requestConfirmation, () => runtime.adapters.playHaptic('warning'))();
   }).run;
 
   const confirmHandOver = useAction((request: HandOverRequest) => {

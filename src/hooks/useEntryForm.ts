@@ -58,9 +58,7 @@ export function useEntryForm<Type extends EntryRecordType, Values extends FieldV
     const record = { ...input, id } as RecordOf<Type>;
     saveRecord(runtime, visitId, recordType, record);
     runtime.adapters.playHaptic('success');
-    leaveGuard.leaveWithoutAsking(() =>
-      navigateAfterSave ? navigateAfterSave(record) : navigation.goBack(),
-    );
+    leaveGuard.bypassGuard(() => (navigateAfterSave ? navigateAfterSave(record) : navigation.goBack()));
   }
 
   const actions: EntryActions = {
@@ -69,7 +67,7 @@ export function useEntryForm<Type extends EntryRecordType, Values extends FieldV
       .run,
     deleteEntry: useAction(() => {
       deleteRecord(runtime, visitId, recordType, id);
-      leaveGuard.leaveWithoutAsking(navigation.goBack);
+      leaveGuard.bypassGuard(navigation.goBack);
     }).run,
   };
   return { control: form.control, actions };

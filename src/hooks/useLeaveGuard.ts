@@ -2,11 +2,11 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useRef, useState } from 'react';
 
 export interface LeaveGuard {
-  isAsking: boolean;
+  isDialogOpen: boolean;
   cancelLeave: () => void;
   confirmLeave: () => void;
-  /** Runs `navigate` with no question, once the input is saved. */
-  leaveWithoutAsking: (navigate: () => void) => void;
+  /** Runs `navigate` without the confirmation dialog, once the input is saved. */
+  bypassGuard: (navigate: () => void) => void;
 }
 
 /** Intercepts the back button and the back gesture of a form. Render the result with LeaveDialog. */
@@ -20,7 +20,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean, discardDraft: () => void
     else setBlockedAction(action);
   });
 
-  function leaveWithoutAsking(navigate: () => void): void {
+  function bypassGuard(navigate: () => void): void {
     discardDraft();
     isLeavingRef.current = true;
     setBlockedAction(null);
@@ -28,9 +28,9 @@ export function useLeaveGuard(hasUnsavedInput: boolean, discardDraft: () => void
   }
 
   return {
-    isAsking: blockedAction !== null,
+    isDialogOpen: blockedAction !== null,
     cancelLeave: () => setBlockedAction(null),
-    confirmLeave: () => leaveWithoutAsking(() => blockedAction && navigation.dispatch(blockedAction)),
-    leaveWithoutAsking,
+    confirmLeave: () => bypassGuard(() => blockedAction && navigation.dispatch(blockedAction)),
+    bypassGuard,
   };
 }

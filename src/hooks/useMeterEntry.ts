@@ -18,7 +18,7 @@ import { useRootNavigation } from '../navigation/types';
 import { deleteRecord, saveMeterEntry } from '../services/visit/editing';
 import type { VisitDetail } from '../services/visit/loading';
 
-/** A save that waits for the collector's answer about a rollover or an unusual reading. */
+/** A save that waits for the confirmation of a rollover or an implausible reading. */
 interface PendingSave {
   nextStep: NextStep | null;
   rolloverCandidates: RolloverCandidate[];
@@ -53,7 +53,7 @@ export function useMeterEntry({ visit, machines }: VisitDetail, { machine, entry
     else navigation.replace('MeterEntry', { visitId, machineId: step.machineId });
   }
 
-  function askForConfirmation(save: PendingSave): void {
+  function requestConfirmation(save: PendingSave): void {
     runtime.adapters.playHaptic('warning');
     setPendingSave(save);
   }
@@ -62,12 +62,12 @@ export function useMeterEntry({ visit, machines }: VisitDetail, { machine, entry
     function handleValidInput(newEntry: Omit<MeterEntry, 'id'>): void {
       const plausibility = checkPlausibility(newEntry);
       if (!plausibility.isPlausible && !isConfirmed) {
-        askForConfirmation({ nextStep, rolloverCandidates: [], plausibility });
+        requestConfirmation({ nextStep, rolloverCandidates: [], plausibility });
         return;
       }
       saveMeterEntry(runtime, visitId, newEntry);
       runtime.adapters.playHaptic('success');
-      leaveGuard.leaveWithoutAsking(() => openStep(nextStep));
+      leaveGuard.bypassGuard(() => openStep(nextStep));
     }
 
     const values = form.getValues();
@@ -77,7 +77,7 @@ export function useMeterEntry({ visit, machines }: VisitDetail, { machine, entry
 
     // A refused submit focuses its field on a timer, and on iOS the keyboard would then cover the dialog.
     const plausibility = checkPlausibility(parseMeterValues(machine, values));
-    return askForConfirmation({ nextStep, rolloverCandidates, plausibility });
+    return requestConfirmation({ nextStep, rolloverCandidates, plausibility });
   }).run;
 
   /** Also shows the error of a meter that is below its previous reading, and focuses its field. */
@@ -101,7 +101,7 @@ export function useMeterEntry({ visit, machines }: VisitDetail, { machine, entry
 
   const deleteEntry = useAction((entryId: string) => {
     deleteRecord(runtime, visitId, 'meterEntries', entryId);
-    leaveGuard.leaveWithoutAsking(navigation.goBack);
+    leaveGuard.bypassGuard(navigation.goBack);
   }).run;
 
   return {

@@ -1,17 +1,15 @@
-import { createContext, useCallback, useContext } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useErrorToast } from './useErrorToast';
 import { useRuntime } from './useRuntime';
 import { RuleError } from '../domain/errors';
-
-export const ErrorToastContext = createContext<((message: string) => void) | null>(null);
 
 /** Returns a function that tells the user about a failure, in the user's language. */
 export function useShowError(): (error: unknown) => void {
   const { t } = useTranslation();
   const { adapters } = useRuntime();
-  const showToast = useContext(ErrorToastContext);
-  if (!showToast) throw new Error('useShowError requires an ErrorToastProvider');
+  const showToast = useErrorToast();
 
   return useCallback(
     (error) => {

@@ -1,8 +1,8 @@
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useErrorToast } from './useErrorToast';
 import { useRuntime, useSyncState } from './useRuntime';
-import { ErrorToastContext } from './useShowError';
 import { returnToSignIn } from '../services/auth/session';
 import { getSyncBlocker, subscribeToSyncConditions, type SyncBlocker } from '../services/sync/blocker';
 import { requestSync } from '../services/sync/scheduler';
@@ -18,7 +18,7 @@ export function useSyncBlocker(): SyncBlocker | null {
 
 export function useSyncStatus() {
   const { t } = useTranslation();
-  const showToast = useContext(ErrorToastContext);
+  const showToast = useErrorToast();
   const runtime = useRuntime();
   const blocker = useSyncBlocker();
   const isRunning = useSyncState(({ activeSync }) => activeSync !== null);
@@ -29,7 +29,7 @@ export function useSyncStatus() {
     if (blocker === 'signedOut') return returnToSignIn(runtime, 'sync_requested');
 
     await requestSync(runtime, 'manual'); // It reads the network type again, so the blocker can end.
-    if (blocker && getSyncBlocker(runtime) === blocker) showToast?.(t(`sync.blocked.${blocker}`));
+    if (blocker && getSyncBlocker(runtime) === blocker) showToast(t(`sync.blocked.${blocker}`));
   }
 
   return {

@@ -6,10 +6,10 @@ import { Keyboard } from 'react-native';
 import { useAction } from './useAction';
 import { useDraftForm } from './useDraftForm';
 import { useFormatter } from './useFormatter';
-import { useOpeningGuard } from './useOpeningGuard';
 import { usePaymentLines } from './usePaymentLines';
 import { useRuntime } from './useRuntime';
 import { useSignature } from './useSignature';
+import { useTransitionGuard } from './useTransitionGuard';
 import { buildStatement } from '../domain/statement';
 import { buildSettlementInput, type ClosingInput } from '../domain/visit/closing';
 import {
@@ -22,14 +22,13 @@ import {
 import type { Visit } from '../domain/visit/types';
 import { useRootNavigation } from '../navigation/types';
 import { closeVisit } from '../services/visit/closing';
-import { dismissAppliedChanges } from '../services/visit/editing';
 
 /** Going back keeps the draft, so this form has no leave guard. */
 export function useTotalCount(visit: Visit) {
   const runtime = useRuntime();
   const navigation = useRootNavigation();
-  const isScreenOpening = useOpeningGuard();
-  const [isAskingAboutPayment, setIsAskingAboutPayment] = useState(false);
+  const isInTransition = useTransitionGuard();
+  const [isNoPaymentDialogOpen, setIsNoPaymentDialogOpen] = useState(false);
   const { form } = useDraftForm({
     visitId: visit.id,
     formKey: 'totalCount',
@@ -60,12 +59,12 @@ export function useTotalCount(visit: Visit) {
 
   function closeUnlessUnpaid(closing: ClosingInput): void {
     const isUnpaid = closing.payments.length === 0 && calculateSuggestedPaymentCents(statement.totals) !== 0;
-    if (isUnpaid && statement.hasProfitSharing) setIsAskingAboutPayment(true);
+    if (isUnpaid && statement.hasProfitSharing) setIsNoPaymentDialogOpen(true);
     else closeAndOpenReceipt(closing);
   }
 
   const submitForm = useAction((onValid: (closing: ClosingInput) => void) => {
-    setIsAskingAboutPayment(false);
+    setIsNoPaymentDialogOpen(false);
     // An invalid field scrolls into view when it gains the focus, so it must not have the focus already.
     Keyboard.dismiss();
     return form.handleSubmit(onValid, () => runtime.adapters.playHaptic('warning'))();
@@ -73,7 +72,7 @@ export function useTotalCount(visit: Visit) {
 
   // Confirm is at the same position as the buttons that open this screen.
   function confirmClose(): void {
-    if (!isScreenOpening()) void submitForm(closeUnlessUnpaid);
+    if (!isInTransition()) void submitForm(closeUnlessUnpaid);
   }
 
   return {
@@ -85,10 +84,9 @@ export function useTotalCount(visit: Visit) {
     draftClosing,
     signature,
     requestSignature: () => submitForm(signature.startSigning),
-    dismissChanges: useAction(() => dismissAppliedChanges(runtime, visit.id)).run,
     confirmClose,
-    isAskingAboutPayment,
+    isNoPaymentDialogOpen,
     closeWithoutPayment: () => submitForm(closeAndOpenReceipt),
-    cancelClose: () => setIsAskingAboutPayment(false),
+    cancelClose: () => setIsNoPaymentDialogOpen(false),
   };
 }

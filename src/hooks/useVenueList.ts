@@ -1,16 +1,15 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
+import { usePageLimit } from './usePageLimit';
 import { useQuery } from './useQuery';
 import { useToday } from './useToday';
 import type { VenueFilter } from '../domain/venue';
 import { getRouteSize, listVenues } from '../services/venues';
 
-const PAGE_SIZE = 50;
-
 export function useVenueList() {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<VenueFilter>('all');
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, extendLimit, resetLimit } = usePageLimit();
   const query = useDeferredValue(searchText);
   const today = useToday();
   const items = useQuery(
@@ -21,17 +20,21 @@ export function useVenueList() {
 
   function changeSearchText(text: string): void {
     setSearchText(text);
-    setLimit(PAGE_SIZE);
+    resetLimit();
   }
 
   function changeFilter(nextFilter: VenueFilter): void {
     setFilter(nextFilter);
-    setLimit(PAGE_SIZE);
+    resetLimit();
   }
 
-  function loadNextPage(): void {
-    if (items.length === limit) setLimit(limit + PAGE_SIZE);
-  }
-
-  return { ...routeSize, items, searchText, changeSearchText, filter, changeFilter, loadNextPage };
+  return {
+    ...routeSize,
+    items,
+    searchText,
+    changeSearchText,
+    filter,
+    changeFilter,
+    loadNextPage: () => extendLimit(items.length),
+  };
 }

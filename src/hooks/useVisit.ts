@@ -4,7 +4,7 @@ import { useAction } from './useAction';
 import { useRuntime } from './useRuntime';
 import { listUnreadMachines } from '../domain/visit/machines';
 import { useRootNavigation } from '../navigation/types';
-import { adoptCurrentTerms, dismissAppliedChanges } from '../services/visit/editing';
+import { adoptCurrentTerms } from '../services/visit/editing';
 import type { VisitDetail } from '../services/visit/loading';
 import { discardVisit } from '../services/visit/opening';
 
@@ -36,7 +36,6 @@ export function useVisit({ visit, machines }: VisitDetail) {
     openMeterEntry,
     openScanner: () => navigation.navigate('Scanner', { visitId }),
     openTotalCount,
-    dismissChanges: useAction(() => dismissAppliedChanges(runtime, visitId)).run,
     adoptTerms: useAction(() => adoptCurrentTerms(runtime, visitId)).run,
     confirmDiscard: useAction(() => {
       discardVisit(runtime, visitId);

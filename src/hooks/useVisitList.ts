@@ -1,21 +1,24 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import { usePageLimit } from './usePageLimit';
 import { useQuery } from './useQuery';
 import { useToday } from './useToday';
 import { sumBy } from '../domain/money';
 import { getCashInHandCents } from '../services/dayReport/handOver';
-import { type HistoryQuery, listEditableVisits, listHistoryDays } from '../services/visit/history';
-
-const PAGE_SIZE = 50;
+import { listEditableVisits, listHistoryDays } from '../services/visit/history';
 
 export function useVisitList() {
   const today = useToday();
-  const [query, setQuery] = useState<HistoryQuery>({ day: null, limit: PAGE_SIZE });
-  const historyDays = useQuery(listHistoryDays, query);
+  const [selectedDay, setSelectedDay] = useState<Date | null>(null);
+  const { limit, extendLimit, resetLimit } = usePageLimit();
+  const historyDays = useQuery(
+    listHistoryDays,
+    useMemo(() => ({ day: selectedDay, limit }), [selectedDay, limit]),
+  );
 
-  function loadNextPage(): void {
-    const itemCount = sumBy(historyDays, ({ items }) => items.length);
-    if (itemCount === query.limit) setQuery({ ...query, limit: query.limit + PAGE_SIZE });
+  function selectDay(day: Date | null): void {
+    setSelectedDay(day);
+    resetLimit();
   }
 
   return {
@@ -23,8 +26,8 @@ export function useVisitList() {
     cashInHandCents: useQuery(getCashInHandCents),
     editableVisits: useQuery(listEditableVisits),
     historyDays,
-    selectedDay: query.day,
-    selectDay: (day: Date | null) => setQuery({ day, limit: PAGE_SIZE }),
-    loadNextPage,
+    selectedDay,
+    selectDay,
+    loadNextPage: () => extendLimit(sumBy(historyDays, ({ items }) => items.length)),
   };
 }

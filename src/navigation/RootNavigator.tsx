@@ -38,25 +38,23 @@ export function RootNavigator() {
     <NavigationContainer key={userKey} theme={NAVIGATION_THEMES[useContext(ColorSchemeContext)]}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!userKey && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        <Stack.Group>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="DayReport" component={DayReportScreen} />
-          <Stack.Screen name="HandOver" component={HandOverScreen} />
-          <Stack.Screen name="HandOverList" component={HandOverListScreen} />
-          <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
-          <Stack.Screen name="Visit" component={VisitScreen} />
-          <Stack.Screen name="Scanner" component={ScannerScreen} />
-          <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
-          <Stack.Screen name="TotalCount" component={TotalCountScreen} />
-          <Stack.Screen name="Receipt" component={ReceiptScreen} />
-          <Stack.Screen name="VisitEntry" component={VisitEntryScreen} />
-          <Stack.Screen
-            name="PhotoViewer"
-            component={PhotoViewerScreen}
-            options={{ presentation: 'fullScreenModal', animation: 'fade' }}
-          />
-        </Stack.Group>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="DayReport" component={DayReportScreen} />
+        <Stack.Screen name="HandOver" component={HandOverScreen} />
+        <Stack.Screen name="HandOverList" component={HandOverListScreen} />
+        <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
+        <Stack.Screen name="Visit" component={VisitScreen} />
+        <Stack.Screen name="Scanner" component={ScannerScreen} />
+        <Stack.Screen name="MeterEntry" component={MeterEntryScreen} />
+        <Stack.Screen name="TotalCount" component={TotalCountScreen} />
+        <Stack.Screen name="Receipt" component={ReceiptScreen} />
+        <Stack.Screen name="VisitEntry" component={VisitEntryScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

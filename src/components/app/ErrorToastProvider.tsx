@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { ErrorToastContext } from '../../hooks/useShowError';
+import { ErrorToastContext } from '../../hooks/useErrorToast';
 import { useStyles } from '../../hooks/useTheme';
 import { type Colors, radius, spacing } from '../../theme';
 import { Banner } from '../ui/Banner';

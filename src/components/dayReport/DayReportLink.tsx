@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useRootNavigation } from '../../navigation/types';
 import { Button } from '../ui/Button';
@@ -13,11 +12,6 @@ export function DayReportLink() {
       variant="link"
       size="medium"
       onPress={() => navigation.navigate('DayReport')}
-      style={styles.link}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  link: { paddingHorizontal: 0 },
-});

@@ -37,8 +37,8 @@ export function EntryFormFrame({
         {canDelete && (
           <DeleteButton
             label={t('entries.delete.action')}
-            question={t('entries.delete.title')}
-            consequence={deleteConsequence}
+            dialogTitle={t('entries.delete.title')}
+            dialogMessage={deleteConsequence}
             onDelete={actions.deleteEntry}
           />
         )}

@@ -88,9 +88,9 @@ function CameraControls({
         label={t('photo.camera.retake')}
         variant="secondary"
         onPress={capture.discardPhoto}
-        style={styles.answer}
+        style={styles.button}
       />
-      <Button label={t('photo.camera.accept')} onPress={() => onAccept(photoId)} style={styles.answer} />
+      <Button label={t('photo.camera.accept')} onPress={() => onAccept(photoId)} style={styles.button} />
     </Row>
   );
 }
@@ -99,5 +99,5 @@ const createStyles = (colors: Colors) =>
   StyleSheet.create({
     failure: { flex: 1, justifyContent: 'center', padding: spacing.lg },
     review: { position: 'absolute', inset: 0, backgroundColor: colors.background },
-    answer: { flex: 1 },
+    button: { flex: 1 },
   });

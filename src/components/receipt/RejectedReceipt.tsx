@@ -7,6 +7,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { StackScreen } from '../ui/Screen';
 import { ScreenBody } from '../ui/ScreenBody';
+import { describeRejection } from '../visit/describeRejection';
 
 /** A rejected revision has no receipt to show or share. */
 export function RejectedReceipt({ visit }: { visit: Visit }) {
@@ -23,7 +24,7 @@ export function RejectedReceipt({ visit }: { visit: Visit }) {
           icon="alert-circle"
           tone="danger"
           title={t('visit.rejected.title')}
-          message={visit.rejection?.reason ?? t('visit.rejected.refused')}
+          message={describeRejection(t, visit)}
         />
       </ScreenBody>
     </StackScreen>

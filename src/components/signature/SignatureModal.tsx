@@ -2,7 +2,6 @@ import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SignatureNotice, type SignatureNoticeType } from './SignatureNotice';
 import { SignaturePad } from './SignaturePad';
 import type { Statement } from '../../domain/statement';
 import { joinCaption } from '../../domain/text';
@@ -15,6 +14,7 @@ import { StatementSummary } from '../statement/StatementSummary';
 import { Button } from '../ui/Button';
 import { CardFlatList } from '../ui/CardFlatList';
 import { FullScreenModal } from '../ui/FullScreenModal';
+import { InlineAlert } from '../ui/InlineAlert';
 import { Row } from '../ui/Row';
 import { ModalScreen } from '../ui/Screen';
 import { ScreenFooter } from '../ui/ScreenBody';
@@ -39,7 +39,7 @@ export function SignatureModal({ visit, closing, statement, onSave, onClose }: S
   const savedPath = closing.signatureSvgPath ?? '';
   const [svgPath, setSvgPath] = useState(savedPath);
   const [signedFigures, setSignedFigures] = useState(figures);
-  const [noticeType, setNoticeType] = useState<SignatureNoticeType | null>(null);
+  const [noticeType, setNoticeType] = useState<'cleared' | 'unsaved' | null>(null);
   const visibleNoticeType = isPathFull(svgPath) ? 'full' : noticeType;
   const { name, managerName } = visit.snapshot.venue;
 
@@ -70,7 +70,9 @@ export function SignatureModal({ visit, closing, statement, onSave, onClose }: S
       >
         <Figures visit={visit} closing={closing} statement={statement} />
         <ScreenFooter>
-          {visibleNoticeType && <SignatureNotice type={visibleNoticeType} />}
+          {visibleNoticeType && (
+            <InlineAlert tone="warning" message={t(`signature.notice.${visibleNoticeType}`)} />
+          )}
           <SignaturePad svgPath={svgPath} onChange={setSvgPath} />
           <Row style={styles.actions}>
             <Button

@@ -6,9 +6,9 @@ import { SuggestedPaymentButton } from './SuggestedPaymentButton';
 import type { Statement } from '../../domain/statement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
-import { SignatureNotice } from '../signature/SignatureNotice';
 import { BalanceStats } from '../statement/BalanceStats';
 import { Button } from '../ui/Button';
+import { InlineAlert } from '../ui/InlineAlert';
 import { Row } from '../ui/Row';
 import { Stat } from '../ui/Stat';
 
@@ -33,7 +33,7 @@ export function ConfirmBar({
 
   return (
     <>
-      {wasSignatureCleared && <SignatureNotice type="cleared" />}
+      {wasSignatureCleared && <InlineAlert tone="warning" message={t('signature.notice.cleared')} />}
       {!isKeyboardVisible && !hasPayments && (
         <SuggestedPaymentButton totals={totals} onPress={onAddSuggestedPayment} />
       )}

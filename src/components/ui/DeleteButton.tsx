@@ -6,18 +6,18 @@ import { Dialog } from './Dialog';
 
 interface DeleteButtonProps {
   label: string;
-  question: string;
-  consequence?: string;
+  dialogTitle: string;
+  dialogMessage?: string;
   onDelete: () => void;
 }
 
 /** Calls `onDelete` after a confirmation. */
-export function DeleteButton({ label, question, consequence, onDelete }: DeleteButtonProps) {
+export function DeleteButton({ label, dialogTitle, dialogMessage, onDelete }: DeleteButtonProps) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function confirmDelete(): void {
-    setIsAsking(false);
+    setIsDialogOpen(false);
     onDelete();
   }
 
@@ -28,22 +28,22 @@ export function DeleteButton({ label, question, consequence, onDelete }: DeleteB
         icon="trash-outline"
         size="medium"
         variant="dangerLink"
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
-      {isAsking && (
+      {isDialogOpen && (
         <Dialog
           icon="trash"
           tone="danger"
-          title={question}
-          message={consequence}
-          onDismiss={() => setIsAsking(false)}
+          title={dialogTitle}
+          message={dialogMessage}
+          onDismiss={() => setIsDialogOpen(false)}
         >
           <Button label={t('common.delete')} size="medium" variant="danger" onPress={confirmDelete} />
           <Button
             label={t('common.cancel')}
             size="medium"
             variant="secondary"
-            onPress={() => setIsAsking(false)}
+            onPress={() => setIsDialogOpen(false)}
           />
         </Dialog>
       )}

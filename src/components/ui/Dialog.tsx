@@ -1,8 +1,9 @@
-import { type PropsWithChildren, useEffect } from 'react';
-import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
+import { type PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { FullScreenModal } from './FullScreenModal';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useStyles } from '../../hooks/useTheme';
 import { type Colors, spacing } from '../../theme';
@@ -12,7 +13,7 @@ interface DialogProps extends EmptyStateProps {
   onDismiss: () => void;
 }
 
-/** A modal question, shown while it is mounted. `children` are its answers. */
+/** A modal dialog, shown while it is mounted. `children` are its buttons. */
 export function Dialog({ onDismiss, ...contentProps }: PropsWithChildren<DialogProps>) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -22,16 +23,9 @@ export function Dialog({ onDismiss, ...contentProps }: PropsWithChildren<DialogP
     paddingBottom: insets.bottom + margin,
     paddingHorizontal: margin,
   };
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onDismiss}
-    >
+    <FullScreenModal onClose={onDismiss}>
       <ScrollView
         style={styles.backdrop}
         contentContainerStyle={[styles.content, padding]}
@@ -40,7 +34,7 @@ export function Dialog({ onDismiss, ...contentProps }: PropsWithChildren<DialogP
       >
         <EmptyState {...contentProps} />
       </ScrollView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

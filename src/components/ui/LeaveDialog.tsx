@@ -6,7 +6,7 @@ import type { LeaveGuard } from '../../hooks/useLeaveGuard';
 
 export function LeaveDialog({ guard }: { guard: LeaveGuard }) {
   const { t } = useTranslation();
-  if (!guard.isAsking) return null;
+  if (!guard.isDialogOpen) return null;
   return (
     <Dialog
       icon="create"

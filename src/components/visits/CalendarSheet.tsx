@@ -1,6 +1,6 @@
 import { type ComponentType, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CalendarProps, DatePickerOptions } from '../../adapters/types';
 import { useSetting } from '../../hooks/useRuntime';
@@ -8,6 +8,7 @@ import { ColorSchemeContext, useColors, useStyles } from '../../hooks/useTheme';
 import { type Colors, radius, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { FullScreenModal } from '../ui/FullScreenModal';
 import { Row } from '../ui/Row';
 import { ScreenFooter } from '../ui/ScreenBody';
 import { Touchable } from '../ui/Touchable';
@@ -34,7 +35,7 @@ export function CalendarSheet({ Calendar, value, maximumDate, onClose }: Calenda
   const cancelSelection = () => onClose(null);
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={cancelSelection}>
+    <FullScreenModal onClose={cancelSelection}>
       <View style={styles.backdrop}>
         <Touchable label={t('common.close')} onPress={cancelSelection} style={styles.dismissArea} />
         <View style={styles.sheet}>
@@ -52,7 +53,7 @@ export function CalendarSheet({ Calendar, value, maximumDate, onClose }: Calenda
           </ScreenFooter>
         </View>
       </View>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -8,6 +8,7 @@ import type { VisitDetail } from '../../services/visit/loading';
 import { Banner } from '../ui/Banner';
 import { ProgressBar } from '../ui/ProgressBar';
 import { describeProgress } from '../visit/describeProgress';
+import { describeRejection } from '../visit/describeRejection';
 
 export function EditableVisitBanner({
   detail: { visit, progress },
@@ -28,7 +29,7 @@ export function EditableVisitBanner({
         tone="danger"
         icon="alert-circle"
         title={t('visits.rejected', { venue })}
-        message={visit.rejection?.reason ?? t('visit.rejected.refused')}
+        message={describeRejection(t, visit)}
         trailingIcon="chevron-forward"
         onPress={openVisit}
       />

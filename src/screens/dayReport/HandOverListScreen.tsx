@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,17 +6,16 @@ import { HandOverRow } from '../../components/dayReport/HandOverRow';
 import { CardFlatList } from '../../components/ui/CardFlatList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { StackScreen } from '../../components/ui/Screen';
+import { usePageLimit } from '../../hooks/usePageLimit';
 import { useQuery } from '../../hooks/useQuery';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { listPastDayReports } from '../../services/dayReport/loading';
-
-const PAGE_SIZE = 50;
 
 export function HandOverListScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const refreshControl = useSyncRefreshControl();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, extendLimit } = usePageLimit();
   const reports = useQuery(listPastDayReports, limit);
 
   return (
@@ -26,7 +24,7 @@ export function HandOverListScreen() {
         items={reports}
         getKey={({ id }) => id}
         renderRow={(report) => <HandOverRow report={report} />}
-        onEndReached={() => reports.length === limit && setLimit(limit + PAGE_SIZE)}
+        onEndReached={() => extendLimit(reports.length)}
         refreshControl={refreshControl}
         ListEmptyComponent={
           <EmptyState

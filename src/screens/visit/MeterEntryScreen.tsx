@@ -81,13 +81,13 @@ function MeterEntryForm({ detail, item }: { detail: VisitDetail; item: VisitMach
         {entry && (
           <DeleteButton
             label={t('meter.delete.action')}
-            question={t('meter.delete.title', { code: machine.code })}
+            dialogTitle={t('meter.delete.title', { code: machine.code })}
             onDelete={() => actions.deleteEntry(entry.id)}
           />
         )}
       </ScreenBody>
       {pendingSave && (
-        <SaveQuestion
+        <SaveConfirmationDialog
           machine={machine}
           plausibility={pendingSave.plausibility}
           candidates={pendingSave.rolloverCandidates}
@@ -101,7 +101,7 @@ function MeterEntryForm({ detail, item }: { detail: VisitDetail; item: VisitMach
   );
 }
 
-function SaveQuestion({ candidates, onReset, ...props }: RolloverDialogProps) {
+function SaveConfirmationDialog({ candidates, onReset, ...props }: RolloverDialogProps) {
   if (candidates.length === 0) return <PlausibilityDialog {...props} />;
   return <RolloverDialog {...props} candidates={candidates} onReset={onReset} />;
 }

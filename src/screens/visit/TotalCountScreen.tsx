@@ -10,7 +10,7 @@ import { SettlementCards } from '../../components/totalCount/SettlementCards';
 import { FormAmountField } from '../../components/ui/FormFields';
 import { StackScreen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
-import { ChangesBanner } from '../../components/visit/ChangesBanner';
+import { AppliedChangesBanner } from '../../components/visit/AppliedChangesBanner';
 import { EditableVisit } from '../../components/visit/EditableVisit';
 import { joinCaption } from '../../domain/text';
 import { useTotalCount } from '../../hooks/useTotalCount';
@@ -25,8 +25,9 @@ export function TotalCountScreen({ route }: RootScreenProps<'TotalCount'>) {
   );
 }
 
-function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDetail }) {
+function TotalCountForm({ detail }: { detail: VisitDetail }) {
   const { t } = useTranslation();
+  const { visit } = detail;
   const {
     form,
     statement,
@@ -35,9 +36,8 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
     draftClosing,
     signature,
     requestSignature,
-    dismissChanges,
     confirmClose,
-    isAskingAboutPayment,
+    isNoPaymentDialogOpen,
     closeWithoutPayment,
     cancelClose,
   } = useTotalCount(visit);
@@ -55,12 +55,7 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
           />
         }
       >
-        <ChangesBanner
-          title={t('visit.changes.appliedTitle')}
-          changes={appliedChanges}
-          actionLabel={t('visit.changes.dismiss')}
-          onAction={dismissChanges}
-        />
+        <AppliedChangesBanner detail={detail} />
         <SettlementCards statement={statement} snapshot={visit.snapshot} />
         {hasDiscountField && (
           <FormAmountField control={form.control} name="discount" label={t('totalCount.discount')} />
@@ -82,7 +77,7 @@ function TotalCountForm({ detail: { visit, appliedChanges } }: { detail: VisitDe
           onClose={signature.cancelSigning}
         />
       )}
-      {isAskingAboutPayment && (
+      {isNoPaymentDialogOpen && (
         <NoPaymentDialog
           debtCents={statement.balance.total.cents}
           onConfirm={closeWithoutPayment}

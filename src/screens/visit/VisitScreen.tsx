@@ -11,8 +11,10 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { StackScreen } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { AppliedChangesBanner } from '../../components/visit/AppliedChangesBanner';
 import { ChangesBanner } from '../../components/visit/ChangesBanner';
 import { describeProgress } from '../../components/visit/describeProgress';
+import { describeRejection } from '../../components/visit/describeRejection';
 import { EditableVisit } from '../../components/visit/EditableVisit';
 import { NetBar, NetBarSpacer } from '../../components/visit/NetBar';
 import { UnreadMachinesDialog } from '../../components/visit/UnreadMachinesDialog';
@@ -74,15 +76,10 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
                 tone="danger"
                 icon="alert-circle"
                 title={t('visit.rejected.title')}
-                message={visit.rejection.reason ?? t('visit.rejected.refused')}
+                message={describeRejection(t, visit)}
               />
             )}
-            <ChangesBanner
-              title={t('visit.changes.appliedTitle')}
-              changes={detail.appliedChanges}
-              actionLabel={t('visit.changes.dismiss')}
-              onAction={actions.dismissChanges}
-            />
+            <AppliedChangesBanner detail={detail} />
             <ChangesBanner
               title={t('visit.changes.availableTitle')}
               changes={detail.availableChanges}
@@ -113,8 +110,8 @@ function VisitContent({ detail }: { detail: VisitDetail }) {
             {visit.state === 'open' && (
               <DeleteButton
                 label={t('visit.discard.action')}
-                question={t('visit.discard.title')}
-                consequence={t('visit.discard.message')}
+                dialogTitle={t('visit.discard.title')}
+                dialogMessage={t('visit.discard.message')}
                 onDelete={actions.confirmDiscard}
               />
             )}

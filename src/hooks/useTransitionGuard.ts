@@ -9,7 +9,7 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
  * Returns a function that is true just after the screen starts to appear. Android delivers touches
  * during the transition, so the second tap of a double tap reaches the new screen's button.
  */
-export function useOpeningGuard(): () => boolean {
+export function useTransitionGuard(): () => boolean {
   const { adapters } = useRuntime();
   const navigation = useRootNavigation();
   const startTimeMsRef = useRef(-Infinity);
