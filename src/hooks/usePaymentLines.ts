@@ -20,7 +20,7 @@ export type PaymentLines = ReturnType<typeof usePaymentLines>;
 export function usePaymentLines(visit: Visit, form: ClosingForm) {
   const { adapters } = useRuntime();
   const { formatAmountInput } = useFormatter();
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'payments' });
+  const { fields, append, update, remove } = useFieldArray({ control: form.control, name: 'payments' });
   const [expandedPaymentId, expandPayment] = useState<string | null>(null);
 
   // Reads the form and not the last render, so that a double tap adds the suggested payment once.
@@ -42,11 +42,17 @@ export function usePaymentLines(visit: Visit, form: ClosingForm) {
     expandPayment(payment.paymentId);
   }
 
+  // Fills a cash line that has no amount, which would otherwise block Confirm.
   function addSuggestedPayment(): void {
     const totals = calculateCurrentTotals();
     const suggestedCents = calculateSuggestedPaymentCents(totals);
     if (suggestedCents === 0) return;
-    append(createCashPayment(totals, formatAmountInput(Math.abs(suggestedCents))), { shouldFocus: false });
+    const payment = createCashPayment(totals, formatAmountInput(Math.abs(suggestedCents)));
+    const payments = form.getValues('payments');
+    const emptyPayment = payments.find(({ method, amount }) => method === 'cash' && amount === '');
+    if (emptyPayment)
+      update(payments.indexOf(emptyPayment), { ...payment, reference: emptyPayment.reference });
+    else append(payment, { shouldFocus: false });
     expandPayment(null);
     adapters.playHaptic('success');
   }

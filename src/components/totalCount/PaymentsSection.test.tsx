@@ -44,6 +44,29 @@ test('the suggested payment leaves the loans of this visit as debt', async () =>
   });
 });
 
+test('the suggested payment fills a cash line that has no amount', async () => {
+  const { getSubmission } = await renderTotalCount();
+  await addPayment('Cash', '', 'Bag 7');
+
+  await doublePressButton('Take €400.00 in cash');
+  await pressButton('Confirm');
+
+  expect(getSubmission().payments).toMatchObject([
+    { method: 'cash', amountCents: 40000, reference: 'Bag 7' },
+  ]);
+});
+
+test('a line that the suggested payment filled is in the draft', async () => {
+  await renderTotalCount();
+  await pressButton('Add payment');
+  await pressButton('Take €400.00 in cash');
+
+  await pressButton('Back');
+  await pressButton('Close visit');
+
+  expect(screen.getByLabelText('Collected €400.00')).toBeVisible();
+});
+
 test('a double tap takes the suggested payment once', async () => {
   await renderTotalCount();
 
