@@ -70,5 +70,5 @@ export function useEntryForm<Type extends EntryRecordType, Values extends FieldV
       leaveGuard.bypassGuard(navigation.goBack);
     }).run,
   };
-  return { control: form.control, actions };
+  return { control: form.control, setValue: form.setValue, actions };
 }

@@ -20,18 +20,28 @@ export function RefillForm(props: EntryFormProps) {
   const { formatAmountInput } = useFormatter();
   const record = props.detail.visit.records.cashOps.find(({ id }) => id === props.recordId);
   const machines = listRefillMachines(props.detail.machines.map(({ machine }) => machine));
-  const { control, actions } = useEntryForm(props, {
+  const defaultMachineId = findDefaultRefillMachineId(machines);
+  const { control, setValue, actions } = useEntryForm(props, {
     recordType: 'cashOps',
     schema: createRefillFormSchema(machines),
     savedValues: {
       type: record?.type === 'advance' ? 'advance' : 'refill',
-      machineId: record ? (record.machineId ?? null) : findDefaultRefillMachineId(machines),
+      machineId: record ? (record.machineId ?? null) : defaultMachineId,
       amount: record ? formatAmountInput(record.amountCents) : '',
       fundingSource: record?.fundingSource ?? 'venue',
     },
   });
-  const [type, fundingSource] = useWatch({ control, name: ['type', 'fundingSource'] });
+  const [type, machineId, fundingSource] = useWatch({
+    control,
+    name: ['type', 'machineId', 'fundingSource'],
+  });
   const isAdvance = type === 'advance';
+
+  /** Only a refill has a default machine. */
+  function updateDefaultMachine(selectedType: string): void {
+    if (selectedType === type || (machineId !== null && machineId !== defaultMachineId)) return;
+    setValue('machineId', selectedType === 'refill' ? defaultMachineId : null, { shouldDirty: true });
+  }
 
   return (
     <EntryFormFrame {...props} actions={actions}>
@@ -40,6 +50,7 @@ export function RefillForm(props: EntryFormProps) {
         name="type"
         label={t('entries.refill.type')}
         options={REFILL_TYPES.map((value) => ({ value, label: t(`entries.cashOp.${value}`) }))}
+        onSelect={updateDefaultMachine}
       />
       <FormMachineField
         control={control}

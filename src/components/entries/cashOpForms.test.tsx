@@ -72,14 +72,41 @@ describe('an advance', () => {
     expect(closeWithReadings(phone).totals).toMatchObject({ advancesCents: 10000, amountDueCents: 30000 });
   });
 
-  test('needs no machine', async () => {
+  test("does not inherit a refill's default machine", async () => {
     await renderEntryForm('Refill/Advance');
-    await selectOption('Advance payment');
 
-    await pressButton('Clear machine');
+    await selectOption('Advance payment');
     await saveAmount('100');
 
     expect(screen.getByRole('button', { name: 'Advance payment, €100.00' })).toBeVisible();
+  });
+
+  test('keeps a machine that the collector selected', async () => {
+    await renderEntryForm('Refill/Advance', { machines: TWO_SLOTS });
+    await selectMachine('SL-002');
+
+    await selectOption('Advance payment');
+
+    expect(screen.getByRole('button', { name: 'Machine (optional): SL-002' })).toBeVisible();
+  });
+
+  test('can have its machine cleared', async () => {
+    await renderEntryForm('Refill/Advance');
+    await selectOption('Advance payment');
+    await selectMachine('SL-001');
+
+    await pressButton('Clear machine');
+
+    expect(screen.getByRole('button', { name: 'Machine (optional): Choose a machine' })).toBeVisible();
+  });
+
+  test('gets the default machine when it becomes a refill again', async () => {
+    await renderEntryForm('Refill/Advance');
+    await selectOption('Advance payment');
+
+    await selectOption('Refill');
+
+    expect(screen.getByRole('button', { name: 'Machine: SL-001' })).toBeVisible();
   });
 });
 

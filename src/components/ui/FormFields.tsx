@@ -74,16 +74,29 @@ export function useAmountInputProps(size: 'regular' | 'large') {
   };
 }
 
+interface FormChipFieldProps<Values extends FieldValues, Output>
+  extends FieldBinding<Values, Output>, Pick<ChipGroupProps<string>, 'label' | 'options'> {
+  /** Called after the field's value is set. */
+  onSelect?: (value: string) => void;
+}
+
 export function FormChipField<Values extends FieldValues, Output>({
   control,
   name,
   label,
   options,
-}: FieldBinding<Values, Output> & Pick<ChipGroupProps<string>, 'label' | 'options'>) {
+  onSelect,
+}: FormChipFieldProps<Values, Output>) {
   const { value, onChange, error } = useBoundField({ control, name });
+
+  function selectOption(optionValue: string): void {
+    onChange(optionValue);
+    onSelect?.(optionValue);
+  }
+
   return (
     <Field label={label} error={error}>
-      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
+      <ChipGroup label={label} options={options} value={value} onChange={selectOption} />
     </Field>
   );
 }
