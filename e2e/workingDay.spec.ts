@@ -174,7 +174,7 @@ async function handOverCash(app: AppPage): Promise<void> {
     'Opening float €200.00',
     'Cash from venues +€2,180.50',
     'Loans −€100.00',
-    'Refills from your cash −€60.00',
+    'Refills from your float −€60.00',
     'Expenses −€38.40',
     'Cash in hand €2,182.10',
     'Cheques +€500.00',

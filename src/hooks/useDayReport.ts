@@ -6,7 +6,7 @@ import { useAction } from './useAction';
 import { useAutosavedForm } from './useAutosavedForm';
 import { useQuery } from './useQuery';
 import { useRuntime } from './useRuntime';
-import { cashCountSchema, EMPTY_CASH_COUNT } from '../domain/cashCount';
+import { cashCountSchema } from '../domain/cashCount';
 import { calculateDayReportFigures } from '../domain/dayReport/dayReport';
 import { handOverFormSchema, type HandOverInput } from '../domain/dayReport/handOverForm';
 import { parseValidCents } from '../domain/money';
@@ -44,9 +44,6 @@ export function useDayReport() {
   const requestHandOver = useAction(() => {
     // An invalid field scrolls into view when it gains the focus, so it must not have the focus already.
     Keyboard.dismiss();
-    // Only the total field can take the focus, and so show a missing count.
-    if (countedCash.mode === 'denominations' && cashCountSchema.safeParse(countedCash).data === null)
-      form.setValue('countedCash', EMPTY_CASH_COUNT);
     return form.handleSubmit(requestConfirmation, () => runtime.adapters.playHaptic('warning'))();
   }).run;
 

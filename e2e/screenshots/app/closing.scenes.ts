@@ -56,7 +56,7 @@ test('closing and rejection', async ({ app, phone, office }) => {
   await app.captureScene('visit-rejected', 'visit.changes.availableTitle');
   await office.voidVisit(visitId);
   await app.returnToForeground();
-  await app.captureScene('visit-read-only', 'visit.readOnly.title');
+  await app.captureScene('visit-voided', 'receipt.voided.title');
 });
 
 test('contract terms', async ({ app, phone }) => {

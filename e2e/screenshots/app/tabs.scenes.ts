@@ -65,15 +65,15 @@ test('venues', async ({ app, phone, office }) => {
 
   await app.pressControls('common.tabs.venues');
   await app.captureScene('venues', /^Bar Centrale/);
-  await app.pressControls('route.filter.due');
+  await app.pressControls('venues.filter.options.due');
   await app.captureScene('venues-due', /^Bowling Riviera/);
-  await app.pressControls('route.filter.debt');
+  await app.pressControls('venues.filter.options.debt');
   await app.captureScene('venues-with-debt', /^Bar Sport/);
-  await app.pressControls('route.filter.breakdowns');
+  await app.pressControls('venues.filter.options.breakdowns');
   await app.captureScene('venues-with-breakdowns', /^Caffè del Porto/);
   await app.enterText('venues.search', 'Trattoria');
-  await app.captureScene('venues-filter-no-results', 'route.searchAll');
-  await app.pressControls('route.searchAll');
+  await app.captureScene('venues-filter-no-results', 'venues.filter.searchAll');
+  await app.pressControls('venues.filter.searchAll');
   await app.captureScene('venues-no-results', 'venues.noResults.title');
 
   const detailScenes = [

@@ -1,5 +1,6 @@
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { type CashCount, listDenominations, sumQuantities } from '../../domain/cashCount';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -11,23 +12,26 @@ import { TextField } from '../ui/TextField';
 const MAX_QUANTITY_DIGITS = 5;
 
 interface DenominationGridProps {
+  /** Receives the first input. */
+  ref: Ref<TextInput>;
   quantities: CashCount['quantities'];
   onChange: (quantities: CashCount['quantities']) => void;
 }
 
-export function DenominationGrid({ quantities, onChange }: DenominationGridProps) {
+export function DenominationGrid({ ref, quantities, onChange }: DenominationGridProps) {
   const { t } = useTranslation();
   const { currency, formatMoney } = useFormatter();
 
   return (
     <>
       <View style={styles.grid}>
-        {listDenominations(currency).map((cents) => (
+        {listDenominations(currency).map((cents, index) => (
           <View key={cents} style={styles.cell}>
             <AppText variant="label" tone={quantities[cents] ? 'primary' : 'secondary'} align="center">
               {formatMoney(cents)}
             </AppText>
             <TextField
+              ref={index === 0 ? ref : undefined}
               label={t('cashCount.quantity', { denomination: formatMoney(cents) })}
               isLabelHidden
               inputMode="numeric"

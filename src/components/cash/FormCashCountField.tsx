@@ -5,8 +5,8 @@ import { DenominationGrid } from './DenominationGrid';
 import { type CashCount, cashCountSchema } from '../../domain/cashCount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ChipGroup } from '../ui/ChipGroup';
-import { Field } from '../ui/Field';
 import { type FieldBinding, useAmountInputProps, useBoundField } from '../ui/FormFields';
+import { InlineAlert } from '../ui/InlineAlert';
 import { TextField } from '../ui/TextField';
 
 const MODES = ['total', 'denominations'] as const;
@@ -48,12 +48,14 @@ export function FormCashCountField<Values extends FieldValues, Output>({
           error={error}
         />
       ) : (
-        <Field error={error}>
+        <>
+          {error ? <InlineAlert tone="danger" message={error} /> : null}
           <DenominationGrid
+            ref={ref}
             quantities={count.quantities}
             onChange={(quantities) => onChange({ ...count, quantities })}
           />
-        </Field>
+        </>
       )}
     </>
   );

@@ -27,7 +27,7 @@ export interface MeterFieldBinding {
   form: MeterForm;
   machine: Machine;
   values: MeterFormValues;
-  onFocusChange: (name: MeterFieldName | null) => void;
+  onFieldFocus: (name: MeterFieldName) => void;
   onSubmit: () => void;
 }
 
@@ -50,7 +50,7 @@ export function MeterField({
   meterName,
   previous,
   caption,
-  onFocusChange,
+  onFieldFocus,
   onSubmit,
   ...inputProps
 }: MeterFieldProps) {
@@ -97,8 +97,7 @@ export function MeterField({
         submitBehavior="submit"
         value={value.replace(/\B(?=(\d{3})+$)/g, groupSeparator)}
         onChangeText={changeText}
-        onFocus={() => onFocusChange(name)}
-        onBlur={() => onFocusChange(null)}
+        onFocus={() => onFieldFocus(name)}
         onSubmitEditing={() => onSubmit()}
         error={error}
         style={styles.input}

@@ -26,19 +26,17 @@ export function NetCard({ machine, inResult, outResult, plausibility }: NetCardP
   const { formatMoney, formatPercent } = useFormatter();
   const isChangeMachine = machine.kind === 'changeMachine';
 
+  function describeMissingInput(): string {
+    const errorCodes = [inResult, outResult].flatMap((result) => (result.ok ? [] : [result.errorCode]));
+    if (errorCodes.includes(null)) return t('meter.reset.incomplete');
+    return t(errorCodes.includes('required') ? 'meter.enterBoth' : 'meter.completeBoth');
+  }
+
   function getContent(): { value: string; caption: string; tone: Tone } {
     if (machine.lastIn === null)
       return { value: formatMoney(0), caption: t('meter.baseline'), tone: 'primary' };
-    if (!inResult.ok || !outResult.ok) {
-      const isResetIncomplete = [inResult, outResult].some(
-        (result) => !result.ok && result.errorCode === null,
-      );
-      return {
-        value: '–',
-        caption: t(isResetIncomplete ? 'meter.reset.incomplete' : 'meter.enterBoth'),
-        tone: 'primary',
-      };
-    }
+    if (!inResult.ok || !outResult.ok)
+      return { value: '–', caption: describeMissingInput(), tone: 'primary' };
 
     const netCents = inResult.grossCents - outResult.grossCents;
     if (isChangeMachine) {

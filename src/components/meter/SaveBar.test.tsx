@@ -44,6 +44,15 @@ test('a four-machine visit paid in cash takes 13 taps from Venues to Receipt', a
   expect(tapButton).toHaveBeenCalledTimes(13);
 });
 
+test('Next stays while Out is empty and In has lost the focus', async () => {
+  await renderMeterEntry();
+  fireEvent(screen.getByLabelText('In'), 'focus');
+
+  fireEvent(screen.getByLabelText('In'), 'blur');
+
+  expect(screen.getByRole('button', { name: 'Next' })).toBeVisible();
+});
+
 test('Save and next skips a machine that needs no reading', async () => {
   await renderMeterEntry({}, [buildSlot(2, { status: 'outOfService' }), buildSlot(3)]);
   await enterReadings('2500', '900');

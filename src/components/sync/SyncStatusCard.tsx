@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncNowButton } from './SyncNowButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRuntime, useSyncState } from '../../hooks/useRuntime';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -48,12 +50,14 @@ export function SyncStatusCard({
   }
 
   const summary = getSummary();
+  const heading = t('sync.pendingCount', { count: pendingCount });
+  useAnnouncement(useIsFocused() ? heading : null);
   return (
     <Card style={styles.card}>
       <IconTile {...TILES[summary]} size="large" />
-      <View aria-live="polite">
+      <View>
         <AppText role="heading" variant="figure" align="center">
-          {t('sync.pendingCount', { count: pendingCount })}
+          {heading}
         </AppText>
         <AppText tone="secondary" align="center">
           {t(`sync.summary.${summary}`)}

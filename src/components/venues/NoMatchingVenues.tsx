@@ -17,17 +17,20 @@ export function NoMatchingVenues({ filter, query, onShowAll }: NoMatchingVenuesP
     return <EmptyState {...noResults} message={t('venues.noResults.message', { query })} />;
 
   const content: EmptyStateProps = query
-    ? { ...noResults, message: t('route.noResults', { query, filter: t(`route.filter.${filter}`) }) }
+    ? {
+        ...noResults,
+        message: t('venues.filter.noResults', { query, filter: t(`venues.filter.options.${filter}`) }),
+      }
     : {
         icon: 'checkmark',
         tone: 'success',
-        title: t(`route.empty.${filter}.title`),
-        message: t(`route.empty.${filter}.message`),
+        title: t(`venues.filter.empty.${filter}.title`),
+        message: t(`venues.filter.empty.${filter}.message`),
       };
   return (
     <EmptyState {...content}>
       <Button
-        label={t(query ? 'route.searchAll' : 'route.showAll')}
+        label={t(query ? 'venues.filter.searchAll' : 'venues.filter.showAll')}
         size="medium"
         variant="secondary"
         onPress={onShowAll}

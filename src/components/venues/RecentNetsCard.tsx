@@ -19,9 +19,23 @@ export function RecentNetsCard({ nets }: { nets: RecentNet[] }) {
     return (
       <CardList>
         <ListRow
-          title={t('route.nets.none')}
-          subtitle={t('route.nets.noneHint')}
+          title={t('venues.nets.none')}
+          subtitle={t('venues.nets.noneHint')}
           leading={<IconTile icon="stats-chart" tone="secondary" />}
+        />
+      </CardList>
+    );
+  }
+
+  // A chart of one bar compares nothing.
+  if (nets.length === 1) {
+    return (
+      <CardList>
+        <ListRow
+          title={t('venues.nets.title', { count: 1 })}
+          subtitle={formatDate(latestNet.closedAt, 'date')}
+          leading={<IconTile icon="stats-chart" />}
+          value={{ text: formatMoney(latestNet.netCents) }}
         />
       </CardList>
     );
@@ -35,15 +49,15 @@ export function RecentNetsCard({ nets }: { nets: RecentNet[] }) {
     <Card>
       <Row spread>
         <AppText role="heading" variant="section" tone="secondary">
-          {t('route.nets.title', { count: nets.length })}
+          {t('venues.nets.title', { count: nets.length })}
         </AppText>
-        {nets.length > 1 && <CaptionAmount label={t('route.nets.average')} cents={averageCents} />}
+        <CaptionAmount label={t('venues.nets.average')} cents={averageCents} />
       </Row>
-      <View accessible role="img" aria-label={t('route.nets.summary', { entries: entries.join('; ') })}>
+      <View accessible role="img" aria-label={t('venues.nets.summary', { entries: entries.join('; ') })}>
         <NetsChart nets={nets} />
       </View>
       <CaptionAmount
-        label={t('route.nets.latest', { date: formatDate(latestNet.closedAt, 'day') })}
+        label={t('venues.nets.latest', { date: formatDate(latestNet.closedAt, 'day') })}
         cents={latestNet.netCents}
       />
     </Card>

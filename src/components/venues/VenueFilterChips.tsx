@@ -8,7 +8,7 @@ import { ChipGroup, type ChipGroupProps } from '../ui/ChipGroup';
 /** One line, which scrolls to the screen's edges when it does not fit. */
 export function VenueFilterChips(props: Pick<ChipGroupProps<VenueFilter>, 'value' | 'onChange'>) {
   const { t } = useTranslation();
-  const options = VENUE_FILTERS.map((value) => ({ value, label: t(`route.filter.${value}`) }));
+  const options = VENUE_FILTERS.map((value) => ({ value, label: t(`venues.filter.options.${value}`) }));
   return (
     <ScrollView
       horizontal
@@ -17,7 +17,7 @@ export function VenueFilterChips(props: Pick<ChipGroupProps<VenueFilter>, 'value
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <ChipGroup label={t('route.filterLabel')} options={options} {...props} />
+      <ChipGroup label={t('venues.filter.label')} options={options} {...props} />
     </ScrollView>
   );
 }

@@ -23,7 +23,7 @@ export function VenueRow({ item, showsDebt, onPress }: VenueRowProps) {
 
   function describeLastVisit(): string {
     const lastCollectionAt = recentNets.at(-1)?.closedAt;
-    if (!lastCollectionAt) return t(lastVisitAt ? 'route.neverCollected' : 'venues.neverVisited');
+    if (!lastCollectionAt) return t(lastVisitAt ? 'venues.neverCollected' : 'venues.neverVisited');
     if (isSameDay(lastCollectionAt, adapters.getCurrentTime())) return t('venues.lastVisitToday');
     return t('venues.lastVisit', { date: formatDate(lastCollectionAt, 'day') });
   }
@@ -31,7 +31,7 @@ export function VenueRow({ item, showsDebt, onPress }: VenueRowProps) {
   function getBadge(): BadgeProps | null {
     if (item.hasOpenVisit) return { label: t('venues.openVisit'), tone: 'success' };
     if (item.hasRejectedVisit) return { label: t('venues.rejected'), tone: 'danger' };
-    return item.isDue ? { label: t('route.due'), tone: 'warning', icon: 'time' } : null;
+    return item.isDue ? { label: t('venues.due'), tone: 'warning', icon: 'time' } : null;
   }
 
   return (

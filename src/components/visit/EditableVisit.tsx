@@ -39,7 +39,7 @@ function ReadOnlyVisit({ visit }: { visit: Visit }) {
       >
         <EmptyState
           icon="lock-closed"
-          title={t('visit.readOnly.title')}
+          title={t(visit.state === 'voided' ? 'receipt.voided.title' : 'visit.readOnly.title')}
           message={visit.rejection?.reason ?? undefined}
         />
       </ScreenBody>

@@ -8,6 +8,7 @@ import type { Tone } from '../../theme';
 import { getVarianceBadge } from '../cash/getVarianceBadge';
 import { getMachineBadge } from '../machines/getMachineBadge';
 import { MachineTile } from '../machines/MachineTile';
+import type { BadgeProps } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 
 export function VisitMachineRow({ item, onPress }: { item: VisitMachine; onPress: () => void }) {
@@ -38,17 +39,26 @@ export function VisitMachineRow({ item, onPress }: { item: VisitMachine; onPress
     return needsReading ? { text: t('visit.pending'), tone: 'secondary' } : undefined;
   }
 
+  function getMeterBadge(): BadgeProps | null {
+    if (entry?.meterReset) return { label: t('meter.reset.title'), tone: 'primary' };
+    return entry?.rolloverMeters.length ? { label: t('receipt.readings.rollover'), tone: 'warning' } : null;
+  }
+
   const result = getResult();
-  const machineBadge = getMachineBadge(t, machine, placement);
-  const varianceBadge = getVarianceBadge(t, formatMoney, item.cashVarianceCents);
+  // The row fits one badge, so the labels of any others go in the subtitle.
+  const [badge, ...otherBadges] = [
+    getMachineBadge(t, machine, placement),
+    getVarianceBadge(t, formatMoney, item.cashVarianceCents),
+    getMeterBadge(),
+  ].filter((candidate) => candidate !== null);
   return (
     <ListRow
       title={machine.code}
-      subtitle={joinCaption(machineBadge && varianceBadge?.label, getSubtitle())}
+      subtitle={joinCaption(...otherBadges.map(({ label }) => label), getSubtitle())}
       maxSubtitleLines={2}
       subtitleIcon={entry?.photoId ? { name: 'camera', label: t('photo.attached') } : undefined}
       leading={<MachineTile kind={machine.kind} />}
-      badge={machineBadge ?? varianceBadge}
+      badge={badge}
       value={result}
       trailing={result && <DoneMark isDone={amounts !== null} />}
       stateLabel={amounts ? t('visit.read') : undefined}

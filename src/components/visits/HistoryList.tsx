@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +16,13 @@ import { SectionHeader } from '../ui/SectionHeader';
 interface HistoryListProps extends Pick<SectionListProps<HistoryItem>, 'onEndReached' | 'refreshControl'> {
   days: HistoryDay[];
   today: Date;
-  /** A control at the end of the first day's header. */
-  firstDayAction: ReactNode;
+  /** A control at the end of today's header. */
+  todayAction: ReactNode;
   /** Scrolls with the list, above its first day. */
   children: ReactNode;
 }
 
-export function HistoryList({ days, today, firstDayAction, children, ...listProps }: HistoryListProps) {
+export function HistoryList({ days, today, todayAction, children, ...listProps }: HistoryListProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
 
@@ -37,7 +38,7 @@ export function HistoryList({ days, today, firstDayAction, children, ...listProp
       sections={days.map(({ day, items }) => ({ key: day.toISOString(), day, data: items }))}
       keyExtractor={({ id }) => id}
       renderSectionHeader={({ section }) => {
-        const action = section.day === days[0]?.day && firstDayAction;
+        const action = isSameDay(section.day, today) && todayAction;
         return (
           <View style={!action && styles.dayHeader}>
             <SectionHeader title={describeDay(section.day)}>{action}</SectionHeader>

@@ -5,7 +5,6 @@ import { useSession } from '../../hooks/useRuntime';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useRootNavigation } from '../../navigation/types';
 import { getRouteSize } from '../../services/venues';
-import { DayReportLink } from '../dayReport/DayReportLink';
 import { SyncNowButton } from '../sync/SyncNowButton';
 import { Button } from '../ui/Button';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
@@ -22,7 +21,7 @@ export function VisitsEmptyState() {
   if (!session) {
     return (
       <EmptyState {...heading} message={t('visits.empty.guest')}>
-        <Button label={t('visits.empty.signIn')} icon="log-in" size="medium" onPress={startManualSync} />
+        <Button label={t('signIn.submit')} icon="log-in" size="medium" onPress={startManualSync} />
       </EmptyState>
     );
   }
@@ -49,7 +48,6 @@ export function VisitsEmptyState() {
         size="medium"
         onPress={() => navigation.navigate('Tabs', { screen: 'Venues' })}
       />
-      <DayReportLink />
     </EmptyState>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
@@ -39,12 +40,14 @@ test('the opening float counts on the Visits tab', async () => {
   expect(screen.getByLabelText('Cash in hand €350.00')).toBeVisible();
 });
 
-test('the float can be entered before the first visit', async () => {
+test('the opening float shows on the Visits tab before the first visit', async () => {
   await renderApp((await createOfflinePhone()).device);
-
   await pressButton('Day report');
 
-  expect(screen.getByLabelText('Opening float')).toBeVisible();
+  await enterText('Opening float', '50');
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Cash in hand €50.00')).toBeVisible();
 });
 
 test.each([
@@ -78,6 +81,17 @@ test.each(['Total', 'Notes and coins'])('the cash must be counted with "%s" sele
   await pressButton('Hand over');
 
   expect(screen.getByText('Enter an amount')).toBeVisible();
+});
+
+test('a refused count by denomination takes the focus, so that its error scrolls into view', async () => {
+  await renderDayReport();
+  await enterText('Counted cash', '280');
+  await selectOption('Notes and coins');
+  const focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+
+  await pressButton('Hand over');
+
+  expect(focusInput.mock.contexts.at(-1).props['aria-label']).toBe('Number of €500.00');
 });
 
 test('typed input survives a kill', async () => {

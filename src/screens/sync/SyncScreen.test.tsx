@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { createConnectedPhone, signInTestUser } from '../../../dev/testing/connectedPhone';
@@ -16,16 +17,35 @@ async function renderSyncScreen(device) {
   await openTab('Sync');
 }
 
-test('a visit closed offline is 1 pending, and 0 once the network returns', async () => {
+/** The phone is offline, and reaches the server once it has a network. */
+async function renderPendingVisit() {
   const { device, runtime } = await createConnectedPhone();
   device.conditions.setState({ networkType: 'none' });
   createClosedVisit(runtime);
   await renderSyncScreen(device);
+  return device;
+}
+
+test('a visit closed offline is pending', async () => {
+  await renderPendingVisit();
+
   expect(screen.getByRole('heading', { name: '1 pending' })).toBeVisible();
+});
+
+test('nothing is pending once the network returns', async () => {
+  const device = await renderPendingVisit();
 
   await act(async () => device.conditions.setState({ networkType: 'mobile' }));
 
   expect(await screen.findByRole('heading', { name: '0 pending' })).toBeVisible();
+});
+
+test('shows the network type', async () => {
+  const { device } = await createConnectedPhone();
+  device.conditions.setState({ networkType: 'mobile' });
+
+  await renderSyncScreen(device);
+
   expect(screen.getByLabelText('Network Mobile data')).toBeVisible();
 });
 
@@ -37,6 +57,20 @@ test('the tab shows the pending count', async () => {
   await renderApp(device);
 
   expect(within(screen.getByLabelText('Sync, 2 pending')).getByText('2')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Sync', [['0 pending']]],
+  ['Venues', []],
+])('with the %s tab open, sending the last visit announces %j', async (tabName, expectedCalls) => {
+  const device = await renderPendingVisit();
+  await openTab(tabName);
+  const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await act(async () => device.conditions.setState({ networkType: 'wifi' }));
+  await screen.findByLabelText('Sync');
+
+  expect(announceMessage.mock.calls).toEqual(expectedCalls);
 });
 
 test('the last sync time is kept over a restart', async () => {

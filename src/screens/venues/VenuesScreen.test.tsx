@@ -141,3 +141,13 @@ test('Venue detail summarizes the recent nets, losses included', async () => {
   expect(screen.getByText('average €400.00')).toBeVisible();
   expect(screen.getByRole('img', { name: /5 Jan €900.00; 12 Jan −€100.00$/ })).toBeVisible();
 });
+
+test('Venue detail shows a single net as a figure, with no chart', async () => {
+  const recentNets = [{ visitId: 'first', closedAt: '2024-01-05T10:00:00Z', netCents: 90000 }];
+  await renderOfflineVenues([buildVenue({ recentNets })]);
+
+  await pressButton(/^Bar Centrale/);
+
+  expect(screen.getByText('€900.00')).toBeVisible();
+  expect(screen.queryByRole('img')).toBeNull();
+});

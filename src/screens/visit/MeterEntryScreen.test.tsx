@@ -51,6 +51,17 @@ test.each([
   expect(screen.getByLabelText(`Net so far ${expectedNet}`)).toBeVisible();
 });
 
+test.each([
+  ['', 'Enter both readings'],
+  ['900', 'Complete or correct the readings'],
+])('with In=%j the net card says %j', async (inText, expectedCaption) => {
+  await renderMeterEntry({ lastIn: 1000 });
+
+  await enterReadings(inText, '600');
+
+  expect(screen.getByText(expectedCaption)).toBeVisible();
+});
+
 test('the first reading of a new machine counts nothing', async () => {
   await renderMeterEntry({ lastIn: null, lastOut: null });
   await enterReadings('5000', '2000');

@@ -41,7 +41,7 @@ function MeterEntryForm({ detail, item }: { detail: VisitDetail; item: VisitMach
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { form, leaveGuard, pendingSave, checkPlausibility, ...actions } = useMeterEntry(detail, item);
-  const { setFocusedField, focusNextField } = useMeterFocus(form, item.machine);
+  const { setLastFocusedField, focusNextField } = useMeterFocus(form, item.machine);
   const { visit, machines } = detail;
   const { machine, entry } = item;
 
@@ -68,7 +68,7 @@ function MeterEntryForm({ detail, item }: { detail: VisitDetail; item: VisitMach
           form={form}
           machine={machine}
           checkPlausibility={checkPlausibility}
-          onFocusChange={setFocusedField}
+          onFieldFocus={setLastFocusedField}
           onSubmit={focusNextField ?? (() => actions.saveEntry(null))}
         />
         <OptionalFields

@@ -32,8 +32,8 @@ export function ReceiptScreen({ route }: RootScreenProps<'Receipt'>) {
           <>
             <ReceiptHeader receipt={receipt} />
             <ReceiptSummary receipt={receipt} />
-            {submission.signatureSvgPath ? <ReceiptSignature svgPath={submission.signatureSvgPath} /> : null}
             <ReceiptPhotos receipt={receipt} />
+            {submission.signatureSvgPath ? <ReceiptSignature svgPath={submission.signatureSvgPath} /> : null}
             {submission.readings.length > 0 && <SectionHeader title={t('receipt.readings.title')} />}
           </>
         }

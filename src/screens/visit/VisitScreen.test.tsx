@@ -48,6 +48,18 @@ test('a machine that the office removed stays on the visit, flagged', async () =
   expect(screen.getByRole('button', { name: /^SL-001.*Removed by office/ })).toBeVisible();
 });
 
+test.each([
+  ['Meter rolled over', { in: 900, rolloverMeters: ['in'] }],
+  ['Meter reset', { meterReset: { finalIn: 1200, finalOut: 450, initialIn: 0, initialOut: 0 } }],
+])("a machine's row says %j", async (expectedBadge, reading) => {
+  const { device, runtime } = await createOfflinePhone();
+  createOpenVisit(runtime, reading);
+
+  await renderVisitScreen(device);
+
+  expect(screen.getByText(expectedBadge)).toBeVisible();
+});
+
 test('says which term changed under the visit', async () => {
   const { device, runtime } = await createOfflinePhone();
   createOpenVisit(runtime);

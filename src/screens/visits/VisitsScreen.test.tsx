@@ -86,6 +86,16 @@ test('the totals restart when the app is reopened on the next day', async () => 
   expect(screen.getByLabelText('Closed 0')).toBeVisible();
 });
 
+test('a day with no receipt yet has its own section, with the day report', async () => {
+  const { device } = await createPhoneWithTwoDays();
+  device.conditions.setState({ clockOffsetMs: Date.parse('2027-01-13T07:00') - Date.now() });
+
+  await renderApp(device);
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Day report' })).toBeVisible();
+});
+
 test('a rejected visit opens for editing', async () => {
   const { device, runtime } = await createOfflinePhone();
   markVisitRejected(runtime, createClosedVisit(runtime));
@@ -94,6 +104,16 @@ test('a rejected visit opens for editing', async () => {
   await pressButton(/^Bar Centrale was rejected/);
 
   expect(screen.getByRole('button', { name: 'Close visit' })).toBeVisible();
+});
+
+test('the tab counts the rejected visits and not the open ones', async () => {
+  const { device, runtime } = await createOfflinePhone();
+  markVisitRejected(runtime, createClosedVisit(runtime));
+  createOpenVisit(runtime);
+
+  await renderApp(device);
+
+  expect(screen.getByLabelText('Visits, 1 to correct')).toBeVisible();
 });
 
 test('scrolling to the end loads older visits', async () => {

@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
 import { DayReportLink } from '../../components/dayReport/DayReportLink';
@@ -6,9 +7,9 @@ import { TabScreen } from '../../components/ui/Screen';
 import { DateFilterButton } from '../../components/visits/DateFilterButton';
 import { DayTotalsCard } from '../../components/visits/DayTotalsCard';
 import { EditableVisitBanner } from '../../components/visits/EditableVisitBanner';
+import { EmptyTodaySection } from '../../components/visits/EmptyTodaySection';
 import { HistoryList } from '../../components/visits/HistoryList';
 import { SelectedDaySummary } from '../../components/visits/SelectedDaySummary';
-import { VisitsEmptyState } from '../../components/visits/VisitsEmptyState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useVisitList } from '../../hooks/useVisitList';
@@ -20,20 +21,20 @@ export function VisitsScreen() {
     useVisitList();
   const refreshControl = useSyncRefreshControl();
   const hasHistory = historyDays.length > 0;
+  const hasReceiptsToday = historyDays.some(({ day }) => isSameDay(day, today));
 
   function renderSummary() {
     if (selectedDay)
       return (
         <SelectedDaySummary day={selectedDay} hasReceipts={hasHistory} onClear={() => selectDay(null)} />
       );
-    if (!hasHistory && editableVisits.length === 0) return <VisitsEmptyState />;
     return (
       <>
         {editableVisits.map((detail) => (
           <EditableVisitBanner key={detail.visit.id} detail={detail} today={today} />
         ))}
         <DayTotalsCard day={today} cashInHandCents={cashInHandCents} />
-        {!hasHistory && <DayReportLink />}
+        {!hasReceiptsToday && <EmptyTodaySection hasVisits={hasHistory || editableVisits.length > 0} />}
       </>
     );
   }
@@ -52,7 +53,7 @@ export function VisitsScreen() {
         key={selectedDay?.getTime()} // A new filter starts at the top of the list.
         days={historyDays}
         today={today}
-        firstDayAction={!selectedDay && <DayReportLink />}
+        todayAction={!selectedDay && <DayReportLink />}
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
       >

@@ -9,7 +9,6 @@ export { photo } from './photo';
 export { plausibility } from './plausibility';
 export { privacy } from './privacy';
 export { receipt } from './receipt';
-export { route } from './route';
 export { serviceStop } from './serviceStop';
 export { scanner } from './scanner';
 export { settings } from './settings';

@@ -26,6 +26,7 @@ export const meter = {
   difference: 'Difference',
   payout: 'Payout {{percent}}',
   enterBoth: 'Enter both readings',
+  completeBoth: 'Complete or correct the readings',
   shouldBalance: 'In and out should match',
   baseline: 'First reading: it sets the starting point and counts nothing',
   errors: {

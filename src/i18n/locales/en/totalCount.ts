@@ -16,7 +16,7 @@ export const totalCount = {
     remove: 'Remove payment {{position}}',
     none: 'No payment yet',
     noneHint: 'What is not paid carries over',
-    direction: 'Who pays',
+    direction: 'Direction',
     method: 'Method',
     methods: { cash: 'Cash', cheque: 'Cheque', transfer: 'Transfer', repayment: 'Repayment' },
     amount: 'Amount',

@@ -3,6 +3,7 @@ export const visits = {
   startedAt: 'started {{time}}',
   startedOn: 'started {{date}}',
   rejected: '{{venue}} was rejected',
+  rejectedCount: '{{count}} to correct',
   totals: { closed: 'Closed', collected: 'Collected' },
   today: 'Today',
   yesterday: 'Yesterday',
@@ -13,12 +14,12 @@ export const visits = {
     clear: 'Tap to show all days',
     empty: { title: 'No receipts on this day', message: 'Choose another date, or show all days.' },
   },
+  emptyToday: { title: 'No receipts yet today', message: 'Your opening float goes in the day report' },
   empty: {
     title: 'No visits yet',
     guest: 'Sign in to get your venues from the office and start collecting.',
-    signIn: 'Sign in',
     noVenues: 'Sync with the office to get your venues.',
-    noVisits: 'Choose a venue to start your first visit. Its receipt will appear here.',
+    noVisits: 'Enter any opening float in the day report, then choose a venue to start your first visit.',
     chooseVenue: 'Choose a venue',
   },
 };

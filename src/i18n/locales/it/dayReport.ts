@@ -5,7 +5,7 @@ export const dayReport: typeof english = {
   subtitle: 'Tutto ciò che resta da consegnare',
   cashInHand: 'In cassa',
   openingFloat: 'Fondo cassa',
-  openingFloatHint: 'I contanti con cui hai iniziato il giro.',
+  openingFloatHint: 'I contanti con cui inizi il giro. L’importo si salva da solo.',
   openVisits_one:
     '{{count}} visita è ancora aperta. I suoi contanti entrano nel conto solo quando la chiudi.',
   openVisits_other:
@@ -25,7 +25,7 @@ export const dayReport: typeof english = {
     cashToVenuesCents: 'Contanti versati ai locali',
     nonCashToVenuesCents: 'Assegni e bonifici ai locali',
     loansCents: 'Prestiti',
-    operatorRefillsCents: 'Ricariche dalla tua cassa',
+    operatorRefillsCents: 'Ricariche dal fondo cassa',
     expensesCents: 'Spese',
   },
   countedCash: 'Importo contato',

@@ -28,6 +28,7 @@ export const meter: typeof english = {
   difference: 'Differenza',
   payout: 'Payout {{percent}}',
   enterBoth: 'Inserisci entrambe le letture',
+  completeBoth: 'Completa o correggi le letture',
   shouldBalance: 'In e out dovrebbero coincidere',
   baseline: 'Prima lettura: fa da punto di partenza e non genera importi',
   errors: {

@@ -18,7 +18,7 @@ export const totalCount: typeof english = {
     remove: 'Elimina pagamento {{position}}',
     none: 'Ancora nessun pagamento',
     noneHint: 'Il non pagato passa alla prossima visita',
-    direction: 'Chi paga',
+    direction: 'Direzione',
     method: 'Modalità',
     methods: { cash: 'Contanti', cheque: 'Assegno', transfer: 'Bonifico', repayment: 'Rientro' },
     amount: 'Importo',

@@ -7,6 +7,8 @@ export const venues: typeof english = {
   lastVisit: 'ultima visita {{date}}',
   lastVisitToday: 'visitato oggi',
   neverVisited: 'mai visitato',
+  neverCollected: 'ancora nessun incasso',
+  due: 'Da visitare',
   openVisit: 'Visita aperta',
   rejected: 'Respinta',
   empty: {
@@ -15,6 +17,36 @@ export const venues: typeof english = {
   },
   loading: 'Caricamento dei locali dall’ufficio',
   noResults: { title: 'Nessun locale trovato', message: 'Nessun nome o comune contiene “{{query}}”.' },
+  filter: {
+    label: 'Filtra i locali',
+    options: { all: 'Tutti', due: 'Da visitare', debt: 'Debiti', breakdowns: 'Guasti' },
+    empty: {
+      due: {
+        title: 'Nessun locale da visitare',
+        message: 'Un locale compare qui dal giorno previsto per il prossimo incasso.',
+      },
+      debt: {
+        title: 'Nessun locale a debito',
+        message: 'Un locale compare qui finché ha un importo da saldare.',
+      },
+      breakdowns: {
+        title: 'Nessun guasto aperto',
+        message: 'Un locale compare qui finché ha un apparecchio da riparare.',
+      },
+    },
+    noResults: 'In “{{filter}}” nessun nome o comune contiene “{{query}}”.',
+    showAll: 'Mostra tutti i locali',
+    searchAll: 'Cerca in tutti i locali',
+  },
+  nets: {
+    title_one: 'Netto, ultima visita',
+    title_other: 'Netto, ultime {{count}} visite',
+    average: 'media',
+    latest: 'ultima, {{date}}',
+    summary: 'Netto di ogni visita, dalla meno recente: {{entries}}',
+    none: 'Ancora nessun incasso',
+    noneHint: 'Qui comparirà il netto di ogni visita',
+  },
   detail: {
     manager: 'Esercente',
     noManager: 'Nome non indicato',

@@ -5,6 +5,7 @@ export const visits: typeof english = {
   startedAt: 'iniziata alle {{time}}',
   startedOn: 'inizio {{date}}',
   rejected: '{{venue}}: visita respinta',
+  rejectedCount: '{{count}} da correggere',
   totals: { closed: 'Chiuse', collected: 'Incassato' },
   today: 'Oggi',
   yesterday: 'Ieri',
@@ -18,12 +19,12 @@ export const visits: typeof english = {
       message: 'Scegli un’altra data o torna a tutti i giorni.',
     },
   },
+  emptyToday: { title: 'Oggi nessuna ricevuta', message: 'Il fondo cassa va nel rendiconto' },
   empty: {
     title: 'Ancora nessuna visita',
     guest: 'Accedi per ricevere i locali dall’ufficio e iniziare il giro.',
-    signIn: 'Accedi',
     noVenues: 'Sincronizza con l’ufficio per ricevere i tuoi locali.',
-    noVisits: 'Scegli un locale per iniziare la prima visita. La ricevuta comparirà qui.',
+    noVisits: 'Se hai un fondo cassa, inseriscilo nel rendiconto. Poi scegli un locale.',
     chooseVenue: 'Scegli un locale',
   },
 };
