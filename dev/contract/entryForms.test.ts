@@ -9,7 +9,7 @@ import { createMovementFormSchema } from '../../src/domain/visit/movementForm';
 import { createRuntime } from '../../src/services/startup';
 import { requestSync } from '../../src/services/sync/scheduler';
 import { saveRecord } from '../../src/services/visit/editing';
-import { listMovableMachines } from '../../src/services/visit/movements';
+import { createMovementSources } from '../../src/services/visit/movements';
 import { startVisit } from '../../src/services/visit/opening';
 import { createFakeDevice } from '../fakes/device';
 import { buildMachine, buildVenue } from '../testing/builders';
@@ -98,7 +98,9 @@ describeBothServers((createFixture) => {
     await office.putVenue(buildVenue({ id: 'V002' }));
     await office.putMachine(buildMachine({ id: machineId, venueId: action === 'install' ? null : venueId }));
     const movementId = await syncEntry('movements', (visit) =>
-      createMovementFormSchema(listMovableMachines(runtime, { visit })).parse({
+      createMovementFormSchema(
+        createMovementSources(runtime, { detail: getVisitDetail(runtime, visit.id) }),
+      ).parse({
         action,
         machineId,
         targetVenueId: 'V002',

@@ -1,12 +1,6 @@
 import { MIGRATIONS } from './migrations';
 import type { Database, SqlValue } from '../adapters/types';
 
-/**
- * Defines the table `input`, with one `value` for each element of a JSON array parameter.
- * Selecting from json_each directly would serialize and parse the element at every use of `value`.
- */
-export const WITH_INPUT_ROWS = 'WITH input AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
-
 /** Configures the connection and applies each pending migration in its own transaction. */
 export function prepareDatabase(db: Database, migrations = MIGRATIONS): void {
   // synchronous = FULL makes a commit survive a power loss, which WAL alone does not.

@@ -33,8 +33,10 @@ export const MIGRATIONS: readonly string[] = [
     venue_id    TEXT,
     location_id TEXT, -- venue_id after the pending movements
     status      TEXT NOT NULL,
+    kind        TEXT NOT NULL,
     code        TEXT NOT NULL COLLATE NOCASE,
     serial      TEXT NOT NULL COLLATE NOCASE,
+    search_text TEXT NOT NULL,
     updated_at  INTEGER NOT NULL,
     data        TEXT NOT NULL
   );

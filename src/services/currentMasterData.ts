@@ -9,7 +9,7 @@ import {
 } from '../db/repositories/overlayRepository';
 import { listUnsentNets } from '../db/repositories/routeRepository';
 import { findVenue } from '../db/repositories/venueRepository';
-import { applySubmission, getMachineLocation, getMachinePlacement } from '../domain/machine';
+import { applySubmission, getMachinePlacement } from '../domain/machine';
 import type { Machine, Venue } from '../domain/types';
 import { mergeRecentNets } from '../domain/venue';
 
@@ -43,18 +43,8 @@ export function listCurrentMachines(runtime: Runtime, machineIds: string[]): Mac
 
 /** The machines at the venue, and those that a pending movement has taken away from it. */
 export function listVenueMachines(runtime: Runtime, venueId: string): Machine[] {
-  return listCandidateMachines(runtime, venueId).filter(
+  const movedIds = listMovedMachineIds(runtime.db, requireSession(runtime).company.id);
+  return listCurrentMachines(runtime, [...listMachineIdsByVenue(runtime.db, venueId), ...movedIds]).filter(
     (machine) => getMachinePlacement(machine, venueId) !== 'removedByOffice',
   );
-}
-
-export function listWarehouseMachines(runtime: Runtime): Machine[] {
-  return listCandidateMachines(runtime, null).filter(
-    (machine) => machine.status !== 'removed' && getMachineLocation(machine) === null,
-  );
-}
-
-function listCandidateMachines(runtime: Runtime, venueId: string | null): Machine[] {
-  const movedMachineIds = listMovedMachineIds(runtime.db, requireSession(runtime).company.id);
-  return listCurrentMachines(runtime, [...listMachineIdsByVenue(runtime.db, venueId), ...movedMachineIds]);
 }

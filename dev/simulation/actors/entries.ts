@@ -7,7 +7,7 @@ import type { CashOp } from '../../../src/domain/types';
 import { listEarlierBreakdowns } from '../../../src/domain/visit/breakdownForm';
 import { importPhoto } from '../../../src/services/photos';
 import { adoptCurrentTerms, deleteRecord, saveRecord } from '../../../src/services/visit/editing';
-import { listMovableMachines } from '../../../src/services/visit/movements';
+import { createMovementSources } from '../../../src/services/visit/movements';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -80,9 +80,13 @@ function addBreakdown({ model, random, runtime }: CollectorContext, { visit, mac
   model.getTypedRecords(visit.id).breakdowns.set(breakdown.id, breakdown);
 }
 
-function addMovement({ model, random, route, runtime }: CollectorContext, { visit }: EntryStep): void {
+function addMovement({ model, random, route, runtime }: CollectorContext, detail: EntryStep): void {
+  const { visit } = detail;
   const action = random.selectItem(['install', 'install', 'remove', 'transfer']);
-  const machines = listMovableMachines(runtime, { visit })[action];
+  const machines = createMovementSources(runtime, { detail })[action].searchMachines(
+    '',
+    route.machines.size,
+  );
   if (machines.length === 0) return;
 
   const otherVenues = route.venues.filter(({ id }) => id !== visit.venueId);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EarlierBreakdownField } from './EarlierBreakdownField';
 import { EntryFormFrame } from './EntryFormFrame';
 import { findOnlyMachineId } from '../../domain/machine';
+import { createVenueMachineSource } from '../../domain/machineSource';
 import {
   BREAKDOWN_STATUSES,
   createBreakdownFormSchema,
@@ -43,7 +44,7 @@ export function BreakdownForm(props: EntryFormProps) {
 
   return (
     <EntryFormFrame {...props} actions={actions}>
-      <FormMachineField control={control} name="machineId" machines={machines} location="venue" />
+      <FormMachineField control={control} name="machineId" source={createVenueMachineSource(machines)} />
       {machineBreakdowns.length > 0 && (
         <EarlierBreakdownField control={control} breakdowns={machineBreakdowns} />
       )}

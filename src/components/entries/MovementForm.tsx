@@ -10,7 +10,7 @@ import { type EntryFormProps, useEntryForm } from '../../hooks/useEntryForm';
 import { useQuery } from '../../hooks/useQuery';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useRootNavigation } from '../../navigation/types';
-import { isMachineUnread, listMovableMachines } from '../../services/visit/movements';
+import { createMovementSources, isMachineUnread } from '../../services/visit/movements';
 import { FormMachineField } from '../machines/FormMachineField';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,7 +19,7 @@ import { Hint } from '../ui/Hint';
 
 export function MovementForm(props: EntryFormProps) {
   const { t } = useTranslation();
-  const { control, actions, movableMachines, state } = useMovementForm(props);
+  const { control, actions, sources, state } = useMovementForm(props);
   const [action, machineId] = useWatch({ control, name: ['action', 'machineId'] });
   const installedMachine = props.detail.machines.find(
     ({ movement }) => movement?.action === 'install' && movement.id === props.recordId,
@@ -54,12 +54,7 @@ export function MovementForm(props: EntryFormProps) {
         label={t('entries.movement.actionLabel')}
         options={MOVEMENT_ACTIONS.map((value) => ({ value, label: t(`entries.movement.action.${value}`) }))}
       />
-      <FormMachineField
-        control={control}
-        name="machineId"
-        machines={movableMachines[action]}
-        location={action === 'install' ? 'warehouse' : 'venue'}
-      />
+      <FormMachineField control={control} name="machineId" source={sources[action]} />
       {action === 'transfer' && (
         <FormVenueField
           control={control}
@@ -77,11 +72,12 @@ export function MovementForm(props: EntryFormProps) {
 function useMovementForm(props: EntryFormProps) {
   const runtime = useRuntime();
   const navigation = useRootNavigation();
-  const { visit } = props.detail;
-  const record = visit.records.movements.find(({ id }) => id === props.recordId);
-  const movableMachines = useQuery(
-    listMovableMachines,
-    useMemo(() => ({ visit, editedRecordId: props.recordId }), [visit, props.recordId]),
+  const { detail, recordId } = props;
+  const { visit } = detail;
+  const record = visit.records.movements.find(({ id }) => id === recordId);
+  const sources = useQuery(
+    createMovementSources,
+    useMemo(() => ({ detail, editedRecordId: recordId }), [detail, recordId]),
   );
 
   function navigateAfterSave({ machineId }: Movement): void {
@@ -92,7 +88,7 @@ function useMovementForm(props: EntryFormProps) {
 
   const entryForm = useEntryForm(props, {
     recordType: 'movements',
-    schema: createMovementFormSchema(movableMachines),
+    schema: createMovementFormSchema(sources),
     savedValues: {
       action: record?.action ?? 'install',
       machineId: record?.machineId ?? null,
@@ -100,5 +96,5 @@ function useMovementForm(props: EntryFormProps) {
     },
     navigateAfterSave,
   });
-  return { ...entryForm, movableMachines, state: record?.state ?? 'pending' };
+  return { ...entryForm, sources, state: record?.state ?? 'pending' };
 }

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EntryFormFrame } from './EntryFormFrame';
+import { createVenueMachineSource } from '../../domain/machineSource';
 import {
   createRefillFormSchema,
   findDefaultRefillMachineId,
@@ -55,8 +56,7 @@ export function RefillForm(props: EntryFormProps) {
       <FormMachineField
         control={control}
         name="machineId"
-        machines={machines}
-        location="venue"
+        source={createVenueMachineSource(machines)}
         isOptional={isAdvance}
       />
       <FormAmountField control={control} name="amount" label={t('entries.amount')} size="large" />

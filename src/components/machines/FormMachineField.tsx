@@ -4,29 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { getMachineBadge } from './getMachineBadge';
 import { getMachineRowContent } from './getMachineRowContent';
-import { createMachineSearch } from '../../domain/machineSearch';
-import type { Machine } from '../../domain/types';
+import type { MachineSource } from '../../domain/machineSource';
 import { type FieldBinding, useBoundField } from '../ui/FormFields';
 import { ListRow } from '../ui/ListRow';
 import { PickerField, type PickerProps } from '../ui/PickerField';
 import { PickerModal } from '../ui/PickerModal';
 
-interface MachineOptions {
-  machines: Machine[];
-  /** Where `machines` are. It selects the picker's title and empty state. */
-  location: 'venue' | 'warehouse';
-}
+const PAGE_SIZE = 50;
 
-/** The field's value is a machine id, or null. An id that is not in `machines` shows as no selection. */
+/** The field's value is a machine id, or null. An id that `source` does not offer shows as no selection. */
 export function FormMachineField<Values extends FieldValues, Output>({
-  machines,
-  location,
+  source,
   isOptional = false,
   ...binding
-}: FieldBinding<Values, Output> & MachineOptions & { isOptional?: boolean }) {
+}: FieldBinding<Values, Output> & { source: MachineSource; isOptional?: boolean }) {
   const { t } = useTranslation();
   const { ref, value, onChange, error } = useBoundField(binding);
-  const machine = machines.find(({ id }) => id === value);
+  const machine = useMemo(() => source.findMachine(value), [source, value]);
 
   return (
     <PickerField
@@ -38,32 +32,38 @@ export function FormMachineField<Values extends FieldValues, Output>({
       selection={machine ? getMachineRowContent(t, machine) : null}
       clearLabel={isOptional ? t('machine.picker.clear') : undefined}
       onChange={onChange}
-      renderPicker={(pickerProps) => (
-        <MachinePicker machines={machines} location={location} selectedId={value} {...pickerProps} />
-      )}
+      renderPicker={(pickerProps) => <MachinePicker source={source} selectedId={value} {...pickerProps} />}
     />
   );
 }
 
 function MachinePicker({
-  machines,
-  location,
+  source,
   selectedId,
   onSelect,
   onClose,
-}: MachineOptions & PickerProps & { selectedId: string | null }) {
+}: PickerProps & { source: MachineSource; selectedId: string | null }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
-  const searchMachines = useMemo(() => createMachineSearch(machines), [machines]);
-  const matchingMachines = useMemo(() => searchMachines(query), [searchMachines, query]);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const machines = useMemo(() => source.searchMachines(query, limit), [source, query, limit]);
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setLimit(PAGE_SIZE);
+  }
+
+  function loadNextPage(): void {
+    if (machines.length === limit) setLimit(limit + PAGE_SIZE);
+  }
 
   return (
     <PickerModal
-      title={t(`machine.picker.title.${location}`)}
-      search={{ label: t('machine.picker.search'), value: searchText, onChangeText: setSearchText }}
-      hasOptions={machines.length > 0}
-      items={matchingMachines}
+      title={t(`machine.picker.title.${source.location}`)}
+      search={{ label: t('machine.picker.search'), value: searchText, onChangeText: changeSearchText }}
+      hasOptions={machines.length > 0 || query !== ''}
+      items={machines}
       renderRow={(machine) => (
         <ListRow
           {...getMachineRowContent(t, machine)}
@@ -75,8 +75,9 @@ function MachinePicker({
       emptyState={{
         icon: 'dice-outline',
         title: t('machine.picker.empty'),
-        message: t(`machine.picker.emptyHint.${location}`),
+        message: t(`machine.picker.emptyHint.${source.location}`),
       }}
+      onEndReached={loadNextPage}
       onClose={onClose}
     />
   );

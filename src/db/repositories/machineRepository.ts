@@ -1,51 +1,72 @@
 import type { Database } from '../../adapters/types';
 import { getMachineLocation } from '../../domain/machine';
+import { getMachineSearchText } from '../../domain/machineSource';
+import { splitSearchTerms } from '../../domain/text';
 import type { Machine } from '../../domain/types';
-import { selectCount, selectDocuments, selectIds, WITH_INPUT_ROWS } from '../database';
+import { selectCount, selectDocuments, selectIds } from '../database';
+import { upsertMasterRows } from './masterRowRepository';
 
-/** Returns the number of machines that changed. A stored machine is kept only if its `updatedAt` is later. */
+/** Overrides master data for some machines. `includedIds` takes precedence. */
+export interface WarehouseOverrides {
+  includedIds: string[];
+  excludedIds: string[];
+}
+
+const MACHINE_ORDER = "CASE kind WHEN 'slot' THEN 0 WHEN 'vlt' THEN 1 ELSE 2 END, length(code), code";
+
+/** Its parameters are those of getOverrideParams. */
+const IS_IN_WAREHOUSE = `(id IN (SELECT value FROM json_each(?))
+  OR (location_id IS NULL AND status <> 'removed' AND id NOT IN (SELECT value FROM json_each(?))))`;
+
 export function upsertMachines(db: Database, machines: Machine[]): number {
-  const rows = machines.map((machine) => [
-    machine.id,
-    machine.venueId,
-    getMachineLocation(machine),
-    machine.status,
-    machine.code,
-    machine.serial,
-    Date.parse(machine.updatedAt),
-    machine,
-  ]);
-  return db.runSync(
-    `${WITH_INPUT_ROWS}
-     INSERT INTO machines (id, venue_id, location_id, status, code, serial, updated_at, data)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7
-     FROM input WHERE true
-     ON CONFLICT (id) DO UPDATE
-     SET venue_id = excluded.venue_id, location_id = excluded.location_id, status = excluded.status,
-         code = excluded.code, serial = excluded.serial, updated_at = excluded.updated_at, data = excluded.data
-     WHERE excluded.updated_at >= updated_at AND excluded.data <> data`,
-    [JSON.stringify(rows)],
-  ).changes;
+  return upsertMasterRows(db, 'machines', machines, {
+    venue_id: ({ venueId }) => venueId,
+    location_id: getMachineLocation,
+    status: ({ status }) => status,
+    kind: ({ kind }) => kind,
+    code: ({ code }) => code,
+    serial: ({ serial }) => serial,
+    search_text: getMachineSearchText,
+  });
 }
 
 /** Slots first, then VLTs, then change machines, each by code. Unknown ids are skipped. */
 export function listMachinesByIds(db: Database, machineIds: string[]): Machine[] {
   return selectDocuments(
     db,
-    `SELECT data FROM machines WHERE id IN (SELECT value FROM json_each(?))
-     ORDER BY CASE data ->> 'kind' WHEN 'slot' THEN 0 WHEN 'vlt' THEN 1 ELSE 2 END,
-              length(code), code`,
+    `SELECT data FROM machines WHERE id IN (SELECT value FROM json_each(?)) ORDER BY ${MACHINE_ORDER}`,
     [JSON.stringify(machineIds)],
   );
 }
 
-/** The unremoved machines assigned to the venue or on their way to it. A null `venueId` is the warehouse. */
-export function listMachineIdsByVenue(db: Database, venueId: string | null): string[] {
+/** The unremoved machines assigned to the venue or on their way to it. */
+export function listMachineIdsByVenue(db: Database, venueId: string): string[] {
   return selectIds(
     db,
-    "SELECT id FROM machines WHERE (venue_id IS ?1 OR location_id IS ?1) AND status <> 'removed'",
+    "SELECT id FROM machines WHERE (venue_id = ?1 OR location_id = ?1) AND status <> 'removed'",
     [venueId],
   );
+}
+
+/** The first `limit` machines whose search text contains every word of `query`. */
+export function searchWarehouseMachineIds(
+  db: Database,
+  overrides: WarehouseOverrides,
+  query: string,
+  limit: number,
+): string[] {
+  const terms = splitSearchTerms(query);
+  return selectIds(
+    db,
+    `SELECT id FROM machines WHERE ${IS_IN_WAREHOUSE} ${'AND instr(search_text, ?) '.repeat(terms.length)}
+     ORDER BY ${MACHINE_ORDER} LIMIT ?`,
+    [...getOverrideParams(overrides), ...terms, limit],
+  );
+}
+
+export function hasWarehouseMachine(db: Database, overrides: WarehouseOverrides, machineId: string): boolean {
+  const source = `SELECT count(*) AS row_count FROM machines WHERE id = ? AND ${IS_IN_WAREHOUSE}`;
+  return selectCount(db, source, [machineId, ...getOverrideParams(overrides)]) > 0;
 }
 
 /** Ignores the case of ASCII letters. */
@@ -63,4 +84,8 @@ export function countInstalledMachines(db: Database): number {
        AS row_count`,
     [],
   );
+}
+
+function getOverrideParams({ includedIds, excludedIds }: WarehouseOverrides): string[] {
+  return [JSON.stringify(includedIds), JSON.stringify(excludedIds)];
 }

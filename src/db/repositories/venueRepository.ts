@@ -2,9 +2,10 @@ import type { Database } from '../../adapters/types';
 import { normalizeSearchText, splitSearchTerms } from '../../domain/text';
 import type { Venue } from '../../domain/types';
 import { getDueTimeMs } from '../../domain/venue';
-import { selectCount, selectDocument, selectDocuments, WITH_INPUT_ROWS } from '../database';
+import { selectCount, selectDocument, selectDocuments } from '../database';
+import { upsertMasterRows } from './masterRowRepository';
 
-export interface VenueSearch {
+interface VenueSearch {
   query: string;
   /** Venues to match even when they are inactive. */
   includedIds: string[];
@@ -13,28 +14,13 @@ export interface VenueSearch {
   limit: number;
 }
 
-/** Returns the number of venues that changed. A stored venue is kept only if its `updatedAt` is later. */
 export function upsertVenues(db: Database, venues: Venue[]): number {
-  const rows = venues.map((venue) => [
-    venue.id,
-    normalizeSearchText(`${venue.name} ${venue.town}`),
-    venue.active,
-    getDueTimeMs(venue),
-    venue.residualDebtCents,
-    Date.parse(venue.updatedAt),
-    venue,
-  ]);
-  return db.runSync(
-    `${WITH_INPUT_ROWS}
-     INSERT INTO venues (id, search_text, active, due_at, debt_cents, updated_at, data)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-     FROM input WHERE true
-     ON CONFLICT (id) DO UPDATE
-     SET search_text = excluded.search_text, active = excluded.active, due_at = excluded.due_at,
-         debt_cents = excluded.debt_cents, updated_at = excluded.updated_at, data = excluded.data
-     WHERE excluded.updated_at >= updated_at AND excluded.data <> data`,
-    [JSON.stringify(rows)],
-  ).changes;
+  return upsertMasterRows(db, 'venues', venues, {
+    search_text: ({ name, town }) => normalizeSearchText(`${name} ${town}`),
+    active: ({ active }) => Number(active),
+    due_at: getDueTimeMs,
+    debt_cents: ({ residualDebtCents }) => residualDebtCents,
+  });
 }
 
 export function findVenue(db: Database, venueId: string): Venue | null {

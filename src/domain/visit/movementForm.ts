@@ -1,11 +1,12 @@
 import { z } from 'zod/v3';
 
-import type { Machine, Movement } from '../types';
+import type { MachineSource } from '../machineSource';
+import type { Movement } from '../types';
 
 export const MOVEMENT_ACTIONS = ['install', 'remove', 'transfer'] as const;
 
 /** The machines that each action can move. */
-export type MovableMachines = Record<Movement['action'], Machine[]>;
+export type MovementSources = Record<Movement['action'], MachineSource>;
 
 const valuesSchema = z.object({
   action: z.enum(MOVEMENT_ACTIONS),
@@ -14,9 +15,9 @@ const valuesSchema = z.object({
 });
 
 /** A `machineId` that the selected action cannot move counts as no selection. */
-export function createMovementFormSchema(movableMachines: MovableMachines) {
+export function createMovementFormSchema(sources: MovementSources) {
   return valuesSchema.transform(({ action, machineId, targetVenueId }, context): Omit<Movement, 'id'> => {
-    const machine = movableMachines[action].find(({ id }) => id === machineId);
+    const machine = sources[action].findMachine(machineId);
     const isTargetMissing = action === 'transfer' && targetVenueId === null;
     if (!machine) context.addIssue({ code: 'custom', path: ['machineId'], message: 'machineRequired' });
     if (isTargetMissing)

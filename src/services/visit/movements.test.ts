@@ -1,5 +1,5 @@
 import { deleteRecord, saveRecord } from './editing';
-import { listMovableMachines } from './movements';
+import { createMovementSources } from './movements';
 import { startVisit } from './opening';
 import { buildMachine, buildVenue } from '../../../dev/testing/builders';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
@@ -25,9 +25,14 @@ beforeEach(async () => {
   visitId = createOpenVisit(runtime);
 });
 
+function getSource(action, editedRecordId) {
+  return createMovementSources(runtime, { detail: getVisitDetail(runtime, visitId), editedRecordId })[action];
+}
+
 function listMovableIds(action, editedRecordId) {
-  const { visit } = getVisitDetail(runtime, visitId);
-  return listMovableMachines(runtime, { visit, editedRecordId })[action].map(({ id }) => id);
+  return getSource(action, editedRecordId)
+    .searchMachines('', 50)
+    .map(({ id }) => id);
 }
 
 describe.each([REMOVAL, INSTALL])('the machine of a saved $action', (movement) => {
@@ -52,6 +57,12 @@ test('a machine that another open visit installs is not offered', () => {
   saveRecord(runtime, startVisit(runtime, 'V002'), 'movements', INSTALL);
 
   expect(listMovableIds('install')).toEqual([]);
+});
+
+test('a machine that another open visit installs is not accepted from a draft', () => {
+  saveRecord(runtime, startVisit(runtime, 'V002'), 'movements', INSTALL);
+
+  expect(getSource('install').findMachine('W001')).toBeNull();
 });
 
 test('a machine that was read here before the office moved it to the warehouse is not offered', () => {

@@ -1,40 +1,41 @@
 import { findVenue } from '../../db/repositories/venueRepository';
 import { listVisitsByState } from '../../db/repositories/visitRepository';
-import type { Machine, Venue } from '../../domain/types';
-import { listUnreadMachines, listVisitMachines } from '../../domain/visit/machines';
-import type { MovableMachines } from '../../domain/visit/movementForm';
+import { createVenueMachineSource, type MachineSource } from '../../domain/machineSource';
+import type { Venue } from '../../domain/types';
+import { listUnreadMachines } from '../../domain/visit/machines';
+import type { MovementSources } from '../../domain/visit/movementForm';
 import { listInstalledMachineIds } from '../../domain/visit/records';
-import { mergeMachines } from '../../domain/visit/snapshot';
 import type { Visit } from '../../domain/visit/types';
-import { listCurrentMachines, listWarehouseMachines } from '../currentMasterData';
 import { requireSession, type Runtime } from '../runtime';
-import { findVisitDetail } from './loading';
+import { createWarehouseSource } from '../warehouse';
+import { findVisitDetail, type VisitDetail } from './loading';
 
-interface MovableMachinesQuery {
-  /** With its effective snapshot. */
-  visit: Visit;
+interface MovementSourcesQuery {
+  detail: VisitDetail;
   /** This movement's own machine stays available. */
   editedRecordId?: string;
 }
 
 /** Omits each machine that another movement of the visit moves. */
-export function listMovableMachines(
+export function createMovementSources(
   runtime: Runtime,
-  { visit, editedRecordId }: MovableMachinesQuery,
-): MovableMachines {
-  const movedIds = new Set(
-    visit.records.movements.filter(({ id }) => id !== editedRecordId).map(({ machineId }) => machineId),
+  { detail, editedRecordId }: MovementSourcesQuery,
+): MovementSources {
+  const movedIds = detail.visit.records.movements
+    .filter(({ id }) => id !== editedRecordId)
+    .map(({ machineId }) => machineId);
+  const venueSource = createVenueMachineSource(
+    detail.machines
+      .filter(({ placement, movement }) =>
+        movement ? movement.action !== 'install' : placement === 'present',
+      )
+      .map(({ machine }) => machine)
+      .filter(({ id }) => !movedIds.includes(id)),
   );
-  const isUnmoved = ({ id }: Machine) => !movedIds.has(id);
-  const venueMachines = listVisitMachines(visit)
-    .filter(({ placement, movement }) => (movement ? movement.action !== 'install' : placement === 'present'))
-    .map(({ machine }) => machine)
-    .filter(isUnmoved);
-
   return {
-    install: listInstallableMachines(runtime, visit).filter(isUnmoved),
-    remove: venueMachines,
-    transfer: venueMachines,
+    install: createInstallSource(runtime, detail.visit, movedIds),
+    remove: venueSource,
+    transfer: venueSource,
   };
 }
 
@@ -48,21 +49,24 @@ export function isMachineUnread(runtime: Runtime, visitId: string, machineId: st
   return listUnreadMachines(machines).some(({ machine }) => machine.id === machineId);
 }
 
-function listInstallableMachines(runtime: Runtime, { records, submission }: Visit): Machine[] {
+function createInstallSource(
+  runtime: Runtime,
+  { records, submission }: Visit,
+  movedIds: string[],
+): MachineSource {
   const openVisits = listVisitsByState(runtime.db, requireSession(runtime), 'open');
-  const unavailableIds = new Set([
-    ...openVisits.flatMap((openVisit) => listInstalledMachineIds(openVisit.records)),
-    // An install would turn the machine's reading into a baseline, and its takings would not count.
-    ...records.meterEntries.map(({ machineId }) => machineId),
-  ]);
   // The machines that a rejected revision installed have already left the warehouse in master data.
   const ownInstalledIds = [
     ...listInstalledMachineIds(records),
     ...(submission ? listInstalledMachineIds(submission) : []),
   ];
-
-  return mergeMachines(
-    listCurrentMachines(runtime, ownInstalledIds),
-    listWarehouseMachines(runtime).filter(({ id }) => !unavailableIds.has(id)),
-  );
+  return createWarehouseSource(runtime, {
+    includedIds: ownInstalledIds.filter((id) => !movedIds.includes(id)),
+    excludedIds: [
+      ...movedIds,
+      ...openVisits.flatMap((openVisit) => listInstalledMachineIds(openVisit.records)),
+      // An install would turn the machine's reading into a baseline, and its takings would not count.
+      ...records.meterEntries.map(({ machineId }) => machineId),
+    ],
+  });
 }
