@@ -3,8 +3,8 @@ import { attachMovementStates, listStoredVisits, refreshMasterRows } from './mas
 import { replaceMovements } from './movements';
 import { ProblemError } from './problem';
 import { createTimestamp, getRow, listRowsSince, type ServerState, type StoredVisit } from './state';
+import { listPhotoIds } from '../../src/domain/photo';
 import type { PreviousReading, Schemas, User } from '../../src/domain/types';
-import { listPhotoIds } from '../../src/domain/visit/closing';
 
 /** Stores `visit`, and replaces the effects of its earlier revision or state. */
 export function saveVisit(state: ServerState, visit: Omit<StoredVisit, 'updatedAt'>): void {

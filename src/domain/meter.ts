@@ -61,13 +61,17 @@ export function calculateMeter(meter: Meter): MeterResult {
 
 export function getMeter(reading: Reading, meterName: MeterName): Meter {
   const { meterReset, rollover, meterDigits, meterMultiplier } = reading;
-  const shared = { current: reading[meterName], rollover, meterDigits, meterMultiplier };
-  if (meterName === 'in') {
-    const reset = meterReset ? { final: meterReset.finalIn, initial: meterReset.initialIn } : null;
-    return { ...shared, previous: reading.prevIn, reset };
-  }
-  const reset = meterReset ? { final: meterReset.finalOut, initial: meterReset.initialOut } : null;
-  return { ...shared, previous: reading.prevOut, reset };
+  const suffix = meterName === 'in' ? 'In' : 'Out';
+  return {
+    previous: reading[`prev${suffix}`],
+    current: reading[meterName],
+    rollover,
+    reset: meterReset
+      ? { final: meterReset[`final${suffix}`], initial: meterReset[`initial${suffix}`] }
+      : null,
+    meterDigits,
+    meterMultiplier,
+  };
 }
 
 /** True when only a rollover can explain the meter's value. */

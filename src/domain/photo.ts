@@ -1,4 +1,4 @@
-import { listPhotoIds } from './visit/closing';
+import type { VisitSubmission } from './types';
 import type { Visit } from './visit/types';
 
 const MAX_PHOTO_SIDE_PX = 1600;
@@ -14,10 +14,16 @@ export function limitPhotoSize({ width, height }: ImageSize): ImageSize {
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
 }
 
+export function listPhotoIds({ readings, cashOps }: VisitSubmission): string[] {
+  return listRecordPhotoIds([...readings, ...cashOps]);
+}
+
 /** While a rejected visit is edited, its submission can refer to photos that its records no longer have. */
 export function listVisitPhotoIds({ records, submission }: Visit): string[] {
-  const recordPhotoIds = [...records.meterEntries, ...records.cashOps].flatMap(
-    ({ photoId }) => photoId ?? [],
-  );
+  const recordPhotoIds = listRecordPhotoIds([...records.meterEntries, ...records.cashOps]);
   return submission ? [...recordPhotoIds, ...listPhotoIds(submission)] : recordPhotoIds;
+}
+
+function listRecordPhotoIds(records: { photoId?: string | null }[]): string[] {
+  return records.flatMap(({ photoId }) => photoId ?? []);
 }

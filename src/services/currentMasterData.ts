@@ -33,6 +33,7 @@ export function applyVenueOverlay(runtime: Runtime, venue: Venue): Venue {
 }
 
 export function listCurrentMachines(runtime: Runtime, machineIds: string[]): Machine[] {
+  if (machineIds.length === 0) return [];
   const overlays = listMachineOverlays(runtime.db, requireSession(runtime).company.id, machineIds);
   return listMachinesByIds(runtime.db, machineIds).map((machine) =>
     overlays

@@ -1,6 +1,7 @@
 import type { Database } from '../../adapters/types';
 import { listVisitPhotoIds } from '../../domain/photo';
 import type { Visit } from '../../domain/visit/types';
+import { selectIds } from '../database';
 
 /** Call it in the transaction that stores the visit. */
 export function indexVisitPhotos(db: Database, visit: Visit): void {
@@ -13,11 +14,11 @@ export function indexVisitPhotos(db: Database, visit: Visit): void {
 
 /** The photos of every user's visits and drafts. */
 export function listReferencedPhotoIds(db: Database): string[] {
-  const rows = db.getAllSync<{ photo_id: string }>(
-    `SELECT photo_id FROM visit_photos
+  return selectIds(
+    db,
+    `SELECT photo_id AS id FROM visit_photos
      UNION ALL
      SELECT node.value FROM drafts, json_tree(drafts.data) AS node WHERE node.key = 'photoId' AND node.type = 'text'`,
     [],
   );
-  return rows.map((row) => row.photo_id);
 }

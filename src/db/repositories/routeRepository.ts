@@ -42,7 +42,7 @@ export function listMachineIdsWithUnsentBreakdowns(db: Database, companyId: stri
 export function listUnsentNets(db: Database, companyId: string, venueId: string): RecentNet[] {
   return db.getAllSync(
     `SELECT id AS visitId, closed_at AS closedAt, data ->> '$.submission.totals.totalNetCents' AS netCents
-     FROM ${UNSENT_VISITS} AND venue_id = ? AND state <> 'voided' AND data ->> 'kind' = 'collection'
+     FROM ${UNSENT_VISITS} AND venue_id = ? AND state <> 'voided' AND kind = 'collection'
      ORDER BY receipt_sequence`,
     [companyId, venueId],
   );

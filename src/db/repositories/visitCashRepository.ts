@@ -18,7 +18,7 @@ interface UnreportedVisit extends Pick<
 export function listUnreportedVisits(db: Database, session: Session, limit: number): UnreportedVisit[] {
   return selectDocuments(
     db,
-    `SELECT json_object('visitId', id, 'revision', revision, 'receiptNumber', data ->> '$.submission.receiptNumber',
+    `SELECT json_object('visitId', id, 'revision', revision, 'receiptNumber', receipt_number,
               'venueName', venue_name, 'flows', json(cash_flows), 'reportedFlows', json(reported_cash_flows)) AS data
      FROM visits INDEXED BY visits_unreported
      WHERE ${IS_OWN} AND cash_flows IS NOT reported_cash_flows ORDER BY receipt_sequence LIMIT ?`,

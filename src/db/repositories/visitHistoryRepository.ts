@@ -1,4 +1,5 @@
-import type { Database } from '../../adapters/types';
+import { getOwnerParams, IS_OWN } from './ownership';
+import type { Database, SqlValue } from '../../adapters/types';
 import type { Session, VisitKind } from '../../domain/types';
 import type { VisitState } from '../../domain/visit/types';
 
@@ -24,7 +25,7 @@ export interface HistoryTotals {
 }
 
 const UNBOUNDED_RANGE: TimeRange = { start: '0000', end: '9999' };
-const IS_IN_RANGE = 'company_id = ? AND user_id = ? AND closed_at >= ? AND closed_at < ?';
+const IS_IN_RANGE = `${IS_OWN} AND closed_at >= ? AND closed_at < ?`;
 
 /** The session user's closed, synced and voided visits, newest first. */
 export function listHistoryItems(
@@ -34,10 +35,8 @@ export function listHistoryItems(
   limit: number,
 ): HistoryItem[] {
   return db.getAllSync(
-    `SELECT id, state, closed_at AS closedAt, data ->> 'kind' AS kind,
-            data ->> '$.snapshot.venue.name' AS venueName,
-            json_array_length(data, '$.submission.readings') AS machineCount,
-            data ->> '$.submission.totals.paidCents' AS paidCents
+    `SELECT id, kind, state, closed_at AS closedAt, venue_name AS venueName, reading_count AS machineCount,
+            paid_cents AS paidCents
      FROM visits WHERE ${IS_IN_RANGE} AND state <> 'rejected'
      ORDER BY closed_at DESC LIMIT ?`,
     [...listRangeParams(session, range ?? UNBOUNDED_RANGE), limit],
@@ -48,13 +47,12 @@ export function listHistoryItems(
 export function sumHistoryTotals(db: Database, session: Session, range: TimeRange): HistoryTotals | null {
   return db.getFirstSync(
     `SELECT count(*) FILTER (WHERE state <> 'voided') AS closedCount,
-            total(data ->> '$.submission.totals.paidCents')
-              FILTER (WHERE state <> 'voided' OR data ->> '$.rejection.keepCashEntries') AS paidCents
+            total(paid_cents) FILTER (WHERE cash_flows IS NOT NULL) AS paidCents
      FROM visits WHERE ${IS_IN_RANGE}`,
     listRangeParams(session, range),
   );
 }
 
-function listRangeParams({ company, user }: Session, { start, end }: TimeRange): string[] {
-  return [company.id, user.id, start, end];
+function listRangeParams(session: Session, { start, end }: TimeRange): SqlValue[] {
+  return [...getOwnerParams(session), start, end];
 }

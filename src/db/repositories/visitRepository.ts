@@ -1,25 +1,31 @@
+import { getOwnerParams, IS_OWN } from './ownership';
+import { indexVisitPhotos } from './photoRepository';
 import type { Database } from '../../adapters/types';
 import { findVisitCashFlows } from '../../domain/dayReport/cashFlows';
+import { listPhotoIds } from '../../domain/photo';
 import type { Session } from '../../domain/types';
-import { listPhotoIds } from '../../domain/visit/closing';
 import type { Visit, VisitState } from '../../domain/visit/types';
-import { selectDocument, selectDocuments } from '../database';
-import { indexVisitPhotos } from './photoRepository';
+import { selectCount, selectDocument, selectDocuments } from '../database';
 
 export function saveVisit(db: Database, visit: Visit): void {
+  const { submission } = visit;
   const cashFlows = findVisitCashFlows(visit);
   const row = {
     company_id: visit.companyId,
     user_id: visit.userId,
     venue_id: visit.venueId,
     venue_name: visit.snapshot.venue.name,
+    kind: visit.kind,
     state: visit.state,
     started_at: visit.startedAt,
-    closed_at: visit.submission?.closedAt ?? null,
+    closed_at: submission?.closedAt ?? null,
+    receipt_number: submission?.receiptNumber ?? null,
     receipt_sequence: visit.receiptSequence,
-    revision: visit.submission?.revision ?? null,
+    revision: submission?.revision ?? null,
     acknowledged_revision: visit.acknowledgedRevision,
-    photo_count: visit.submission ? listPhotoIds(visit.submission).length : 0,
+    reading_count: submission?.readings.length ?? 0,
+    paid_cents: submission?.totals.paidCents ?? 0,
+    photo_count: submission ? listPhotoIds(submission).length : 0,
     missing_photo_count: visit.missingPhotoIds.length,
     has_photo_loss_notice: Number(visit.hasPhotoLossNotice),
     is_archived: Number(visit.isArchived),
@@ -39,6 +45,12 @@ export function findVisit(db: Database, visitId: string): Visit | null {
   return selectDocument(db, 'SELECT data FROM visits WHERE id = ?', [visitId]);
 }
 
+export function findVisitState(db: Database, visitId: string): VisitState | null {
+  return (
+    db.getFirstSync<Pick<Visit, 'state'>>('SELECT state FROM visits WHERE id = ?', [visitId])?.state ?? null
+  );
+}
+
 /** Deletes the visit and its drafts, unless it was ever closed. */
 export function deleteOpenVisit(db: Database, visitId: string): void {
   db.runSync("DELETE FROM visits WHERE id = ? AND state = 'open'", [visitId]);
@@ -48,7 +60,12 @@ export function deleteOpenVisit(db: Database, visitId: string): void {
 export function listVisitsByState(db: Database, session: Session, state: VisitState): Visit[] {
   return selectDocuments(
     db,
-    'SELECT data FROM visits WHERE company_id = ? AND user_id = ? AND state = ? ORDER BY receipt_sequence, started_at',
-    [session.company.id, session.user.id, state],
+    `SELECT data FROM visits WHERE ${IS_OWN} AND state = ? ORDER BY receipt_sequence, started_at`,
+    [...getOwnerParams(session), state],
   );
+}
+
+export function countVisitsByState(db: Database, session: Session, state: VisitState): number {
+  const source = `SELECT count(*) AS row_count FROM visits WHERE ${IS_OWN} AND state = ?`;
+  return selectCount(db, source, [...getOwnerParams(session), state]);
 }

@@ -2,7 +2,7 @@
 import type { Database, SqlValue } from '../../adapters/types';
 import type { Session } from '../../domain/types';
 import type { Visit, VisitState } from '../../domain/visit/types';
-import { selectCount, selectDocuments } from '../database';
+import { selectDocuments, selectIds } from '../database';
 import { getOwnerParams, IS_OWN } from './ownership';
 
 export interface VisitSyncRow {
@@ -32,14 +32,6 @@ export function listAllClosedVisits(db: Database): VisitSyncRow[] {
 
 export function listClosedVisits(db: Database, session: Session): VisitSyncRow[] {
   return selectSyncRows(db, `${IS_OWN} AND state = 'closed'`, getOwnerParams(session));
-}
-
-export function countClosedVisits(db: Database, session: Session): number {
-  return selectCount(
-    db,
-    `SELECT count(*) AS row_count FROM visits WHERE ${IS_OWN} AND state = 'closed'`,
-    getOwnerParams(session),
-  );
 }
 
 export function countOtherUsersClosedVisits(db: Database, session: Session | null): OtherUserVisitCount[] {
@@ -79,14 +71,14 @@ export function listVisitsWithPhotoLossNotice(db: Database, session: Session): V
 
 export function listVisitIdsByMovementIds(db: Database, movementIds: string[]): string[] {
   if (movementIds.length === 0) return [];
-  const rows = db.getAllSync<{ id: string }>(
+  return selectIds(
+    db,
     `SELECT DISTINCT visit.id
      FROM visits AS visit, json_each(visit.data, '$.submission.movements') AS movement
      WHERE visit.id IN (SELECT visit_id FROM visit_machines WHERE has_movement = 1)
        AND movement.value ->> 'id' IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(movementIds)],
   );
-  return rows.map(({ id }) => id);
 }
 
 /** In the order in which the visits first closed. */

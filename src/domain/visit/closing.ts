@@ -1,7 +1,7 @@
 import { RuleError } from '../errors';
 import { MAX_SUBMISSION_BYTES } from '../limits';
 import { calculateTotals, type SettlementInput } from '../settlement';
-import type { VisitSubmission } from '../types';
+import type { Totals, VisitSubmission } from '../types';
 import { buildReading, listUnreadMachines, listVisitMachines } from './machines';
 import { assertRecordCount } from './records';
 import type { Visit } from './types';
@@ -14,26 +14,50 @@ export type ClosingInput = Pick<
 
 export type RevisionHeader = Pick<VisitSubmission, 'revision' | 'receiptNumber' | 'closedAt'>;
 
-/** The visit's terms and valid readings with `closing`, ready for `calculateTotals`. */
-export function buildSettlementInput(visit: Visit, closing: ClosingInput): SettlementInput {
+/** The part of a settlement that Total count does not change. */
+export type VisitFigures = Omit<SettlementInput, keyof ClosingInput>;
+
+/** One calculation of a visit, which all the checks of closing share. */
+export interface VisitSettlement {
+  closing: ClosingInput;
+  figures: VisitFigures;
+  totals: Totals;
+  unreadMachineIds: string[];
+}
+
+/** The visit's terms, old debt, valid readings and cash entries. */
+export function buildVisitFigures(visit: Visit, machines = listVisitMachines(visit)): VisitFigures {
   return {
-    ...closing,
     ...visit.snapshot.terms,
     oldResidualDebtCents: visit.snapshot.oldResidualDebtCents,
-    readings: listVisitMachines(visit).flatMap(({ machine, entry, amounts }) =>
+    readings: machines.flatMap(({ machine, entry, amounts }) =>
       entry && amounts ? [buildReading(machine, entry)] : [],
     ),
     cashOps: visit.records.cashOps,
   };
 }
 
+export function buildSettlementInput(visit: Visit, closing: ClosingInput): SettlementInput {
+  return { ...closing, ...buildVisitFigures(visit) };
+}
+
+export function calculateVisitSettlement(visit: Visit, closing: ClosingInput): VisitSettlement {
+  const machines = listVisitMachines(visit);
+  const figures = buildVisitFigures(visit, machines);
+  return {
+    closing,
+    figures,
+    totals: calculateTotals({ ...closing, ...figures }),
+    unreadMachineIds: listUnreadMachines(machines).map(({ machine }) => machine.id),
+  };
+}
+
 /** Throws a RuleError unless the visit can close. */
 export function buildSubmission(
   visit: Visit,
-  closing: ClosingInput,
+  { closing, figures, totals, unreadMachineIds }: VisitSettlement,
   header: RevisionHeader,
 ): VisitSubmission {
-  const unreadMachineIds = listUnreadMachines(listVisitMachines(visit)).map(({ machine }) => machine.id);
   if (unreadMachineIds.length > 0) {
     throw new RuleError(
       'visit_has_unread_machines',
@@ -41,9 +65,6 @@ export function buildSubmission(
     );
   }
   assertRecordCount('payments', closing.payments.length);
-
-  const settlementInput = buildSettlementInput(visit, closing);
-  const totals = calculateTotals(settlementInput);
   if (totals.debtAdjustmentCents !== 0 && !closing.debtAdjustmentReason?.trim()) {
     throw new RuleError(
       'adjustment_reason_required',
@@ -59,7 +80,8 @@ export function buildSubmission(
     startedAt: visit.startedAt,
     ...visit.position,
     ...header,
-    ...settlementInput,
+    ...closing,
+    ...figures,
     breakdowns: visit.records.breakdowns,
     movements: visit.records.movements,
     totals,
@@ -77,8 +99,4 @@ function assertSubmissionSize(submission: VisitSubmission): void {
 
 export function formatReceiptNumber(series: string, sequence: number): string {
   return `${series}-${String(sequence).padStart(6, '0')}`;
-}
-
-export function listPhotoIds({ readings, cashOps }: VisitSubmission): string[] {
-  return [...readings, ...cashOps].flatMap(({ photoId }) => (photoId ? [photoId] : []));
 }

@@ -5,8 +5,8 @@ import { MAX_REFERENCE_LENGTH } from '../limits';
 import { parseAmountCents, parseValidCents } from '../money';
 import { calculateTotals } from '../settlement';
 import type { Totals } from '../types';
-import { buildSettlementInput, type ClosingInput } from './closing';
-import { serializeFigures } from './signature';
+import { buildVisitFigures, type ClosingInput } from './closing';
+import { serializeSettlement } from './signature';
 import type { Visit } from './types';
 
 export const PAYMENT_DIRECTIONS = ['fromVenue', 'toVenue'] as const;
@@ -89,9 +89,13 @@ export function buildClosingInput(visit: Visit, values: ClosingFormValues): Clos
     amountCents: parseValidCents(amount) ?? 0,
     reference,
   }));
-  const { amountDueCents, paidCents } = calculateTotals(
-    buildSettlementInput(visit, { discountCents, payments, newResidualDebtCents: 0 }),
-  );
+  const figures = buildVisitFigures(visit);
+  const { amountDueCents, paidCents } = calculateTotals({
+    ...figures,
+    discountCents,
+    payments,
+    newResidualDebtCents: 0,
+  });
   const unpaidCents = amountDueCents - paidCents;
   const newResidualDebtCents = parseEditedDebtCents(values) ?? unpaidCents + values.previousAdjustmentCents;
 
@@ -102,7 +106,8 @@ export function buildClosingInput(visit: Visit, values: ClosingFormValues): Clos
     ...(newResidualDebtCents !== unpaidCents && { debtAdjustmentReason: values.adjustmentReason }),
   };
   const { signature } = values;
-  const isSigned = signature !== null && signature.signedFigures === serializeFigures(visit, closing);
+  const isSigned =
+    signature !== null && signature.signedFigures === serializeSettlement({ figures, closing });
   return isSigned ? { ...closing, signatureSvgPath: signature.svgPath } : closing;
 }
 

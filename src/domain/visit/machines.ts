@@ -85,7 +85,6 @@ export function buildReading(
   { rolloverMeters, cashQuantities, ...entry }: MeterEntry,
 ): Reading {
   const reading: Reading = {
-    ...entry,
     machineKind: machine.kind,
     prevIn: machine.lastIn,
     prevOut: machine.lastOut,
@@ -94,12 +93,13 @@ export function buildReading(
     meterDigits: machine.meterDigits,
     taxRatePct: machine.taxRatePct,
     managerSharePct: machine.managerSharePct,
+    ...entry,
   };
   // The previous readings can change after the entry, so a confirmation covers only the meters that it named.
   const metersBelowPrevious = METER_NAMES.filter((name) => isBelowPrevious(getMeter(reading, name)));
-  const rollover =
+  reading.rollover =
     metersBelowPrevious.length > 0 && metersBelowPrevious.every((name) => rolloverMeters.includes(name));
-  return { ...reading, rollover };
+  return reading;
 }
 
 export function getPreviousValues(machine: Machine | undefined): SavedMeterEntry['previousValues'] {

@@ -1,5 +1,5 @@
 import { MAX_SIGNATURE_PATH_LENGTH } from '../limits';
-import { buildSettlementInput, type ClosingInput } from './closing';
+import { buildVisitFigures, type ClosingInput, type VisitFigures } from './closing';
 import type { Visit } from './types';
 
 /** The contract's coordinate system for `signatureSvgPath`. */
@@ -34,15 +34,27 @@ export function isPathFull(svgPath: string): boolean {
 
 /** A signature is valid while this value equals the one at the time of signing. */
 export function serializeFigures(visit: Visit, closing: ClosingInput): string {
-  const figures = buildSettlementInput(visit, {
+  return serializeSettlement({ figures: buildVisitFigures(visit), closing });
+}
+
+/** As serializeFigures, for a caller that has already built the visit's `figures`. */
+export function serializeSettlement({
+  figures,
+  closing,
+}: {
+  figures: VisitFigures;
+  closing: ClosingInput;
+}): string {
+  const signedValues = {
     discountCents: closing.discountCents,
     payments: closing.payments
       .filter(({ amountCents }) => amountCents !== 0)
       .map((payment) => ({ ...payment, reference: payment.reference?.trim() })),
     newResidualDebtCents: closing.newResidualDebtCents,
     debtAdjustmentReason: closing.debtAdjustmentReason?.trim(),
-  });
-  return JSON.stringify(figures, (key, value: unknown) =>
+    ...figures,
+  };
+  return JSON.stringify(signedValues, (key, value: unknown) =>
     UNSIGNED_KEYS.includes(key) || value === null ? undefined : value,
   );
 }

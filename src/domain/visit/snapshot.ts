@@ -1,8 +1,16 @@
-import { hasSameJson } from '../json';
 import type { Machine, PreviousReading, Session, Terms, Venue } from '../types';
 import type { VisitSnapshot } from './types';
 
 const TERM_FIELDS = ['managerSharePct', 'taxRatePct', 'taxBasis', 'taxRemitter'] as const;
+const MACHINE_TERM_FIELDS = [
+  'kind',
+  'meterMultiplier',
+  'meterDigits',
+  'taxRatePct',
+  'managerSharePct',
+] as const;
+
+type MachineTerms = Pick<Machine, (typeof MACHINE_TERM_FIELDS)[number]>;
 
 export type SnapshotChange =
   | { type: 'term'; field: keyof Terms; from: Terms; to: Terms }
@@ -39,7 +47,7 @@ export function diffSnapshots(before: VisitSnapshot, after: VisitSnapshot): Snap
     const to = machinesAfter.get(from.id) ?? from;
     if (from.lastIn !== to.lastIn || from.lastOut !== to.lastOut)
       changes.push({ type: 'previousReading', from, to });
-    if (!hasSameJson(getMachineTerms(from), getMachineTerms(to)))
+    if (MACHINE_TERM_FIELDS.some((field) => from[field] !== to[field]))
       changes.push({ type: 'machineTerms', from, to });
   }
   return changes;
@@ -103,6 +111,12 @@ function getVenueTerms({ managerSharePct, taxRatePct, taxBasis, taxRemitter }: V
   return { managerSharePct, taxRatePct, taxBasis, taxRemitter };
 }
 
-function getMachineTerms({ kind, meterMultiplier, meterDigits, taxRatePct, managerSharePct }: Machine) {
+function getMachineTerms({
+  kind,
+  meterMultiplier,
+  meterDigits,
+  taxRatePct,
+  managerSharePct,
+}: Machine): MachineTerms {
   return { kind, meterMultiplier, meterDigits, taxRatePct, managerSharePct };
 }

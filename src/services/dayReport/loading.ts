@@ -4,7 +4,7 @@ import {
   listDayReportRows,
 } from '../../db/repositories/dayReportRepository';
 import { listUnreportedVisits } from '../../db/repositories/visitCashRepository';
-import { listVisitsByState } from '../../db/repositories/visitRepository';
+import { countVisitsByState } from '../../db/repositories/visitRepository';
 import { NO_CASH_FLOWS, subtractCashFlows } from '../../domain/dayReport/cashFlows';
 import type { DayReport, DayReportEntry } from '../../domain/dayReport/dayReport';
 import { MAX_DAY_REPORT_ENTRIES } from '../../domain/limits';
@@ -25,7 +25,7 @@ export function listUnreportedEntries(runtime: Runtime): DayReportEntry[] {
 
 export function countOpenVisits(runtime: Runtime): number {
   const session = findSession(runtime);
-  return session ? listVisitsByState(runtime.db, session, 'open').length : 0;
+  return session ? countVisitsByState(runtime.db, session, 'open') : 0;
 }
 
 export function listPastDayReports(runtime: Runtime, limit: number): DayReportRow[] {

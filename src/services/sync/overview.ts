@@ -4,9 +4,8 @@ import {
   listAllUnsentDayReports,
   listUnsentDayReports,
 } from '../../db/repositories/dayReportRepository';
-import { listVisitsByState, saveVisit } from '../../db/repositories/visitRepository';
+import { countVisitsByState, listVisitsByState, saveVisit } from '../../db/repositories/visitRepository';
 import {
-  countClosedVisits,
   countOtherUsersClosedVisits,
   listClosedVisits,
   listVisitsWithPhotoLossNotice,
@@ -51,7 +50,7 @@ export function countPendingDayReports(runtime: Runtime): number {
 
 export function countPendingVisits(runtime: Runtime): number {
   const session = findSession(runtime);
-  return session ? countClosedVisits(runtime.db, session) : 0;
+  return session ? countVisitsByState(runtime.db, session, 'closed') : 0;
 }
 
 /** The open and the rejected visits, which cannot be sent until the collector closes them. */
@@ -59,8 +58,7 @@ export function countUnfinishedVisits(runtime: Runtime): number {
   const session = findSession(runtime);
   if (!session) return 0;
   return (
-    listVisitsByState(runtime.db, session, 'open').length +
-    listVisitsByState(runtime.db, session, 'rejected').length
+    countVisitsByState(runtime.db, session, 'open') + countVisitsByState(runtime.db, session, 'rejected')
   );
 }
 

@@ -7,9 +7,9 @@ import { commitChanges, type SyncRun } from './syncRun';
 import { hasProblemStatus } from '../../api/errors';
 import { deleteSyncCursors } from '../../db/repositories/metadataRepository';
 import type { VisitSyncRow } from '../../db/repositories/visitSyncRepository';
+import { listPhotoIds } from '../../domain/photo';
 import { revokeAcknowledgement } from '../../domain/sync/visitStatus';
 import type { VisitSubmission } from '../../domain/types';
-import { listPhotoIds } from '../../domain/visit/closing';
 
 /** The server's 90 days, less a margin for a phone clock that is slightly wrong. */
 const CERTAINLY_LISTED_DAYS = 88;

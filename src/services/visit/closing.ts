@@ -3,18 +3,18 @@ import { getEffectiveSnapshot } from './loading';
 import { deleteVisitDrafts } from '../../db/repositories/draftRepository';
 import { indexSubmissionMachines } from '../../db/repositories/overlayRepository';
 import { incrementReceiptCounter } from '../../db/repositories/receiptCounterRepository';
-import { findVisit } from '../../db/repositories/visitRepository';
+import { findVisitState } from '../../db/repositories/visitRepository';
 import { RuleError } from '../../domain/errors';
-import { calculateTotals } from '../../domain/settlement';
 import {
-  buildSettlementInput,
   buildSubmission,
+  calculateVisitSettlement,
   type ClosingInput,
   formatReceiptNumber,
   type RevisionHeader,
+  type VisitSettlement,
 } from '../../domain/visit/closing';
 import { reassignChangedMovementIds } from '../../domain/visit/records';
-import { serializeFigures } from '../../domain/visit/signature';
+import { serializeSettlement } from '../../domain/visit/signature';
 import type { Visit } from '../../domain/visit/types';
 import type { Runtime } from '../runtime';
 
@@ -27,7 +27,7 @@ export interface CloseVisitRequest extends ClosingInput {
 
 /** Locks the visit as its next revision. Closing a closed visit again does nothing. */
 export function closeVisit(runtime: Runtime, visitId: string, request: CloseVisitRequest): void {
-  const state = findVisit(runtime.db, visitId)?.state;
+  const state = findVisitState(runtime.db, visitId);
   if (state === 'closed' || state === 'synced') return;
 
   const { expectedAmountDueCents, signedFigures, ...closing } = request;
@@ -37,10 +37,11 @@ export function closeVisit(runtime: Runtime, visitId: string, request: CloseVisi
       snapshot: getEffectiveSnapshot(runtime, storedVisit),
       records: reassignChangedMovementIds(storedVisit, runtime.adapters.createUuid),
     };
-    assertAmountDue(visit, closing, expectedAmountDueCents);
-    assertSignedFigures(visit, closing, signedFigures);
+    const settlement = calculateVisitSettlement(visit, closing);
+    assertAmountDue(settlement.totals.amountDueCents, expectedAmountDueCents);
+    assertSignedFigures(visitId, settlement, signedFigures);
     const { receiptSequence, ...header } = allocateRevision(runtime, visit);
-    const submission = buildSubmission(visit, closing, header);
+    const submission = buildSubmission(visit, settlement, header);
 
     indexSubmissionMachines(runtime.db, submission, receiptSequence);
     deleteVisitDrafts(runtime.db, visitId);
@@ -48,8 +49,7 @@ export function closeVisit(runtime: Runtime, visitId: string, request: CloseVisi
   });
 }
 
-function assertAmountDue(visit: Visit, closing: ClosingInput, expectedAmountDueCents: number): void {
-  const { amountDueCents } = calculateTotals(buildSettlementInput(visit, closing));
+function assertAmountDue(amountDueCents: number, expectedAmountDueCents: number): void {
   if (amountDueCents !== expectedAmountDueCents) {
     throw new RuleError(
       'visit_figures_changed',
@@ -58,11 +58,11 @@ function assertAmountDue(visit: Visit, closing: ClosingInput, expectedAmountDueC
   }
 }
 
-function assertSignedFigures(visit: Visit, closing: ClosingInput, signedFigures?: string): void {
-  if (closing.signatureSvgPath && signedFigures !== serializeFigures(visit, closing)) {
+function assertSignedFigures(visitId: string, settlement: VisitSettlement, signedFigures?: string): void {
+  if (settlement.closing.signatureSvgPath && signedFigures !== serializeSettlement(settlement)) {
     throw new RuleError(
       'visit_figures_changed',
-      `signedFigures differs from the figures of visitId=${visit.id}`,
+      `signedFigures differs from the figures of visitId=${visitId}`,
     );
   }
 }

@@ -10,7 +10,7 @@ import {
 import { saveVisit } from '../../db/repositories/visitRepository';
 import { noteSchema } from '../../domain/fieldSchemas';
 import { MAX_AMOUNT_CENTS, MAX_DAY_REPORT_ENTRIES } from '../../domain/limits';
-import { buildSubmission } from '../../domain/visit/closing';
+import { buildSubmission, calculateVisitSettlement } from '../../domain/visit/closing';
 
 const MEBIBYTE = 2 ** 20;
 // JSON escapes it as 6 bytes, the most that one character can take.
@@ -39,11 +39,13 @@ async function buildLargestSubmission(character) {
     breakdowns: buildRecords(1000, () => ({ machineId: 'M0', status: 'fixed', description: note })),
     movements: [],
   };
-  return buildSubmission(
-    { ...visit, records, snapshot: { ...visit.snapshot, machines } },
-    { discountCents: 0, payments: [], newResidualDebtCents: 0, debtAdjustmentReason: note },
-    { revision: 1, receiptNumber: '07-000001', closedAt: visit.startedAt },
-  );
+  const largestVisit = { ...visit, records, snapshot: { ...visit.snapshot, machines } };
+  const closing = { discountCents: 0, payments: [], newResidualDebtCents: 0, debtAdjustmentReason: note };
+  return buildSubmission(largestVisit, calculateVisitSettlement(largestVisit, closing), {
+    revision: 1,
+    receiptNumber: '07-000001',
+    closedAt: visit.startedAt,
+  });
 }
 
 test('a note is limited to 2,000 characters', () => {

@@ -70,14 +70,8 @@ export function getEffectiveSnapshot(runtime: Runtime, visit: Visit): VisitSnaps
 export function getSnapshotWithCurrentTerms({ db }: Runtime, { venueId, snapshot }: Visit): VisitSnapshot {
   const venue = findVenue(db, venueId);
   if (!venue) return snapshot;
-  return applyCurrentTerms(
-    snapshot,
-    venue,
-    listMachinesByIds(
-      db,
-      snapshot.machines.map(({ id }) => id),
-    ),
-  );
+  const machineIds = snapshot.machines.map(({ id }) => id);
+  return applyCurrentTerms(snapshot, venue, listMachinesByIds(db, machineIds));
 }
 
 // The stored snapshot supplies a venue or a machine that master data no longer has.
