@@ -81,12 +81,14 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX visits_unarchived ON visits (company_id, user_id, receipt_sequence) WHERE is_archived = 0;
   CREATE INDEX visits_unreported ON visits (company_id, user_id, receipt_sequence) WHERE cash_flows IS NOT reported_cash_flows;
 
-  -- The machines that a visit's latest closed revision refers to.
+  -- The machines that a visit's latest closed revision refers to, or whose records it withdraws.
+  -- has_breakdown and has_movement count a withdrawn record, and has_reading does not.
   CREATE TABLE visit_machines (
     visit_id         TEXT NOT NULL REFERENCES visits ON DELETE CASCADE,
     machine_id       TEXT NOT NULL,
     receipt_sequence INTEGER NOT NULL,
     has_reading      INTEGER NOT NULL,
+    has_breakdown    INTEGER NOT NULL,
     has_movement     INTEGER NOT NULL,
     PRIMARY KEY (visit_id, machine_id)
   ) WITHOUT ROWID;

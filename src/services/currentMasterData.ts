@@ -9,7 +9,8 @@ import {
 } from '../db/repositories/overlayRepository';
 import { listUnsentNets } from '../db/repositories/routeRepository';
 import { findVenue } from '../db/repositories/venueRepository';
-import { applySubmission, getMachinePlacement } from '../domain/machine';
+import { getMachinePlacement } from '../domain/machine';
+import { applyMachineOverlay } from '../domain/machineOverlay';
 import type { Machine, Venue } from '../domain/types';
 import { mergeRecentNets } from '../domain/venue';
 
@@ -36,9 +37,7 @@ export function listCurrentMachines(runtime: Runtime, machineIds: string[]): Mac
   if (machineIds.length === 0) return [];
   const overlays = listMachineOverlays(runtime.db, requireSession(runtime).company.id, machineIds);
   return listMachinesByIds(runtime.db, machineIds).map((machine) =>
-    overlays
-      .filter((overlay) => overlay.machineIds.includes(machine.id))
-      .reduce((current, { submission }) => applySubmission(current, submission), machine),
+    overlays.reduce(applyMachineOverlay, machine),
   );
 }
 

@@ -3,10 +3,12 @@ import { endOfDay } from 'date-fns/endOfDay';
 
 import { findCurrentVenue, listCurrentMachines } from './currentMasterData';
 import { requireSession, type Runtime } from './runtime';
-import { listMovedMachineIds } from '../db/repositories/overlayRepository';
+import {
+  listMachineIdsWithUnsentBreakdowns,
+  listMovedMachineIds,
+} from '../db/repositories/overlayRepository';
 import {
   listDueVenueIds,
-  listMachineIdsWithUnsentBreakdowns,
   listStoredBreakdownVenueIds,
   listVenueIdsWithDebt,
 } from '../db/repositories/routeRepository';

@@ -1,15 +1,10 @@
 // An overlay is a closed visit, of any user, that master data does not include yet.
 import type { Database } from '../../adapters/types';
-import type { Movement, VisitSubmission } from '../../domain/types';
-import type { Visit } from '../../domain/visit/types';
-import { selectDocument } from '../database';
-
-export interface MachineOverlay {
-  /** Its movements have their current states, and its superseded readings are omitted. */
-  submission: VisitSubmission;
-  /** The requested machines that the submission applies to. */
-  machineIds: string[];
-}
+import type { MachineOverlay } from '../../domain/machineOverlay';
+import type { VisitSubmission } from '../../domain/types';
+import type { SubmittedVisit, Visit } from '../../domain/visit/types';
+import { getWithdrawnRecords, type MachineRecords } from '../../domain/visit/withdrawnRecords';
+import { selectDocument, selectDocuments, selectIds } from '../database';
 
 // The correction of a visit that the server holds counts only while it is the venue's last visit.
 const IS_OVERLAY = `visit.revision IS NOT visit.acknowledged_revision
@@ -22,26 +17,21 @@ const IS_READING_SUPERSEDED = `visit.acknowledged_revision IS NOT NULL
     > (SELECT julianday(data ->> 'lastVisitAt') FROM venues WHERE id = visit.venue_id)`;
 
 /** Call it in the transaction that stores a new revision. */
-export function indexSubmissionMachines(
-  db: Database,
-  submission: VisitSubmission,
-  receiptSequence: Visit['receiptSequence'],
-): void {
-  const { id, readings, breakdowns, movements } = submission;
-  const readIds = new Set(readings.map(({ machineId }) => machineId));
-  const movedIds = new Set(movements.map(({ machineId }) => machineId));
-  const machineIds = new Set([...readIds, ...movedIds, ...breakdowns.map(({ machineId }) => machineId)]);
-  const rows = [...machineIds].map((machineId) => [
-    machineId,
-    readIds.has(machineId),
-    movedIds.has(machineId),
-  ]);
+export function indexVisitMachines(db: Database, visit: SubmittedVisit): void {
+  const withdrawnRecords = getWithdrawnRecords(visit);
+  const getMachineIds = (type: keyof MachineRecords) =>
+    new Set([...visit.submission[type], ...withdrawnRecords[type]].map(({ machineId }) => machineId));
+  const readIds = new Set(visit.submission.readings.map(({ machineId }) => machineId));
+  const breakdownIds = getMachineIds('breakdowns');
+  const movedIds = getMachineIds('movements');
+  const machineIds = new Set([...getMachineIds('readings'), ...breakdownIds, ...movedIds]);
+  const rows = [...machineIds].map((id) => [id, readIds.has(id), breakdownIds.has(id), movedIds.has(id)]);
 
-  db.runSync('DELETE FROM visit_machines WHERE visit_id = ?', [id]);
+  db.runSync('DELETE FROM visit_machines WHERE visit_id = ?', [visit.id]);
   db.runSync(
-    `INSERT INTO visit_machines (visit_id, receipt_sequence, machine_id, has_reading, has_movement)
-     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-    [id, receiptSequence, JSON.stringify(rows)],
+    `INSERT INTO visit_machines (visit_id, receipt_sequence, machine_id, has_reading, has_breakdown, has_movement)
+     SELECT ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    [visit.id, visit.receiptSequence, JSON.stringify(rows)],
   );
 }
 
@@ -58,15 +48,14 @@ export function findVenueOverlay(db: Database, companyId: string, venueId: strin
 
 /** Oldest first. An overlay stops applying to a machine once the server holds a later reading from this phone. */
 export function listMachineOverlays(db: Database, companyId: string, machineIds: string[]): MachineOverlay[] {
-  const rows = db.getAllSync<{
-    submission: string;
-    movements: string;
-    machine_ids: string;
-    superseded_machine_ids: string;
-  }>(
-    `SELECT visit.data -> 'submission' AS submission, visit.data -> '$.records.movements' AS movements,
-            json_group_array(link.machine_id) AS machine_ids,
-            json_group_array(link.machine_id) FILTER (WHERE ${IS_READING_SUPERSEDED}) AS superseded_machine_ids
+  const rows = selectDocuments<Omit<MachineOverlay, 'correction'> & { correctedVisit: Visit | null }>(
+    db,
+    `SELECT json_object(
+              'submission', visit.data -> 'submission',
+              'recordedMovements', visit.data -> '$.records.movements',
+              'machineIds', json(json_group_array(link.machine_id)),
+              'supersededMachineIds', json(json_group_array(link.machine_id) FILTER (WHERE ${IS_READING_SUPERSEDED})),
+              'correctedVisit', json(iif(visit.acknowledged_revision IS NULL, NULL, visit.data))) AS data
      FROM visits AS visit INDEXED BY visits_unacknowledged
      CROSS JOIN visit_machines AS link ON link.visit_id = visit.id
      WHERE visit.company_id = ?1 AND ${IS_OVERLAY}
@@ -79,38 +68,34 @@ export function listMachineOverlays(db: Database, companyId: string, machineIds:
      GROUP BY visit.receipt_sequence ORDER BY visit.receipt_sequence`,
     [companyId, JSON.stringify(machineIds)],
   );
-  return rows.map((row) => ({
-    submission: mergeMovementStates(
-      omitReadings(
-        JSON.parse(row.submission) as VisitSubmission,
-        JSON.parse(row.superseded_machine_ids) as string[],
-      ),
-      JSON.parse(row.movements) as Movement[],
-    ),
-    machineIds: JSON.parse(row.machine_ids) as string[],
+  return rows.map(({ correctedVisit: visit, ...overlay }) => ({
+    ...overlay,
+    correction: visit && {
+      withdrawnRecords: getWithdrawnRecords(visit),
+      originalMachines: visit.snapshot.machines,
+    },
   }));
 }
 
 export function listMovedMachineIds(db: Database, companyId: string): string[] {
-  const rows = db.getAllSync<{ machine_id: string }>(
-    `SELECT DISTINCT link.machine_id
+  return listOverlayMachineIds(db, companyId, 'has_movement');
+}
+
+export function listMachineIdsWithUnsentBreakdowns(db: Database, companyId: string): string[] {
+  return listOverlayMachineIds(db, companyId, 'has_breakdown');
+}
+
+function listOverlayMachineIds(
+  db: Database,
+  companyId: string,
+  column: 'has_movement' | 'has_breakdown',
+): string[] {
+  return selectIds(
+    db,
+    `SELECT DISTINCT link.machine_id AS id
      FROM visits AS visit INDEXED BY visits_unacknowledged
      CROSS JOIN visit_machines AS link ON link.visit_id = visit.id
-     WHERE visit.company_id = ? AND ${IS_OVERLAY} AND link.has_movement`,
+     WHERE visit.company_id = ? AND ${IS_OVERLAY} AND link.${column}`,
     [companyId],
   );
-  return rows.map((row) => row.machine_id);
-}
-
-function omitReadings(submission: VisitSubmission, machineIds: string[]): VisitSubmission {
-  const readings = submission.readings.filter(({ machineId }) => !machineIds.includes(machineId));
-  return { ...submission, readings };
-}
-
-function mergeMovementStates(submission: VisitSubmission, recordedMovements: Movement[]): VisitSubmission {
-  const movements = submission.movements.map((movement) => ({
-    ...movement,
-    state: recordedMovements.find(({ id }) => id === movement.id)?.state ?? movement.state,
-  }));
-  return { ...submission, movements };
 }

@@ -29,15 +29,6 @@ export function listStoredBreakdownVenueIds(db: Database, excludedMachineIds: st
   );
 }
 
-export function listMachineIdsWithUnsentBreakdowns(db: Database, companyId: string): string[] {
-  return selectIds(
-    db,
-    `SELECT value ->> 'machineId' AS id
-     FROM (SELECT data FROM ${UNSENT_VISITS}) AS visit, json_each(visit.data, '$.submission.breakdowns')`,
-    [companyId],
-  );
-}
-
 /** The nets of the venue's collections, by any user, whose latest revision the server lacks. */
 export function listUnsentNets(db: Database, companyId: string, venueId: string): RecentNet[] {
   return db.getAllSync(

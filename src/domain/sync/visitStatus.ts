@@ -1,12 +1,9 @@
 // How the server's answers change a stored visit. No function here changes `submission`,
 // because the server answers 409 to a revision whose content differs from its first arrival.
-import type { Schemas, VisitSubmission } from '../types';
-import type { Rejection, Visit } from '../visit/types';
+import type { Schemas } from '../types';
+import type { Rejection, SubmittedVisit } from '../visit/types';
 
 export type VisitStatus = Schemas['VisitStatus'];
-
-/** A visit that has been closed at least once. */
-export type SubmittedVisit = Visit & { submission: VisitSubmission };
 
 /** Applies the response to a request that carried `visit.submission`. */
 export function applyAcknowledgement(visit: SubmittedVisit, status: VisitStatus): SubmittedVisit {

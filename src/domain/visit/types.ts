@@ -80,6 +80,8 @@ export interface Visit {
   records: VisitRecords;
   /** The latest closed revision. Editing a rejected visit leaves it unchanged. */
   submission: VisitSubmission | null;
+  /** The revision that the server held when `submission`, its correction, closed. */
+  replacedSubmission: VisitSubmission | null;
   /** The sequence of the receipt number. It orders this phone's visits whatever its clock did. */
   receiptSequence: number | null;
   /** The latest revision that the server confirmed it holds. */
@@ -95,3 +97,6 @@ export interface Visit {
   /** The server has held the visit for over 90 days, and its photos have left this phone. */
   isArchived: boolean;
 }
+
+/** A visit that has been closed at least once. */
+export type SubmittedVisit = Visit & { submission: VisitSubmission };

@@ -4,8 +4,9 @@ import { deleteVisitDrafts } from '../../db/repositories/draftRepository';
 import { deleteMetadata } from '../../db/repositories/metadataRepository';
 import { findVisit, saveVisit } from '../../db/repositories/visitRepository';
 import { hasSameJson } from '../../domain/json';
-import { applyAcknowledgement, type SubmittedVisit } from '../../domain/sync/visitStatus';
+import { applyAcknowledgement } from '../../domain/sync/visitStatus';
 import type { Schemas, VisitSubmission } from '../../domain/types';
+import type { SubmittedVisit } from '../../domain/visit/types';
 
 type VisitUpdate = (visit: SubmittedVisit) => SubmittedVisit;
 

@@ -1,7 +1,7 @@
 import { updateEditableVisit } from './editing';
 import { getEffectiveSnapshot } from './loading';
 import { deleteVisitDrafts } from '../../db/repositories/draftRepository';
-import { indexSubmissionMachines } from '../../db/repositories/overlayRepository';
+import { indexVisitMachines } from '../../db/repositories/overlayRepository';
 import { incrementReceiptCounter } from '../../db/repositories/receiptCounterRepository';
 import { findVisitState } from '../../db/repositories/visitRepository';
 import { RuleError } from '../../domain/errors';
@@ -15,7 +15,8 @@ import {
 } from '../../domain/visit/closing';
 import { reassignChangedMovementIds } from '../../domain/visit/records';
 import { serializeSettlement } from '../../domain/visit/signature';
-import type { Visit } from '../../domain/visit/types';
+import type { SubmittedVisit, Visit } from '../../domain/visit/types';
+import { findAcknowledgedSubmission } from '../../domain/visit/withdrawnRecords';
 import type { Runtime } from '../runtime';
 
 export interface CloseVisitRequest extends ClosingInput {
@@ -41,11 +42,18 @@ export function closeVisit(runtime: Runtime, visitId: string, request: CloseVisi
     assertAmountDue(settlement.totals.amountDueCents, expectedAmountDueCents);
     assertSignedFigures(visitId, settlement, signedFigures);
     const { receiptSequence, ...header } = allocateRevision(runtime, visit);
-    const submission = buildSubmission(visit, settlement, header);
+    const closedVisit: SubmittedVisit = {
+      ...visit,
+      state: 'closed',
+      submission: buildSubmission(visit, settlement, header),
+      replacedSubmission: findAcknowledgedSubmission(visit),
+      receiptSequence,
+      rejection: null,
+    };
 
-    indexSubmissionMachines(runtime.db, submission, receiptSequence);
+    indexVisitMachines(runtime.db, closedVisit);
     deleteVisitDrafts(runtime.db, visitId);
-    return { ...visit, state: 'closed', submission, receiptSequence, rejection: null };
+    return closedVisit;
   });
 }
 

@@ -34,6 +34,7 @@ export function startVisit(runtime: Runtime, venueId: string, kind: VisitKind = 
     snapshot: createSnapshot(session, venue, listVenueMachines(runtime, venueId)),
     records: EMPTY_RECORDS,
     submission: null,
+    replacedSubmission: null,
     receiptSequence: null,
     acknowledgedRevision: null,
     rejection: null,
