@@ -1,8 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Runtime } from './runtime';
 import { listReferencedPhotoIds } from '../db/repositories/photoRepository';
 
 // Nothing refers to a photo between its capture and the end of its review.
-const UNUSED_PHOTO_RETENTION_MS = 24 * 60 * 60 * 1000;
+const UNUSED_PHOTO_RETENTION_MS = millisecondsInDay;
 
 /** Stores a captured picture and returns its photo id. A photo's content never changes: a retake gets a new id. */
 export async function importPhoto({ adapters }: Runtime, pictureUri: string): Promise<string> {

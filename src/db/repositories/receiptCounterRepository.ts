@@ -1,6 +1,6 @@
 import type { Database } from '../../adapters/types';
 
-export interface ReceiptCounter {
+interface ReceiptCounter {
   series: string;
   sequence: number;
 }

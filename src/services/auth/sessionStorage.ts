@@ -15,9 +15,9 @@ interface CachedSession {
   isOffline: boolean;
 }
 
-const identified = z.object({ id: z.string() }).passthrough();
+const recordSchema = z.object({ id: z.string() }).passthrough();
 const cachedSessionSchema = z.object({
-  session: z.object({ apiUrl: z.string(), company: identified, user: identified }),
+  session: z.object({ apiUrl: z.string(), company: recordSchema, user: recordSchema }),
   isOffline: z.boolean(),
 });
 const storedTokenSchema = z.object({ owner: z.string(), token: z.string() });

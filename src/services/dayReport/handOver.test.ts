@@ -24,7 +24,7 @@ async function createReportedVisit() {
   return { runtime, visitId };
 }
 
-test('a report covers the visits of a forgotten day too', async () => {
+test('a report covers the visits of an unreported earlier day', async () => {
   const phone = await createOfflinePhone();
   createCashVisitAt(phone, '2027-01-11T10:00:00Z', 10_000);
   createCashVisitAt(phone, '2027-01-12T10:00:00Z', 2_500);
@@ -42,10 +42,17 @@ test('a second report covers only the visit that closed after the first', async 
   });
 });
 
+test('a report omits an open visit', async () => {
+  const { runtime } = await createOfflinePhone();
+  createOpenVisit(runtime);
+
+  expect(createHandOver(runtime).entries).toEqual([]);
+});
+
 test('a visit that was open during a hand-over is in the next report', async () => {
   const { runtime } = await createOfflinePhone();
   const visitId = createOpenVisit(runtime);
-  expect(createHandOver(runtime).entries).toEqual([]);
+  createHandOver(runtime);
 
   closeTestVisit(runtime, visitId, { payments: [buildCashPayment(30_000)] });
 
@@ -141,17 +148,23 @@ test('nothing is handed over when the cash in hand is not the one that the colle
   expect(getCashInHandCents(runtime)).toBe(30_000);
 });
 
-test("the draft's float is in hand until the hand-over", async () => {
+test("the draft's float counts as cash in hand", async () => {
   const { runtime } = await createOfflinePhone();
   saveHandOverDraft(runtime, { ...EMPTY_HAND_OVER_FORM, openingFloat: '50' });
+
   expect(getCashInHandCents(runtime)).toBe(5_000);
+});
+
+test('a hand-over clears the draft', async () => {
+  const { runtime } = await createOfflinePhone();
+  saveHandOverDraft(runtime, { ...EMPTY_HAND_OVER_FORM, openingFloat: '50' });
 
   createHandOver(runtime, { openingFloatCents: 5_000 });
 
   expect(loadHandOverDraft(runtime)).toEqual(EMPTY_HAND_OVER_FORM);
 });
 
-test("one user's cash and float are not in another's hand", async () => {
+test("one user's cash and float are not in another's cash in hand", async () => {
   const { runtime } = await createConnectedPhone();
   createCashVisit(runtime, 30_000);
   saveHandOverDraft(runtime, { ...EMPTY_HAND_OVER_FORM, openingFloat: '50' });

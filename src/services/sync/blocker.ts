@@ -12,8 +12,8 @@ export function getSyncBlocker({ authStore, settingsStore, syncStore }: Runtime)
 
 /** Calls `listener` whenever the blocker or the token can have changed. Returns the function that unsubscribes. */
 export function subscribeToSyncConditions(runtime: Runtime, listener: () => void): () => void {
-  const subscriptions = [runtime.authStore, runtime.settingsStore, runtime.syncStore].map((store) =>
+  const unsubscribers = [runtime.authStore, runtime.settingsStore, runtime.syncStore].map((store) =>
     store.subscribe(listener),
   );
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -68,14 +68,16 @@ test('1,200 changed venues all arrive', async () => {
   expect(getRouteSize(runtime).venueCount).toBe(1200);
 });
 
-test('a company change reaches the session, also after a restart', async () => {
-  const { device, runtime, office } = await createConnectedPhone();
-  await office.putCompany({ ...COMPANY, currency: 'CHF' });
+test.each([
+  ['the session', ({ runtime }) => runtime],
+  ['the session after a restart', ({ device }) => createRuntime(device.adapters)],
+])('a company change reaches %s', async (_, getRuntime) => {
+  const phone = await createConnectedPhone();
+  await phone.office.putCompany({ ...COMPANY, currency: 'CHF' });
 
-  await requestSync(runtime, 'foreground');
+  await requestSync(phone.runtime, 'foreground');
 
-  expect(findSession(runtime).company.currency).toBe('CHF');
-  expect(findSession(await createRuntime(device.adapters)).company.currency).toBe('CHF');
+  expect(findSession(await getRuntime(phone)).company.currency).toBe('CHF');
 });
 
 test('rows that could not be stored are fetched again', async () => {

@@ -97,15 +97,26 @@ test('a void arrives with its reason', async () => {
   });
 });
 
-test('the correction of a voided visit is voided and supplies no previous reading', async () => {
-  const { runtime, office, visitId } = await createRejectedVisit();
-  closeCorrection(runtime, visitId, { in: 2600 });
-  await office.voidVisit(visitId, VOID_REQUEST);
+describe('the correction of a voided visit', () => {
+  async function sendVoidedCorrection() {
+    const { runtime, office, visitId } = await createRejectedVisit();
+    closeCorrection(runtime, visitId, { in: 2600 });
+    await office.voidVisit(visitId, VOID_REQUEST);
+    await requestSync(runtime, 'newRecord');
+    return { runtime, visitId };
+  }
 
-  await requestSync(runtime, 'newRecord');
+  test('is voided', async () => {
+    const { runtime, visitId } = await sendVoidedCorrection();
 
-  expect(getStoredVisit(runtime, visitId).state).toBe('voided');
-  expect(listVenueMachines(runtime, 'V001')).toMatchObject([{ lastIn: 1000 }]);
+    expect(getStoredVisit(runtime, visitId).state).toBe('voided');
+  });
+
+  test('supplies no previous reading', async () => {
+    const { runtime } = await sendVoidedCorrection();
+
+    expect(listVenueMachines(runtime, 'V001')).toMatchObject([{ lastIn: 1000 }]);
+  });
 });
 
 test("the same user's visit from another phone is ignored", async () => {

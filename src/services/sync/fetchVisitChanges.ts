@@ -16,7 +16,7 @@ import type { Schemas } from '../../domain/types';
 
 /**
  * Fetches without `since` when `isManual`, after sign-in and on the first run of each day.
- * It then returns the ids of the synced visits that seem too old for the server to list.
+ * It then returns the ids of the synced visits that are probably older than the server's 90-day window.
  */
 export async function fetchVisitChanges(run: SyncRun, isManual: boolean): Promise<string[]> {
   const { adapters, db } = run.runtime;

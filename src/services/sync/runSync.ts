@@ -3,15 +3,13 @@ import { sendDayReports } from './dayReports';
 import { fetchMasterData } from './fetchMasterData';
 import { fetchVisitChanges } from './fetchVisitChanges';
 import { reconcileOutbox } from './outbox';
+import { finishRun, recordOutcome } from './runOutcome';
 import { sendPhotos } from './sendPhotos';
 import { sendVisits } from './sendVisits';
-import { attemptStep, classifyError, commitChanges, startBackoff, type SyncRun } from './syncRun';
+import { attemptStep, classifyError, type SyncRun } from './syncRun';
 import { archiveOldVisits } from './unlistedVisits';
 import { createApiClient } from '../../api/client';
 import { hasProblemStatus } from '../../api/errors';
-import { getMetadata, setMetadata } from '../../db/repositories/metadataRepository';
-import { type Backoff, getRemainingDelayMs } from '../../domain/sync/backoff';
-import type { SyncErrorCode } from '../../domain/sync/outboxItem';
 import type { SyncTrigger } from '../../store/syncStore';
 import { deleteSession, isRevocationCode, suspendSession } from '../auth/session';
 import type { Runtime } from '../runtime';
@@ -74,36 +72,4 @@ async function runSteps(run: SyncRun, isManual: boolean): Promise<void> {
   await attemptStep(run, () => fetchMasterData(run));
   await sendPhotos(run);
   await attemptStep(run, () => archiveOldVisits(run, oldVisitIds ?? []));
-}
-
-function finishRun(run: SyncRun): void {
-  const { runtime, session, errorCodes, deferredItems } = run;
-  const errorCode = errorCodes[0] ?? null;
-  const lastSyncAt = runtime.adapters.getCurrentTime().toISOString();
-  commitChanges(run, () => {
-    if (!errorCode) setMetadata(runtime.db, `lastSyncAt/${session.user.id}`, lastSyncAt);
-    return false;
-  });
-  if (!errorCode) runtime.syncStore.setState({ lastSyncAt });
-
-  const backoffs = [...deferredItems.values()].map(({ backoff }) => backoff);
-  // A late step found that the server was restored, and the next run repairs it.
-  if (!errorCode && !getMetadata(runtime.db, 'changesCursor')) backoffs.push(startBackoff(runtime, 1));
-  recordOutcome(runtime, errorCode, backoffs);
-}
-
-function recordOutcome(
-  runtime: Runtime,
-  lastError: SyncErrorCode | null,
-  backoffs: (Backoff | null)[],
-): void {
-  const failedRunCount = lastError ? runtime.syncStore.getState().failedRunCount + 1 : 0;
-  const now = runtime.adapters.getCurrentTime();
-  const delaysMs = backoffs.map((backoff) => getRemainingDelayMs(backoff, now));
-  if (lastError) delaysMs.push(startBackoff(runtime, failedRunCount).delayMs);
-  runtime.syncStore.setState({
-    lastError,
-    failedRunCount,
-    retryDelayMs: delaysMs.length > 0 ? Math.min(...delaysMs) : null,
-  });
 }

@@ -57,11 +57,14 @@ test.each([
   expect(countRuns(phone.server)).toBe(1);
 });
 
-test('saving a reading starts no run, and neither does idle time', async () => {
+test.each([
+  ['saving a reading', (runtime) => createOpenVisit(runtime)],
+  ['an idle hour', (runtime) => advanceTime(runtime, 3_600_000)],
+])('%s starts no run', async (_, runEvent) => {
   const { runtime, server } = await createScheduledPhone();
 
-  createOpenVisit(runtime);
-  await advanceTime(runtime, 3_600_000);
+  await runEvent(runtime);
+  await waitForSync(runtime);
 
   expect(server.requests).toEqual([]);
 });

@@ -23,7 +23,7 @@ export function requestSync(runtime: Runtime, trigger: SyncTrigger): Promise<voi
 /** Requests a run now and on every automatic trigger. Returns the function that stops the triggers. */
 export function startSyncScheduler(runtime: Runtime): () => void {
   const { adapters, authStore, commitStore, settingsStore, syncStore } = runtime;
-  const subscriptions = [
+  const unsubscribers = [
     authStore.subscribe(({ token }, previous) => {
       if (token && token !== previous.token) void requestSync(runtime, 'signIn');
     }),
@@ -42,7 +42,7 @@ export function startSyncScheduler(runtime: Runtime): () => void {
     startRetryTimer(runtime),
   ];
   void requestSync(runtime, 'startup');
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
 
 /** Keeps `syncStore.networkType` current. Returns the function that unsubscribes. */

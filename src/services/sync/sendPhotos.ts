@@ -19,7 +19,7 @@ async function sendNextPhoto(run: SyncRun, row: VisitSyncRow): Promise<boolean> 
   const visit = findSubmittedVisit(run, row.id);
   if (visit?.submission.revision !== row.revision) return false;
 
-  // Each retry starts with another photo, so that one that always times out does not hold back the rest.
+  // Each retry starts with another photo, so that one that always times out does not block the others.
   const item = findVisitItem(run.runtime.syncStore.getState().outbox, row);
   const photoId = visit.missingPhotoIds[(item?.attempts ?? 0) % visit.missingPhotoIds.length];
   if (!photoId) return false;

@@ -52,20 +52,36 @@ test('a visit whose response is lost counts once', async () => {
   expect(findCurrentVenue(runtime, 'V001').residualDebtCents).toBe(10_000);
 });
 
-test('a visit that always gets a 500 blocks neither other venues nor the fetches', async () => {
-  const { device, runtime, server } = await createConnectedPhone(buildRoute(3));
-  server.addFault({ type: 'status', status: 500, venueId: 'V001' });
-  const visitIds = ['001', '002', '003'].map((suffix) =>
-    createClosedVisit(runtime, { machineId: `M${suffix}` }, `V${suffix}`),
-  );
+describe('a visit that always gets a 500', () => {
+  async function syncThreeVenues() {
+    const phone = await createConnectedPhone(buildRoute(3));
+    phone.server.addFault({ type: 'status', status: 500, venueId: 'V001' });
+    const visitIds = ['001', '002', '003'].map((suffix) =>
+      createClosedVisit(phone.runtime, { machineId: `M${suffix}` }, `V${suffix}`),
+    );
+    await requestSync(phone.runtime, 'newRecord');
+    return { ...phone, visitIds };
+  }
 
-  await requestSync(runtime, 'newRecord');
+  test('stays in the outbox with its error', async () => {
+    const { device, visitIds } = await syncThreeVenues();
 
-  expect(visitIds.map((id) => getStoredVisit(runtime, id).state)).toEqual(['closed', 'synced', 'synced']);
-  expect(await listStoredOutboxItems(device)).toMatchObject([
-    { recordId: visitIds[0], attempts: 1, lastError: 'server_error' },
-  ]);
-  expect(server.requests.at(-1).path).toBe('/master');
+    expect(await listStoredOutboxItems(device)).toMatchObject([
+      { recordId: visitIds[0], attempts: 1, lastError: 'server_error' },
+    ]);
+  });
+
+  test('blocks no other venue', async () => {
+    const { runtime, visitIds } = await syncThreeVenues();
+
+    expect(visitIds.map((id) => getStoredVisit(runtime, id).state)).toEqual(['closed', 'synced', 'synced']);
+  });
+
+  test('does not block the fetches', async () => {
+    const { server } = await syncThreeVenues();
+
+    expect(server.requests.at(-1).path).toBe('/master');
+  });
 });
 
 test('visits keep their order within a venue, whatever the clock did', async () => {
@@ -100,21 +116,43 @@ test('a second visit starts from the unsent first one, also after a master fetch
   });
 });
 
-test('a 422 rejects the visit and lets the next one of its venue go', async () => {
-  const { device, runtime, server } = await createConnectedPhone();
-  server.addFault({ type: 'status', status: 422, code: 'totals_mismatch', path: '/visits', count: 1 });
-  const firstId = createClosedVisit(runtime, { in: 2500 });
-  const secondId = createClosedVisit(runtime, { in: 3000 });
+describe('a 422', () => {
+  async function refuseFirstOfTwoVisits() {
+    const phone = await createConnectedPhone();
+    phone.server.addFault({
+      type: 'status',
+      status: 422,
+      code: 'totals_mismatch',
+      path: '/visits',
+      count: 1,
+    });
+    const firstId = createClosedVisit(phone.runtime, { in: 2500 });
+    const secondId = createClosedVisit(phone.runtime, { in: 3000 });
+    await requestSync(phone.runtime, 'newRecord');
+    return { ...phone, firstId, secondId };
+  }
 
-  await requestSync(runtime, 'newRecord');
+  test('rejects the visit', async () => {
+    const { runtime, firstId } = await refuseFirstOfTwoVisits();
 
-  expect(getStoredVisit(runtime, firstId)).toMatchObject({
-    state: 'rejected',
-    acknowledgedRevision: null,
-    rejection: { problemCode: 'totals_mismatch' },
+    expect(getStoredVisit(runtime, firstId)).toMatchObject({
+      state: 'rejected',
+      acknowledgedRevision: null,
+      rejection: { problemCode: 'totals_mismatch' },
+    });
   });
-  expect(getStoredVisit(runtime, secondId).state).toBe('synced');
-  expect(await listStoredOutboxItems(device)).toEqual([]);
+
+  test('does not block the next visit of the venue', async () => {
+    const { runtime, secondId } = await refuseFirstOfTwoVisits();
+
+    expect(getStoredVisit(runtime, secondId).state).toBe('synced');
+  });
+
+  test('leaves no outbox item', async () => {
+    const { device } = await refuseFirstOfTwoVisits();
+
+    expect(await listStoredOutboxItems(device)).toEqual([]);
+  });
 });
 
 describe('a 409', () => {

@@ -5,7 +5,7 @@ import { hasProblemStatus } from '../../api/errors';
 import { listClosedVisits } from '../../db/repositories/visitSyncRepository';
 import { applyRefusal } from '../../domain/sync/visitStatus';
 
-/** Sends the unacknowledged visits without photos. One that stays unsent holds back the later ones of its venue. */
+/** Sends the unacknowledged visits without photos. One that stays unsent blocks the later ones of its venue. */
 export async function sendVisits(run: SyncRun): Promise<void> {
   const { db, syncStore } = run.runtime;
   const blockedVenueIds = new Set<string>();

@@ -193,13 +193,20 @@ describe('a visit that the server has had for over 90 days', () => {
     return fixture;
   }
 
-  test('is verified once, and its photos then leave the phone', async () => {
-    const { device, runtime, server, visitId } = await createOldVisit();
+  test('is verified once', async () => {
+    const { runtime, server, visitId } = await createOldVisit();
 
     await requestSync(runtime, 'manual');
     await requestSync(runtime, 'manual');
 
     expect(listSubmittedVisitIds(server)).toEqual([visitId]);
+  });
+
+  test('has its photos deleted from the phone', async () => {
+    const { device, runtime } = await createOldVisit();
+
+    await requestSync(runtime, 'manual');
+
     expect(device.adapters.photoFiles.listPhotoIds()).toEqual([]);
   });
 

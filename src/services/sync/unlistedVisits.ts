@@ -15,7 +15,10 @@ import type { VisitSubmission } from '../../domain/types';
 const CERTAINLY_LISTED_DAYS = 88;
 
 /** The visits that are too recent to be omitted are lost. The other synced ones are probably old. */
-export function classifyUnlistedVisits(rows: VisitSyncRow[], now: Date) {
+export function classifyUnlistedVisits(
+  rows: VisitSyncRow[],
+  now: Date,
+): { lostVisitIds: string[]; oldVisitIds: string[] } {
   function isRecent({ closedAt }: VisitSyncRow): boolean {
     const ageDays = differenceInDays(now, closedAt);
     return ageDays >= 0 && ageDays < CERTAINLY_LISTED_DAYS;
