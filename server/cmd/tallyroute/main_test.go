@@ -51,6 +51,26 @@ func TestCommandNamesMissingDatabaseURL(t *testing.T) {
 	require.ErrorContains(t, runCommand(t.Context(), "", io.Discard, "migrate"), "DATABASE_URL")
 }
 
+func TestServeNamesInvalidSetting(t *testing.T) {
+	settings := []string{"LOG_LEVEL=verbose", "DATABASE_MAX_CONNECTIONS=ten", "DATABASE_MAX_CONNECTIONS=0", "TMPDIR=/nonexistent"}
+	t.Setenv("DATABASE_URL", testdb.AcquireDatabase(t).URL)
+	t.Setenv("LISTEN_ADDRESS", "127.0.0.1:0")
+	for _, setting := range settings {
+		t.Run(setting, func(t *testing.T) {
+			name, value, _ := strings.Cut(setting, "=")
+			t.Setenv(name, value)
+
+			require.ErrorContains(t, runCommand(t.Context(), "", io.Discard, "serve"), name)
+		})
+	}
+}
+
+func TestMigrateRefusesDatabaseThatIsNotUTF8(t *testing.T) {
+	t.Setenv("DATABASE_URL", testdb.CreateDatabase(t, "ENCODING LATIN1", "LOCALE 'C'", "TEMPLATE template0"))
+
+	require.ErrorContains(t, runCommand(t.Context(), "", io.Discard, "migrate"), "encoding=LATIN1, expected UTF8")
+}
+
 func TestRepeatedConnectionErrorIsOneLine(t *testing.T) {
 	err := errors.New("failed to connect:\n\tconnection refused\n\tconnection refused")
 

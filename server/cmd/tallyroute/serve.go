@@ -3,6 +3,7 @@ package main
 import (
 	"github.com/spf13/cobra"
 
+	"tallyroute/server/internal/httpapi"
 	"tallyroute/server/internal/httpserver"
 )
 
@@ -12,6 +13,9 @@ func newServeCommand() *cobra.Command {
 		Short: "Apply pending migrations, then serve HTTP on LISTEN_ADDRESS",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
+			if err := httpapi.CheckTemporaryDirectory(); err != nil {
+				return err
+			}
 			configureGarbageCollector()
 			return runApplication(command, func(app application) error {
 				router, err := httpserver.NewRouter(app.settings, app.service, app.logger)

@@ -2,7 +2,10 @@
 package config
 
 import (
+	"errors"
+	"fmt"
 	"log/slog"
+	"reflect"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -21,5 +24,13 @@ type Config struct {
 
 // Load parses the process's environment.
 func Load() (Config, error) {
-	return env.ParseAs[Config]()
+	settings, err := env.ParseAs[Config]()
+	if parseError, ok := errors.AsType[env.ParseError](err); ok { // It names the struct field, not the variable.
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		return settings, fmt.Errorf("parse %s: %w", field.Tag.Get("env"), parseError.Err)
+	}
+	if err == nil && settings.DatabaseMaxConnections < 1 {
+		return settings, fmt.Errorf("DATABASE_MAX_CONNECTIONS=%d is below 1", settings.DatabaseMaxConnections)
+	}
+	return settings, err
 }

@@ -15,7 +15,7 @@ import (
 )
 
 var (
-	publicRoutes = []string{"GET /healthz", "POST /auth/login"}
+	publicRoutes = []string{"GET /", "GET /healthz", "POST /auth/login"}
 	// A protected route that is not listed here is for the office alone.
 	expectedRolesByRoute = map[string][]domain.Role{
 		"POST /auth/logout":   domain.Roles,

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -46,4 +47,13 @@ func TestVisitStampsItsVenueAndOnlyItsMachines(t *testing.T) {
 	data := server.GetMasterDataSince(since)
 	require.Equal(t, []domain.Venue{server.GetVenue("V001")}, data.Venues)
 	require.Equal(t, []domain.Machine{server.GetMachine("M001")}, data.Machines)
+}
+
+func TestInvalidCursorErrorNamesExpectedFormat(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	problem := server.Collector.Get("/master?since=yesterday").RequireProblem(http.StatusUnprocessableEntity, domain.CodeValidationFailed)
+
+	require.Equal(t, "since: value is not a valid date-time", problem.Detail)
 }

@@ -18,6 +18,12 @@ type spool struct {
 	byteCount int64
 }
 
+// CheckTemporaryDirectory fails when large bodies could not be written to TMPDIR.
+func CheckTemporaryDirectory() error {
+	probe := &spool{}
+	return errors.Join(probe.moveToFile(), probe.Close())
+}
+
 func (s *spool) Write(content []byte) (int, error) {
 	s.byteCount += int64(len(content))
 	if s.byteCount <= maxSpoolMemoryBytes {

@@ -69,6 +69,9 @@ func convertRequestError(err error) error {
 	field, reason := "", "value has an invalid format"
 	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
 		field, reason = cmp.Or(formatFieldPath(schemaError.JSONPointer()), "body"), schemaError.Reason
+		if schemaError.SchemaField == "format" { // The library's reason quotes a regular expression.
+			reason = "value is not a valid " + schemaError.Schema.Format
+		}
 	}
 	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestError.Parameter != nil {
 		field = requestError.Parameter.Name

@@ -42,6 +42,7 @@ func NewRouter(settings config.Config, services *service.Service, logger *slog.L
 		}
 		engine.Use(cors.New(corsConfig))
 	}
+	engine.GET("/", func(c *gin.Context) { c.Redirect(http.StatusSeeOther, "/console") })
 	console.Register(engine, services, logger)
 	return engine, httpapi.Register(engine, services, logger, console.NewNotFoundHandler(services, logger))
 }

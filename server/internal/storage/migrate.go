@@ -13,6 +13,9 @@ import (
 // Migrate applies the pending migrations and returns their count.
 // An advisory lock lets several server processes start at once.
 func (s *Store) Migrate(ctx context.Context) (int, error) {
+	if err := s.checkEncoding(ctx); err != nil {
+		return 0, err
+	}
 	locker, err := lock.NewPostgresSessionLocker()
 	if err != nil {
 		return 0, fmt.Errorf("create migration lock: %w", err)
@@ -26,4 +29,13 @@ func (s *Store) Migrate(ctx context.Context) (int, error) {
 		return 0, fmt.Errorf("apply migrations: %w", err)
 	}
 	return len(results), nil
+}
+
+// checkEncoding refuses a database that could not store every character of a visit.
+func (s *Store) checkEncoding(ctx context.Context) error {
+	var encoding string
+	if err := s.db.WithContext(ctx).Raw("SHOW server_encoding").Scan(&encoding).Error; err != nil || encoding == "UTF8" {
+		return err
+	}
+	return fmt.Errorf("the database of DATABASE_URL has encoding=%s, expected UTF8", encoding)
 }

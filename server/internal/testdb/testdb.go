@@ -23,9 +23,10 @@ const maxConnections = 5
 var adminURL = cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432/postgres")
 
 // CreateDatabase returns the URL of a database with no schema, which is dropped when the test ends.
-func CreateDatabase(t testing.TB) string {
+// options are those of CREATE DATABASE.
+func CreateDatabase(t testing.TB, options ...string) string {
 	t.Helper()
-	database := createDatabase(t)
+	database := createDatabase(t, options...)
 	t.Cleanup(func() { require.NoError(t, database.drop()) })
 	return database.URL
 }
@@ -44,10 +45,10 @@ func CloseConnection(connection *pgx.Conn) {
 	_ = connection.Close(context.Background())
 }
 
-func createDatabase(t testing.TB) *Database {
+func createDatabase(t testing.TB, options ...string) *Database {
 	t.Helper()
 	name := "tallyroute_test_" + strings.ToLower(rand.Text())
-	require.NoError(t, executeSQL(adminURL, "CREATE DATABASE "+name))
+	require.NoError(t, executeSQL(adminURL, "CREATE DATABASE "+name+" "+strings.Join(options, " ")))
 	databaseURL, err := url.Parse(adminURL)
 	require.NoError(t, err)
 	databaseURL.Path = "/" + name
