@@ -18,7 +18,6 @@ const SECTION_SCENES: ConsoleScene[] = [
   ['failed-submissions', 'visits/-/failed'],
   ['day-reports', 'day-reports'],
   ['unreported-cash', 'day-reports/-/unreported'],
-  ['unreported-cash', 'day-reports/-/unreported'],
   ['venues', 'venues'],
   ['machines', 'machines'],
   ['machine-labels', 'machines/-/labels'],
@@ -56,6 +55,7 @@ const DETAIL_SCENES: ConsoleScene[] = [
   ['machine-meters', 'machines/M008/meters'],
   ['machine-terms', 'machines/-/terms?scope=filter'],
   ['movement-cancel', 'movements', 'a[href$="/cancel"]'],
+  ['movements-refreshed', 'movements?refreshed=true'],
   ['reports-by-machine', 'reports?by=machine'],
   ['reports-by-collector', 'reports?by=collector'],
   ['reports-by-visit', 'reports?by=visit'],
@@ -74,19 +74,36 @@ const DETAIL_SCENES: ConsoleScene[] = [
 ];
 
 test('console pages', async ({ consolePage, server }) => {
-  const { username, password } = OFFICE_USER;
   await consolePage.captureScenes([
     ['sign-in', 'login'],
-    ['sign-in-wrong-credentials', 'login', submitForm({ username, password: 'incorrect' })],
+    [
+      'sign-in-wrong-credentials',
+      'login',
+      submitForm({ username: OFFICE_USER.username, password: 'incorrect' }),
+    ],
   ]);
 
-  await consolePage.openScene(['sign-in', 'login', submitForm({ username, password })]);
+  await consolePage.openScene(['sign-in', 'login', signIn]);
   await consolePage.captureScenes(SECTION_SCENES.map(([name, path]) => [`${name}-empty`, path]));
 
   await loadDemoData(server);
   await submitFaultyVisits(server);
   await consolePage.captureScenes([...SECTION_SCENES, ...DETAIL_SCENES]);
+  await consolePage.captureScenes([
+    ['sign-in-unsaved-form', 'login?next=/console/company', signIn, submitFormWithoutSession],
+    ['unsaved-form', 'login?next=/console/company', signIn, submitFormWithoutSession, signIn],
+  ]);
 });
+
+function signIn(page: Page): Promise<void> {
+  const { username, password } = OFFICE_USER;
+  return submitForm({ username, password })(page);
+}
+
+async function submitFormWithoutSession(page: Page): Promise<void> {
+  await page.context().clearCookies({ name: 'tallyroute_session' });
+  await submitForm({})(page);
+}
 
 function submitForm(valuesByName: Record<string, string>) {
   return async (page: Page) => {
