@@ -98,6 +98,16 @@ func TestDayReportConfirmationNeedsAValidAmount(t *testing.T) {
 	require.Nil(t, server.GetDayReport(report.ID).Confirmation)
 }
 
+func TestConfirmationNoteIsStoredWithoutCarriageReturns(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	_, report := submitShortDayReport(server)
+
+	office.openDayReport(report).submitForm("Confirm hand-over", fieldValues{"receivedCashCents": "280", "note": "Counted\r\ntwice"})
+
+	require.Equal(t, "Counted\ntwice", server.GetDayReport(report.ID).Confirmation.Note)
+}
+
 func TestDayReportConfirmedTwiceIsAuditedOnce(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)

@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"net/url"
 	"reflect"
+	"strings"
 
 	"github.com/google/uuid"
 
@@ -152,10 +153,11 @@ func addMissingSelection(validator *domain.Validator, field string) {
 	validator.Addf(domain.FieldError{Field: field, Rule: ruleNoSelection}, " has no selected option")
 }
 
+// flattenValues keeps each field's first value. It undoes the CRLF that a browser submits for a line break.
 func flattenValues(values url.Values) textform.Values {
 	flattened := make(textform.Values, len(values))
 	for name := range values {
-		flattened[name] = domain.SanitizeText(values.Get(name))
+		flattened[name] = domain.SanitizeText(strings.ReplaceAll(values.Get(name), "\r\n", "\n"))
 	}
 	return flattened
 }

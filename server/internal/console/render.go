@@ -32,7 +32,7 @@ type templateCache struct {
 }
 
 // renderPage sends templates/pages/<pageName>.html, which defines "title" and "content",
-// and optionally "subtitle", "actions" and "head".
+// and optionally "subtitle", "actions", "head" and "publicFooter".
 func (r *request) renderPage(status int, pageName string, view any) error {
 	page, err := r.templates.getTemplate(pageName, r.locale, r.company.Currency)
 	if err != nil {

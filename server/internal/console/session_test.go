@@ -162,6 +162,13 @@ func TestLanguageSwitchTranslatesCurrentPage(t *testing.T) {
 	require.Equal(t, "Azienda", result.getText("h1"))
 }
 
+func TestServerAddressOpensTheConsole(t *testing.T) {
+	t.Parallel()
+	_, office := openConsole(t)
+
+	require.Equal(t, "/console/overview", office.openPage("/").url.Path)
+}
+
 func TestUnknownPathShowsNotFoundPage(t *testing.T) {
 	t.Parallel()
 	_, office := openConsole(t)

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"net/http"
 	"strconv"
-	"strings"
 
 	"tallyroute/server/internal/domain"
 	"tallyroute/server/internal/locale"
@@ -109,7 +108,7 @@ func formatDebt(l *locale.Locale, cents int64) string {
 }
 
 func readRejectRequest(reader *textform.Reader) domain.RejectRequest {
-	reason := strings.ReplaceAll(reader.ReadText("reason"), "\r\n", "\n")
+	reason := reader.ReadText("reason")
 	reader.CheckRequiredText("reason", reason, domain.MaxNoteLength)
 	return domain.RejectRequest{Revision: int(reader.ReadInteger("revision")), Reason: reason}
 }

@@ -44,6 +44,12 @@
   font-weight: 700;
 }
 
+@media screen {
+  .report-table td:first-child {
+    min-width: 140px;
+  }
+}
+
 @media screen and (max-width: 1250px) {
   .report-summary,
   .report-table {

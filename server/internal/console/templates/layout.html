@@ -47,7 +47,7 @@
     <h1>{{template "title" .Page}}</h1>
     {{template "notice" .Notice}}
     {{template "content" .Page}}
-    {{template "languageSwitch" .}}
+    {{block "publicFooter" .}}{{template "languageSwitch" .}}{{end}}
   </main>
 </body>
 {{end}}

@@ -19,3 +19,6 @@
   <button class="button primary">{{t "session.signIn"}}</button>
 </form>
 {{end}}
+
+{{/* Changing the language loads another page, which would lose an unsaved form. */}}
+{{define "publicFooter"}}{{if not .Page.Form.Values.unsavedForm}}{{template "languageSwitch" .}}{{end}}{{end}}

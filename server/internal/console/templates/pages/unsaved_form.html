@@ -5,6 +5,7 @@
   {{template "hiddenValues" .Values}}
   <p>{{t "session.unsaved.message"}}</p>
   <button class="button primary" autofocus>{{t "session.unsaved.send"}}</button>
-  <a class="button" href="/console">{{t "session.unsaved.discard"}}</a>
 </form>
 {{end}}
+
+{{define "publicFooter"}}<a href="/console">{{t "session.unsaved.discard"}}</a>{{end}}
