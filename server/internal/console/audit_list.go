@@ -1,12 +1,6 @@
 package console
 
-import (
-	"github.com/google/uuid"
-
-	"tallyroute/server/internal/domain"
-)
-
-const maxOfficeUserOptionCount = 500
+import "tallyroute/server/internal/domain"
 
 type auditListView struct {
 	listView[auditRowView]
@@ -50,20 +44,8 @@ func parseAuditFilter(r *request) (filter domain.AuditFilter, err error) {
 	values := r.parseForm().Values
 	filter = domain.AuditFilter{
 		Entity: domain.AuditEntity(values["entity"]), EntityID: values["entityId"], Action: domain.AuditAction(values["action"]),
-	}
-	if userID, err := uuid.Parse(values["userId"]); err == nil {
-		filter.UserID = &userID
+		UserID: r.parseUserFilter(),
 	}
 	filter.From, filter.To, err = domain.ParseDayRange(values["from"], values["to"], r.locale.Location)
 	return filter, err
-}
-
-func (h *handler) listOfficeUserOptions(r *request) ([]option, error) {
-	users, err := h.service.ListUserSummaries(r,
-		domain.UserFilter{Role: domain.RoleOffice}, domain.PageRequest{Number: 1, Size: maxOfficeUserOptionCount})
-	options := make([]option, len(users.Rows))
-	for index, user := range users.Rows {
-		options[index] = option{Value: user.ID.String(), Label: user.DisplayName}
-	}
-	return options, err
 }

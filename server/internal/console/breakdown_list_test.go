@@ -2,7 +2,6 @@ package console_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -46,12 +45,4 @@ func TestBreakdownOfDeactivatedMachineIsNotListed(t *testing.T) {
 	deactivateMachine(office)
 
 	require.Equal(t, "No open breakdowns", office.openPage(breakdownsPath).getText("h2"))
-}
-
-// getPastDayStart returns midnight in the company's time zone, dayCount days ago.
-func getPastDayStart(t *testing.T, server *apitest.Server, dayCount int) time.Time {
-	t.Helper()
-	location, err := time.LoadLocation(server.Office.Login.Company.TimeZone)
-	require.NoError(t, err)
-	return domain.GetDayStart(server.Now().In(location), -dayCount)
 }

@@ -31,7 +31,7 @@ func (h *handler) addDayReportRoutes(routes router) {
 }
 
 func (h *handler) listDayReports(r *request) error {
-	filter := domain.DayReportFilter{UserID: r.parseCollectorFilter(), State: domain.DayReportState(r.Query("state"))}
+	filter := domain.DayReportFilter{UserID: r.parseUserFilter(), State: domain.DayReportState(r.Query("state"))}
 	page, err := h.service.ListDayReports(r, filter, r.getPageRequest())
 	if err != nil {
 		return err

@@ -9,7 +9,7 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-func TestTermsChangeAppliesToTickedVenuesOnly(t *testing.T) {
+func TestTermsChangeAppliesToCheckedVenuesOnly(t *testing.T) {
 	t.Parallel()
 	server, office := openConsole(t)
 	putNamedVenues(server, "Bar Luna", "Bar Sole", "Sala Aurora")
@@ -117,7 +117,7 @@ func TestTermsFormExplainsInvalidInput(t *testing.T) {
 	}
 }
 
-func TestTermsChangeWithNoTickedRowSelectsNothing(t *testing.T) {
+func TestTermsChangeWithNoCheckedRowSelectsNothing(t *testing.T) {
 	t.Parallel()
 	_, office := openConsoleWithMachine(t)
 

@@ -60,13 +60,21 @@ func TestRenameRefusesAnotherUsersUsername(t *testing.T) {
 	require.Equal(t, "This is already in use.", result.getFieldError("username"))
 }
 
-func TestPasswordResetRequiresSigningInWithTheNewPassword(t *testing.T) {
+func TestPasswordResetEndsThePhonesSession(t *testing.T) {
 	t.Parallel()
 	server, office := openConsole(t)
 
 	resetPassword(office, "collector", "another secret")
 
 	server.Collector.Get("/master").RequireProblem(http.StatusUnauthorized, domain.CodeTokenInvalid)
+}
+
+func TestUserSignsInWithTheResetPassword(t *testing.T) {
+	t.Parallel()
+	server, office := openConsole(t)
+
+	resetPassword(office, "collector", "another secret")
+
 	server.LogIn("collector", "another secret", "device-collector").RequireStatus(http.StatusOK)
 }
 

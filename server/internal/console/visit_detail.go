@@ -5,8 +5,6 @@ import (
 	"net/http"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"tallyroute/server/internal/domain"
 )
 
@@ -24,13 +22,6 @@ type revisionView struct {
 	domain.RevisionRecord
 	IsFirst     bool
 	Differences []valueDifference
-}
-
-// photoView is the data of the "photo" template. Path is empty when there is no photo to show.
-type photoView struct {
-	Path      string
-	Subject   string
-	IsMissing bool
 }
 
 func (h *handler) showVisit(r *request) error {
@@ -57,14 +48,6 @@ func (h *handler) showVisit(r *request) error {
 		view.SettledReadings = append(view.SettledReadings, group.Readings...)
 	}
 	return r.renderPage(http.StatusOK, "visit_detail", view)
-}
-
-// GetPhoto describes the photo of a reading or a cash operation. photoID is nil when none was taken.
-func (view visitDetailView) GetPhoto(photoID *uuid.UUID, subject string) photoView {
-	if photoID == nil || slices.Contains(view.MissingPhotoIDs, *photoID) {
-		return photoView{IsMissing: photoID != nil}
-	}
-	return photoView{Path: buildPath("photos", photoID.String()), Subject: subject}
 }
 
 // FormatCoordinates uses the notation that map sites accept in any language. It returns "" without a position.
@@ -100,19 +83,6 @@ func (h *handler) reviewFlag(r *request) error {
 		return err
 	}
 	return r.redirectWithNotice(buildPath("visits", visitID.String()), "flags.reviewedNotice")
-}
-
-func (h *handler) servePhoto(r *request) error {
-	id, err := r.parseUUIDParam("id")
-	if err != nil {
-		return err
-	}
-	photo, err := h.service.GetPhoto(r, r.actor, id)
-	if err != nil {
-		return err
-	}
-	r.Data(http.StatusOK, "image/jpeg", photo.Content)
-	return nil
 }
 
 func (h *handler) inspectVisit(r *request) (domain.VisitInspection, error) {

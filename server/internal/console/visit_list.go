@@ -1,8 +1,6 @@
 package console
 
 import (
-	"net/http"
-
 	"tallyroute/server/internal/domain"
 	"tallyroute/server/internal/textform"
 )
@@ -55,16 +53,14 @@ func (h *handler) listVisits(r *request) error {
 		return err
 	}
 	view.HasOpenFailures = len(failures.Rows) > 0
-	if view.Filter.attachErrors(filterErr) {
-		return r.renderPage(http.StatusUnprocessableEntity, "visit_list", view)
-	}
-	return r.renderPage(http.StatusOK, "visit_list", view)
+	view.Filter.attachErrors(filterErr)
+	return r.renderPage(view.Filter.getStatus(), "visit_list", view)
 }
 
 func parseVisitFilter(r *request) (filter domain.VisitFilter, err error) {
 	values := r.parseForm().Values
 	filter = domain.VisitFilter{
-		VenueID: values["venueId"], UserID: r.parseCollectorFilter(), State: domain.VisitState(values["state"]),
+		VenueID: values["venueId"], UserID: r.parseUserFilter(), State: domain.VisitState(values["state"]),
 		Flagged: values["flagged"] == textform.TextTrue, Search: values["search"],
 	}
 	filter.From, filter.To, err = domain.ParseDayRange(values["from"], values["to"], r.locale.Location)

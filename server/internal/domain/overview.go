@@ -3,12 +3,6 @@ package domain
 // MaxAttentionCount is the largest exact RowCount of a list of Attention.
 const MaxAttentionCount = 100
 
-// FlagPriorities orders flags, those that concern money first.
-var FlagPriorities = []FlagCode{
-	FlagMeterOverlap, FlagMeterGap, FlagCashVariance, FlagDebtAdjustment, FlagOutdatedTerms, FlagOutdatedDebt, FlagMeterReset,
-	FlagRollover, FlagWrongVenue, FlagInactiveVenue, FlagDuplicateReceiptNumber, FlagClockSkew, FlagMissingPhoto,
-}
-
 // Overview is the state of the route in one period.
 type Overview struct {
 	Setup     SetupProgress

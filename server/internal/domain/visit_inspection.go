@@ -1,11 +1,6 @@
 package domain
 
-import (
-	"cmp"
-	"time"
-
-	"github.com/google/uuid"
-)
+import "time"
 
 // VisitStates lists every VisitState.
 var VisitStates = []VisitState{VisitAccepted, VisitRejected, VisitVoided}
@@ -25,23 +20,6 @@ type VisitInspection struct {
 type RevisionRecord struct {
 	VisitRevision
 	Reason string
-}
-
-// DisplayNames holds the names of the records that visits and flags refer to by id.
-type DisplayNames struct {
-	MachineCodes   map[string]string
-	VenueNames     map[string]string
-	ReceiptNumbers map[uuid.UUID]string
-}
-
-// GetMachineCode returns id itself for an unknown machine.
-func (names DisplayNames) GetMachineCode(id string) string {
-	return cmp.Or(names.MachineCodes[id], id)
-}
-
-// GetVenueName returns id itself for an unknown venue.
-func (names DisplayNames) GetVenueName(id string) string {
-	return cmp.Or(names.VenueNames[id], id)
 }
 
 // CalculateDebtAfterVoid returns the venue's debt if the visit, which must be unvoided, were voided now.

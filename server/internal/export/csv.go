@@ -8,6 +8,8 @@ import (
 	"regexp"
 	"strings"
 	"time"
+
+	"tallyroute/server/internal/locale"
 )
 
 const (
@@ -55,7 +57,7 @@ func (w *CSVWriter) WriteRow(cells []any) error {
 		case string:
 			record[index] = protectText(value)
 		case Cents:
-			record[index] = value.formatDecimal(w.decimalSeparator)
+			record[index] = locale.FormatCents(int64(value), w.decimalSeparator)
 		case time.Time:
 			record[index] = value.Format(time.DateTime)
 		default:

@@ -4,15 +4,5 @@
 // A string never becomes a formula, a number or a date in a spreadsheet.
 package export
 
-import "strconv"
-
 // Cents is a cell that holds an amount with two decimals.
 type Cents int64
-
-func (cents Cents) formatDecimal(decimalSeparator string) string {
-	sign, units, fraction := "", cents/100, cents%100
-	if cents < 0 {
-		sign, units, fraction = "-", -units, -fraction
-	}
-	return sign + strconv.FormatInt(int64(units), 10) + decimalSeparator + strconv.Itoa(int(fraction/10)) + strconv.Itoa(int(fraction%10))
-}

@@ -63,9 +63,9 @@ func getDisplayedText(cell spreadsheet.Cell) string {
 
 // convertCode refuses a code that lost characters when a spreadsheet took it for a number.
 func convertCode(cell spreadsheet.Cell) (string, Cause) {
-	isIntact := cell.Type == spreadsheet.CellText && !numericCodePattern.MatchString(cell.Text) ||
+	isLossless := cell.Type == spreadsheet.CellText && !numericCodePattern.MatchString(cell.Text) ||
 		cell.Type == spreadsheet.CellNumber && exactIntegerPattern.MatchString(cell.Text)
-	if !isIntact {
+	if !isLossless {
 		return "", CauseNumericCode
 	}
 	return getDisplayedText(cell), ""

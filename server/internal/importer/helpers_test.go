@@ -22,14 +22,14 @@ const (
 	sheetName     = "Sheet1"
 )
 
-// formatted is a numeric cell with a built-in format id or a custom format code.
-type formatted struct {
+// formattedNumber is a numeric cell with a built-in format id or a custom format code.
+type formattedNumber struct {
 	value  float64
 	format any
 }
 
-// formula is a cell with a formula and no cached value.
-type formula string
+// uncachedFormula is a cell with a formula and no cached value.
+type uncachedFormula string
 
 func planVenues[Content string | []byte](content Content) *importer.Plan {
 	return importer.PlanVenues(importer.ParseTable(importer.Venues, []byte(content)), importer.StoredVenues{})
@@ -101,9 +101,9 @@ func fillSheet(t testing.TB, workbook *excelize.File, sheet string, rows ...[]an
 func setCell(t testing.TB, workbook *excelize.File, sheet, cellName string, value any) {
 	t.Helper()
 	switch value := value.(type) {
-	case formula:
+	case uncachedFormula:
 		require.NoError(t, workbook.SetCellFormula(sheet, cellName, string(value)))
-	case formatted:
+	case formattedNumber:
 		var style excelize.Style
 		if code, isCustom := value.format.(string); isCustom {
 			style.CustomNumFmt = &code

@@ -35,12 +35,12 @@ type binding struct {
 // ParseTable finds the header and the data rows of a CSV or XLSX file.
 func ParseTable(schema *Schema, content []byte) *Table {
 	table := &Table{Schema: schema}
-	sheets, err := spreadsheet.Read(content, spreadsheet.Options{
+	sheets, err := spreadsheet.ReadSheets(content, spreadsheet.Options{
 		MaxRowCount: MaxRowCount + 2*maxHeaderRowIndex,
 		IsHeader:    func(text string) bool { return schema.findColumn(text) != nil },
 	})
-	if refusal, isRefused := errors.AsType[*spreadsheet.Error](err); isRefused {
-		table.Errors.addProblem(Problem{Cause: Cause(refusal.Cause), RowNumber: refusal.RowNumber, SourceColumn: newSourceColumn(refusal.ColumnNumber, "")})
+	if readErr, isReadErr := errors.AsType[*spreadsheet.Error](err); isReadErr {
+		table.Errors.addProblem(Problem{Cause: Cause(readErr.Cause), RowNumber: readErr.RowNumber, SourceColumn: newSourceColumn(readErr.ColumnNumber, "")})
 		return table
 	}
 	selected, problem := schema.selectHeader(sheets)

@@ -15,12 +15,12 @@ func TestXLSXVariantGivesSameVenueAsCleanFile(t *testing.T) {
 	for name, row := range map[string][]any{
 		"numbers":               {"007", "Caffè Forlì", 47.5, 20, 1234.5},
 		"numbers as text":       {"007", "Caffè Forlì", "47,5%", "20", "€ 1.234,50"},
-		"percent formats":       {"007", "Caffè Forlì", formatted{0.475, 9}, formatted{0.2, "0.0 %"}, 1234.5},
-		"literal percent signs": {"007", "Caffè Forlì", formatted{47.5, `0.0"%"`}, formatted{20, `0\%`}, 1234.5},
-		"zero-padded id":        {formatted{7, "000"}, "Caffè Forlì", 47.5, 20, 1234.5},
-		"rounding formats":      {"007", "Caffè Forlì", formatted{47.5, 1}, 20, formatted{1234.5, `#,##0\ [$€-410]`}},
-		"unquoted unit":         {"007", "Caffè Forlì", 47.5, 20, formatted{1234.5, "0.00 EUR"}},
-		"floating-point error":  {"007", "Caffè Forlì", formatted{0.47500000000000003, 10}, 19.999999999999996, 1234.5000000001164},
+		"percent formats":       {"007", "Caffè Forlì", formattedNumber{0.475, 9}, formattedNumber{0.2, "0.0 %"}, 1234.5},
+		"literal percent signs": {"007", "Caffè Forlì", formattedNumber{47.5, `0.0"%"`}, formattedNumber{20, `0\%`}, 1234.5},
+		"zero-padded id":        {formattedNumber{7, "000"}, "Caffè Forlì", 47.5, 20, 1234.5},
+		"rounding formats":      {"007", "Caffè Forlì", formattedNumber{47.5, 1}, 20, formattedNumber{1234.5, `#,##0\ [$€-410]`}},
+		"unquoted unit":         {"007", "Caffè Forlì", 47.5, 20, formattedNumber{1234.5, "0.00 EUR"}},
+		"floating-point error":  {"007", "Caffè Forlì", formattedNumber{0.47500000000000003, 10}, 19.999999999999996, 1234.5000000001164},
 	} {
 		t.Run(name, func(t *testing.T) { requireCleanVenue(t, planVenues(encodeWorkbook(t, newVenueWorkbook(t, row)))) })
 	}
@@ -36,8 +36,8 @@ func TestWorkbookSavedByLibreOfficeGivesSameVenueAsCleanFile(t *testing.T) {
 
 func TestNumericCodeReadsAsDisplayed(t *testing.T) {
 	for expectedID, cell := range map[string]any{
-		"42": 42, "123456789012345": 123456789012345, "123456": formatted{123456, "0000"},
-		"V007": formatted{7, `"V"000`}, "01-020": formatted{1020, `00\-000`}, "1234": formatted{1234, "#,##0.00"},
+		"42": 42, "123456789012345": 123456789012345, "123456": formattedNumber{123456, "0000"},
+		"V007": formattedNumber{7, `"V"000`}, "01-020": formattedNumber{1020, `00\-000`}, "1234": formattedNumber{1234, "#,##0.00"},
 	} {
 		t.Run(expectedID, func(t *testing.T) {
 			plan := planVenues(encodeWorkbook(t, newVenueWorkbook(t, []any{cell, "Bar", 50, 20})))
@@ -53,12 +53,12 @@ func TestInvalidXLSXCellNamesRowColumnAndCause(t *testing.T) {
 		expectedProblem string
 	}{
 		"date as id":             {[]any{time.Date(2027, time.March, 1, 0, 0, 0, 0, time.UTC), "Bar", 50, 20}, "A2 date"},
-		"time as tax rate":       {[]any{"007", "Bar", 50, formatted{1.005, "[h].mm"}}, "D2 date"},
+		"time as tax rate":       {[]any{"007", "Bar", 50, formattedNumber{1.005, "[h].mm"}}, "D2 date"},
 		"decimal id":             {[]any{1.1, "Bar", 50, 20}, "A2 numericCode"},
 		"id beyond 15 digits":    {[]any{1234567890123456789, "Bar", 50, 20}, "A2 numericCode"},
 		"bare fraction":          {[]any{"007", "Bar", 0.5, 20}, "C2 fraction"},
-		"50 in a percent format": {[]any{"007", "Bar", formatted{50, 9}, 20}, "C2 brokenRule"},
-		"formula without value":  {[]any{"007", "Bar", 50, 20, formula("1+1")}, "E2 uncalculated"},
+		"50 in a percent format": {[]any{"007", "Bar", formattedNumber{50, 9}, 20}, "C2 brokenRule"},
+		"formula without value":  {[]any{"007", "Bar", 50, 20, uncachedFormula("1+1")}, "E2 uncalculated"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			plan := planVenues(encodeWorkbook(t, newVenueWorkbook(t, testCase.row)))

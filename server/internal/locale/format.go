@@ -55,7 +55,7 @@ func (l *Locale) FormatDecimalInput(value float64) string {
 
 // FormatAmountInput returns cents as the text of an amount field, such as "1234.50".
 func (l *Locale) FormatAmountInput(cents int64) string {
-	return strings.Replace(decimal.New(cents, -2).StringFixed(2), ".", l.GetDecimalSeparator(), 1)
+	return FormatCents(cents, l.GetDecimalSeparator())
 }
 
 // GetDecimalSeparator returns "." or ",".

@@ -19,7 +19,7 @@ func TestItalianHasTheSameMessagesAndArgumentsAsEnglish(t *testing.T) {
 	require.Equal(t, loadMessageArguments(t, "en"), loadMessageArguments(t, "it"))
 }
 
-func TestFormatMoney(t *testing.T) {
+func TestFormatMoneyIsExactInEachLanguage(t *testing.T) {
 	cases := []struct {
 		tag          language.Tag
 		cents        int64
@@ -36,6 +36,10 @@ func TestFormatMoney(t *testing.T) {
 			require.Equal(t, testCase.expectedText, newTestLocale(t, testCase.tag).FormatMoney(testCase.cents))
 		})
 	}
+}
+
+func TestAmountBelowOneKeepsItsSign(t *testing.T) {
+	require.Equal(t, "-0.05", FormatCents(-5, "."))
 }
 
 func TestFormatDateTimeUsesCompanyTimeZone(t *testing.T) {

@@ -17,3 +17,8 @@ func (s *Service) GetUser(ctx context.Context, id uuid.UUID) (domain.User, error
 func (s *Service) ListUserSummaries(ctx context.Context, filter domain.UserFilter, page domain.PageRequest) (domain.Page[domain.UserSummary], error) {
 	return s.store.ListUserSummaries(ctx, filter, page)
 }
+
+// ListCollectors returns the id and display name of every collector, by name.
+func (s *Service) ListCollectors(ctx context.Context) ([]domain.User, error) {
+	return s.store.ListCollectors(ctx)
+}

@@ -11,24 +11,6 @@ import (
 
 const maxInspectedFailures = 10
 
-// ListVisitPage returns one numbered page of visits with their flags, newest first.
-func (s *Service) ListVisitPage(
-	ctx context.Context, filter domain.VisitFilter, page domain.PageRequest,
-) (domain.Page[domain.VisitSummary], error) {
-	return readSnapshot(ctx, s.store, func(tx *storage.Store) (domain.Page[domain.VisitSummary], error) {
-		visits, err := tx.ListVisitSummaryPage(ctx, filter, page)
-		if err != nil {
-			return visits, err
-		}
-		return visits, attachFlags(ctx, tx, visits.Rows)
-	})
-}
-
-// ListCollectors returns the id and display name of every collector, by name.
-func (s *Service) ListCollectors(ctx context.Context) ([]domain.User, error) {
-	return s.store.ListCollectors(ctx)
-}
-
 // InspectVisit returns CodeNotFound for an unknown id.
 func (s *Service) InspectVisit(ctx context.Context, id uuid.UUID) (domain.VisitInspection, error) {
 	return readSnapshot(ctx, s.store, func(tx *storage.Store) (inspection domain.VisitInspection, err error) {
@@ -45,29 +27,6 @@ func (s *Service) InspectVisit(ctx context.Context, id uuid.UUID) (domain.VisitI
 		}
 		err = attachVisitHistory(ctx, tx, &inspection)
 		return inspection, err
-	})
-}
-
-// ReviewFlag records that the office has checked a flag. A flag that was recomputed in the meantime
-// no longer has its id, and gives CodeStateConflict.
-func (s *Service) ReviewFlag(ctx context.Context, actor domain.Actor, visitID uuid.UUID, flagID int64) error {
-	return s.store.RunTransaction(ctx, func(tx *storage.Store) error {
-		flag, err := tx.LockFlag(ctx, visitID, flagID)
-		switch {
-		case err != nil:
-			return err
-		case flag == nil:
-			return domain.Errorf(domain.CodeStateConflict, "visit %s has no flag with id=%d", visitID, flagID)
-		case flag.ReviewedAt != nil:
-			return nil
-		}
-		if err := tx.MarkFlagReviewed(ctx, flagID, s.now()); err != nil {
-			return err
-		}
-		return s.recordAudit(ctx, tx, actor, auditEvent{
-			action: domain.ActionReviewFlag, entity: domain.EntityVisit, entityID: visitID.String(),
-			after: map[string]any{"flag": flag.Code, "machineId": flag.MachineID, "amountCents": flag.AmountCents},
-		})
 	})
 }
 

@@ -38,6 +38,19 @@ func (s *Service) ListVisits(ctx context.Context, filter domain.VisitFilter, cur
 	return page, err
 }
 
+// ListVisitPage returns one numbered page of visits with their flags, newest first.
+func (s *Service) ListVisitPage(
+	ctx context.Context, filter domain.VisitFilter, page domain.PageRequest,
+) (domain.Page[domain.VisitSummary], error) {
+	return readSnapshot(ctx, s.store, func(tx *storage.Store) (domain.Page[domain.VisitSummary], error) {
+		visits, err := tx.ListVisitSummaryPage(ctx, filter, page)
+		if err != nil {
+			return visits, err
+		}
+		return visits, attachFlags(ctx, tx, visits.Rows)
+	})
+}
+
 func attachFlags(ctx context.Context, tx *storage.Store, summaries []domain.VisitSummary) error {
 	summariesByID := make(map[uuid.UUID]*domain.VisitSummary, len(summaries))
 	for index := range summaries {

@@ -7,7 +7,7 @@ import (
 	"slices"
 )
 
-// The size of the largest file that Read accepts.
+// The size of the largest file that ReadSheets accepts.
 const (
 	MaxFileMegabytes = 20
 	MaxFileBytes     = MaxFileMegabytes << 20
@@ -66,13 +66,13 @@ type Options struct {
 	IsHeader func(text string) bool
 }
 
-// ReadContent stops one byte after MaxFileBytes, which is enough for Read to refuse the file.
+// ReadContent stops one byte after MaxFileBytes, which is enough for ReadSheets to refuse the file.
 func ReadContent(file io.Reader) ([]byte, error) {
 	return io.ReadAll(io.LimitReader(file, MaxFileBytes+1))
 }
 
-// Read returns the sheets of content, whose first bytes determine its format. Every error is an *Error.
-func Read(content []byte, options Options) ([]Sheet, error) {
+// ReadSheets returns the sheets of content, whose first bytes determine its format. Every error is an *Error.
+func ReadSheets(content []byte, options Options) ([]Sheet, error) {
 	limits := &quota{rowCount: options.MaxRowCount, cellCount: maxCellCount}
 	switch {
 	case len(content) > MaxFileBytes:
@@ -110,7 +110,7 @@ type quota struct {
 	rowCount, cellCount int
 }
 
-func (q *quota) consume(rowCount, cellCount int) error {
+func (q *quota) consumeCounts(rowCount, cellCount int) error {
 	q.rowCount -= rowCount
 	q.cellCount -= cellCount
 	switch {
@@ -128,5 +128,5 @@ func (sheet *Sheet) appendRow(row Row, limits *quota) error {
 		return nil
 	}
 	sheet.Rows = append(sheet.Rows, row)
-	return limits.consume(1, len(row.Cells))
+	return limits.consumeCounts(1, len(row.Cells))
 }

@@ -28,7 +28,7 @@ func (q *quota) consumeFilledRows(worksheet io.Reader) error {
 		case err != nil && !errors.Is(err, bufio.ErrBufferFull):
 			return err
 		case isRowFilled && bytes.HasSuffix(segment, []byte("</row>")):
-			if err := q.consume(1, 0); err != nil {
+			if err := q.consumeCounts(1, 0); err != nil {
 				return err
 			}
 			isRowFilled = false

@@ -58,8 +58,8 @@ func readXLSX(content []byte, limits *quota) ([]Sheet, error) {
 		return nil, &Error{Cause: CauseUnsupportedFormat}
 	}
 	sheets, err := book.readSheets(limits)
-	if refusal, isRefusal := errors.AsType[*Error](err); isRefusal {
-		return nil, refusal
+	if readErr, isReadErr := errors.AsType[*Error](err); isReadErr {
+		return nil, readErr
 	}
 	if err != nil {
 		return nil, errCorrupt
@@ -113,7 +113,7 @@ func (book *workbook) readSharedParts() (err error) {
 		case "styles":
 			err = book.readNumberFormats(related.resolveTarget())
 		case "sharedStrings":
-			err = book.visitElements(related.resolveTarget(), book.readSharedString)
+			err = book.streamElements(related.resolveTarget(), book.readSharedString)
 		}
 		if err != nil {
 			return err

@@ -22,7 +22,7 @@ type worksheetReader struct {
 }
 
 func (r *worksheetReader) readWorksheet(path string) error {
-	if err := r.book.visitElements(path, r.readElement); err != nil {
+	if err := r.book.streamElements(path, r.readElement); err != nil {
 		return err
 	}
 	if err := r.sheet.appendRow(r.row, r.limits); err != nil {
@@ -98,7 +98,7 @@ func (r *worksheetReader) fillMergedRange(mergedRange string) error {
 		} else {
 			rows[index].Cells = slices.Insert(rows[index].Cells, cellIndex, cell)
 		}
-		if err := r.limits.consume(0, 1); err != nil {
+		if err := r.limits.consumeCounts(0, 1); err != nil {
 			return err
 		}
 	}

@@ -2,7 +2,6 @@ package storage
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -26,18 +25,17 @@ func (s *Store) GetDisplayNames(
 }
 
 func mapColumnByID[ID comparable](db *gorm.DB, table, column string, ids []ID) (map[ID]string, error) {
-	valuesByID := map[ID]string{}
-	for batch := range slices.Chunk(ids, insertBatchSize) {
-		var rows []struct {
-			ID    ID
-			Value string
-		}
-		if err := db.Table(table).Select("id, "+column+" AS value").Where("id IN ?", batch).Find(&rows).Error; err != nil {
-			return nil, err
-		}
-		for _, row := range rows {
-			valuesByID[row.ID] = row.Value
-		}
+	if len(ids) == 0 {
+		return nil, nil
 	}
-	return valuesByID, nil
+	var rows []struct {
+		ID    ID
+		Value string
+	}
+	err := db.Table(table).Select("id, "+column+" AS value").Where("id = ANY(?)", newArrayParameter(ids)).Find(&rows).Error
+	valuesByID := make(map[ID]string, len(rows))
+	for _, row := range rows {
+		valuesByID[row.ID] = row.Value
+	}
+	return valuesByID, err
 }

@@ -121,8 +121,3 @@ func writeRows[T any](db *gorm.DB, table string, created, changed []T, editableC
 	update := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns(editableColumns)}
 	return insertRows(db.Clauses(update), table, changed)
 }
-
-// newArrayParameter binds values as one array. GORM expands a slice to a parameter for each element.
-func newArrayParameter[T any](values []T) pgtype.Array[T] {
-	return pgtype.Array[T]{Elements: values, Dims: []pgtype.ArrayDimension{{Length: int32(len(values)), LowerBound: 1}}, Valid: true}
-}

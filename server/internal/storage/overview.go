@@ -2,7 +2,6 @@ package storage
 
 import (
 	"context"
-	"time"
 
 	"tallyroute/server/internal/domain"
 )
@@ -44,12 +43,4 @@ func (s *Store) ListFlaggedVisits(ctx context.Context, maxRowCount int) (page do
 	err = db.Raw("SELECT count(*) FROM (SELECT DISTINCT visit_id FROM flags WHERE reviewed_at IS NULL LIMIT ?) counted", maxRowCount).
 		Scan(&page.RowCount).Error
 	return page, err
-}
-
-// ListUnsyncedDevices returns one page of the active collectors' unrevoked devices that have not synced
-// since a time, the longest without a sync first. A device that never synced counts from its login.
-func (s *Store) ListUnsyncedDevices(ctx context.Context, since time.Time, page domain.PageRequest) (domain.Page[domain.DeviceSummary], error) {
-	return findPage[domain.DeviceSummary](s.selectDeviceSummaries(ctx).
-		Where("users.role = 'collector' AND users.active AND revoked_at IS NULL AND coalesce(last_sync_at, last_login_at) < ?", since).
-		Order("coalesce(last_sync_at, last_login_at)"), page)
 }

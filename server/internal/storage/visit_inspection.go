@@ -9,22 +9,6 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-// ListVisitSummaryPage returns one numbered page of visits, newest first and without their flags.
-func (s *Store) ListVisitSummaryPage(
-	ctx context.Context, filter domain.VisitFilter, page domain.PageRequest,
-) (domain.Page[domain.VisitSummary], error) {
-	query := applyVisitFilter(s.selectVisitSummaries(ctx), filter)
-	return findPage[domain.VisitSummary](query.Order("v.effective_at DESC, v.arrival_number DESC"), page)
-}
-
-// ListCollectors returns the id and display name of every collector, by name.
-func (s *Store) ListCollectors(ctx context.Context) ([]domain.User, error) {
-	var users []domain.User
-	err := s.db.WithContext(ctx).Select("id, display_name").
-		Where("role = ?", domain.RoleCollector).Order("lower(display_name), id").Find(&users).Error
-	return users, err
-}
-
 // ListVisitRevisions returns every revision of a visit, oldest first.
 func (s *Store) ListVisitRevisions(ctx context.Context, visitID uuid.UUID) ([]domain.RevisionRecord, error) {
 	var revisions []domain.RevisionRecord

@@ -10,7 +10,10 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-const maxNarrowSearchVenues = 50
+const (
+	visitListOrder            = "v.effective_at DESC, v.arrival_number DESC"
+	maxNarrowSearchVenueCount = 50
+)
 
 // GetVisitSummary returns a visit's list row without its flags, or CodeNotFound.
 func (s *Store) GetVisitSummary(ctx context.Context, id uuid.UUID) (domain.VisitSummary, error) {
@@ -27,8 +30,16 @@ func (s *Store) ListVisitSummaries(
 		query = query.Where("(v.effective_at, v.arrival_number) < (?, ?)", before.EffectiveAt, before.ArrivalNumber)
 	}
 	summaries := []domain.VisitSummary{}
-	err := query.Order("v.effective_at DESC, v.arrival_number DESC").Limit(limit).Find(&summaries).Error
+	err := query.Order(visitListOrder).Limit(limit).Find(&summaries).Error
 	return summaries, err
+}
+
+// ListVisitSummaryPage returns one numbered page of visits, newest first and without their flags.
+func (s *Store) ListVisitSummaryPage(
+	ctx context.Context, filter domain.VisitFilter, page domain.PageRequest,
+) (domain.Page[domain.VisitSummary], error) {
+	query := applyVisitFilter(s.selectVisitSummaries(ctx), filter)
+	return findPage[domain.VisitSummary](query.Order(visitListOrder), page)
 }
 
 // selectVisitSummaries has subqueries in place of joins, so that they run for one page of rows only.
@@ -71,7 +82,7 @@ func applyVisitSearch(query *gorm.DB, search string) *gorm.DB {
 	if result := selectVenueIDs().Count(&venueCount); result.Error != nil {
 		return result
 	}
-	if venueCount > maxNarrowSearchVenues {
+	if venueCount > maxNarrowSearchVenueCount {
 		return query.Where("v.receipt_number = ? OR v.venue_id IN (?)", search, selectVenueIDs())
 	}
 	return query.Where("v.receipt_number = ? OR v.venue_id = ANY(ARRAY(?))", search, selectVenueIDs())

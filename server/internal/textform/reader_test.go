@@ -9,7 +9,7 @@ import (
 	"tallyroute/server/internal/textform"
 )
 
-func TestReadCents(t *testing.T) {
+func TestReadCentsAcceptsEnglishAndItalianNotation(t *testing.T) {
 	requireValues(t, (*textform.Reader).ReadCents, map[string]int64{
 		"0": 0, "12,5": 1250, ".50": 50, "€ 1.234,50": 123450, "1,234.50": 123450, "1\u00a0234,50\u00a0€": 123450,
 		"-€12.50": -1250, "€ -12,50": -1250, "−300": -30000, "1.234.567": 123456700,
@@ -17,11 +17,11 @@ func TestReadCents(t *testing.T) {
 	})
 }
 
-func TestReadPercent(t *testing.T) {
+func TestReadPercentTakesOneSeparatorAsDecimal(t *testing.T) {
 	requireValues(t, (*textform.Reader).ReadPercent, map[string]float64{"50%": 50, "24,8 %": 24.8, "1.125": 1.125})
 }
 
-func TestReadInteger(t *testing.T) {
+func TestReadIntegerTakesSeparatorsAsGrouping(t *testing.T) {
 	requireValues(t, (*textform.Reader).ReadInteger, map[string]int64{"00484150": 484150, "1.234": 1234, "1,204,880": 1204880})
 }
 

@@ -19,7 +19,7 @@
   {{template "filterField" ((.Filter.Field "userId").WithLabel "audit.user").WithOptions .Users}}
   <div class="filters">
     {{template "dayRangeFields" .Filter}}
-    <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+    {{template "searchButton"}}
   </div>
 </form>
 {{if .Rows}}

@@ -10,7 +10,7 @@
   <input type="hidden" name="state" value="{{.State}}">
   {{template "textField" (.Filter.Field "search").WithLabel "machines.search"}}
   {{template "textField" (.Filter.Field "venue").WithLabel "machines.venueSearch"}}
-  <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  {{template "searchButton"}}
 </form>
 {{end}}
 {{if .Rows}}

@@ -9,7 +9,7 @@
 <form class="filters" role="search">
   {{template "filterField" ((.Filter.Field "userId").WithLabel "visits.collector").WithOptions .Collectors}}
   {{template "filterField" ((.Filter.Field "state").WithLabel "common.status").WithOptions .States}}
-  <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  {{template "searchButton"}}
 </form>
 {{end}}
 {{if .Rows}}

@@ -5,7 +5,7 @@
 {{if or .Rows .IsFiltered}}
 <form class="filters" role="search">
   {{template "textField" (.Filter.Field "search").WithLabel "users.search"}}
-  <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  {{template "searchButton"}}
 </form>
 {{end}}
 {{if .Rows}}

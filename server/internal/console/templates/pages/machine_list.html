@@ -16,7 +16,7 @@
     {{template "filterField" (.Filter.Field "kind").WithOptions .Kinds}}
     {{template "filterField" ((.Filter.Field "location").WithLabel "machines.location").WithOptions .Locations}}
     {{template "filterField" (.Filter.Field "status").WithOptions .Statuses}}
-    <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+    {{template "searchButton"}}
   </div>
 </form>
 {{end}}

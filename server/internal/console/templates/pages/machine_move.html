@@ -8,7 +8,7 @@
   {{template "pendingMovementBanner" .Machine}}
   <form class="filters" role="search">
     {{template "textField" (.Form.Field "search").WithLabel "machines.move.search"}}
-    <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+    {{template "searchButton"}}
   </form>
   <form class="stack" method="post">
     <input type="hidden" name="origin" value="{{formatLocation .Machine.VenueID}}">

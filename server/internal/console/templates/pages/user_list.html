@@ -8,7 +8,7 @@
   {{template "textField" (.Filter.Field "search").WithLabel "users.search"}}
   {{template "filterField" (.Filter.Field "role").WithOptions .Roles}}
   {{template "filterField" (.Filter.Field "status").WithOptions .Statuses}}
-  <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  {{template "searchButton"}}
 </form>
 {{if .Rows}}
 <section class="card table-card">

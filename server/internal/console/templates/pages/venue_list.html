@@ -10,7 +10,7 @@
 <form class="filters" role="search">
   {{template "textField" (.Filter.Field "search").WithLabel "venues.search"}}
   {{template "filterField" (.Filter.Field "status").WithOptions .Statuses}}
-  <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  {{template "searchButton"}}
 </form>
 {{end}}
 {{if .Rows}}

@@ -95,8 +95,8 @@
             <tr><td></td><th class="number">{{t "visits.previous"}}</th><th class="number">{{t "visits.reading"}}</th><th class="number">{{t "field.amountCents"}}</th></tr>
           </thead>
           <tbody>
-            <tr><th scope="row">In</th> <td class="number">{{template "meterValue" .PrevIn}}</td> <td class="number meter">{{formatNumber .In}}</td> <td class="number">{{formatMoney .GrossInCents}}</td></tr>
-            <tr><th scope="row">Out</th> <td class="number">{{template "meterValue" .PrevOut}}</td> <td class="number meter">{{formatNumber .Out}}</td> <td class="number">{{formatMoney .GrossOutCents}}</td></tr>
+            <tr><th scope="row">{{t "machines.in"}}</th> <td class="number">{{template "meterValue" .PrevIn}}</td> <td class="number meter">{{formatNumber .In}}</td> <td class="number">{{formatMoney .GrossInCents}}</td></tr>
+            <tr><th scope="row">{{t "machines.out"}}</th> <td class="number">{{template "meterValue" .PrevOut}}</td> <td class="number meter">{{formatNumber .Out}}</td> <td class="number">{{formatMoney .GrossOutCents}}</td></tr>
           </tbody>
         </table>
         {{with $.Text.DescribeReading .Reading}}<p>{{.}}</p>{{end}}

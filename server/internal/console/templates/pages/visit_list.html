@@ -18,7 +18,7 @@
   {{template "filterField" ((.Filter.Field "state").WithLabel "common.status").WithOptions .States}}
   {{template "dayRangeFields" .Filter}}
   {{template "checkboxField" (.Filter.Field "flagged").WithLabel "visits.flaggedOnly"}}
-  <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
+  {{template "searchButton"}}
 </form>
 {{end}}
 {{if .Rows}}

@@ -23,3 +23,5 @@
 {{end}}
 
 {{define "printButton"}}<button class="button" type="button" data-print data-requires-script hidden>{{template "icon" "print"}}{{t "common.print"}}</button>{{end}}
+
+{{define "searchButton"}}<button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>{{end}}

@@ -32,6 +32,12 @@ func parseRomeTime(t *testing.T, text string) time.Time {
 	return instant
 }
 
+// getPastDayStart returns midnight in the default company's time zone, dayCount days ago.
+func getPastDayStart(t *testing.T, server *apitest.Server, dayCount int) time.Time {
+	t.Helper()
+	return domain.GetDayStart(server.Now().In(loadRomeLocation(t)), -dayCount)
+}
+
 func loadRomeLocation(t *testing.T) *time.Location {
 	t.Helper()
 	rome, err := time.LoadLocation("Europe/Rome")
