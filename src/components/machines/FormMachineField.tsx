@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { getMachineBadge } from './getMachineBadge';
 import { getMachineRowContent } from './getMachineRowContent';
 import type { MachineSource } from '../../domain/machineSource';
+import { usePageLimit } from '../../hooks/usePageLimit';
 import { type FieldBinding, useBoundField } from '../ui/FormFields';
 import { ListRow } from '../ui/ListRow';
 import { PickerField, type PickerProps } from '../ui/PickerField';
 import { PickerModal } from '../ui/PickerModal';
-
-const PAGE_SIZE = 50;
 
 /** The field's value is a machine id, or null. An id that `source` does not offer shows as no selection. */
 export function FormMachineField<Values extends FieldValues, Output>({
@@ -46,16 +45,12 @@ function MachinePicker({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, extendLimit, resetLimit } = usePageLimit();
   const machines = useMemo(() => source.searchMachines(query, limit), [source, query, limit]);
 
   function changeSearchText(text: string): void {
     setSearchText(text);
-    setLimit(PAGE_SIZE);
-  }
-
-  function loadNextPage(): void {
-    if (machines.length === limit) setLimit(limit + PAGE_SIZE);
+    resetLimit();
   }
 
   return (
@@ -77,7 +72,7 @@ function MachinePicker({
         title: t('machine.picker.empty'),
         message: t(`machine.picker.emptyHint.${source.location}`),
       }}
-      onEndReached={loadNextPage}
+      onEndReached={() => extendLimit(machines.length)}
       onClose={onClose}
     />
   );
