@@ -4,6 +4,9 @@ import { CountStats } from './CountStats';
 import { getDayReportBadge } from './describeDayReport';
 import type { DayReport } from '../../domain/dayReport/dayReport';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSyncState } from '../../hooks/useRuntime';
+import { findDayReportItem } from '../../services/sync/outbox';
+import { describeOutboxError } from '../sync/describeOutboxError';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
@@ -17,6 +20,10 @@ export function OfficeConfirmation({
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { label, ...appearance } = getDayReportBadge(t, state);
+  const outboxItem = useSyncState(({ outbox }) => findDayReportItem(outbox, submission.id));
+  const sendError = describeOutboxError(t, outboxItem);
+  if (state === 'unsent' && sendError)
+    return <Banner tone="danger" icon="alert-circle" title={label} message={sendError} />;
   if (!confirmation) {
     return (
       <Banner

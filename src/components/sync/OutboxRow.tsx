@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeOutboxError } from './describeOutboxError';
 import type { OutboxItem } from '../../domain/sync/outboxItem';
 import { joinCaption } from '../../domain/text';
 import { useRetryCountdown } from '../../hooks/useRetryCountdown';
@@ -31,10 +32,8 @@ export function OutboxRow({ item, title, description, progress, onPress }: Outbo
 
   function describeItem(): string {
     if (!item?.lastError) return progress || description;
-    const isDayReportConflict = item.entity === 'dayReport' && item.lastError === 'conflict';
-    const error = t(isDayReportConflict ? 'dayReport.sync.conflict' : `sync.error.${item.lastError}`);
     const attempts = joinCaption(t('sync.row.attempts', { count: item.attempts }), describeNextRetry());
-    return [progress, error, attempts].filter(Boolean).join('\n');
+    return [progress, describeOutboxError(t, item), attempts].filter(Boolean).join('\n');
   }
 
   return (
