@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderEntryForm } from '../../../dev/testing/entries';
-import { enterText, flushUpdates, pressButton, renderVisitScreen } from '../../../dev/testing/screens';
+import {
+  doublePressButton,
+  enterText,
+  flushUpdates,
+  pressButton,
+  renderVisitScreen,
+} from '../../../dev/testing/screens';
 import { getStoredVisit } from '../../../dev/testing/visits';
 
 let phone;
@@ -16,11 +22,7 @@ function listSavedAmounts() {
 }
 
 test('a double tap on Save stores one entry and returns to the visit', async () => {
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await flushUpdates();
+  await doublePressButton('Save');
 
   expect(screen.getAllByRole('button', { name: 'Loan, €100.00' })).toHaveLength(1);
 });

@@ -115,7 +115,7 @@ describe('a loan of 100.00 to a venue that owes 120.00', () => {
     return renderEntryForm('Loan', { venues: [buildVenue({ residualDebtCents: 12000 })] });
   }
 
-  test('shows the resulting debt, and counts once while it is edited', async () => {
+  test('counts once in the resulting debt while it is edited', async () => {
     await renderLoanForm();
     await saveAmount('100');
 

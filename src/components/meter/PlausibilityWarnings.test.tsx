@@ -33,15 +33,22 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeVisible();
 });
 
-test('Save anyway stores the reading and goes on to the next machine', async () => {
+test('Save anyway stores the reading', async () => {
+  await renderReadings('111500', '71020');
+  await pressButton('Save');
+
+  await pressButton('Save anyway');
+
+  expect(screen.getByLabelText('Net so far €10,480.00')).toBeVisible();
+});
+
+test('Save anyway after Save and next opens the next machine', async () => {
   await renderReadings('111500', '71020');
   await pressButton('Save and next');
 
   await pressButton('Save anyway');
 
   expect(screen.getByRole('heading', { name: 'SL-002' })).toBeVisible();
-  await pressButton('Back');
-  expect(screen.getByLabelText('Net so far €10,480.00')).toBeVisible();
 });
 
 test.each([

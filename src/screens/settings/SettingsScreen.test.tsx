@@ -53,7 +53,15 @@ test('Privacy says what is recorded', async () => {
   expect(screen.getAllByText(/^(Location|Your name|Device id)$/)).toHaveLength(3);
 });
 
-test('Sign out first says what is unsent, and that signing in needs a connection', async () => {
+test('Sign out first says that signing in needs a connection', async () => {
+  await renderSettingsScreen((await createOfflinePhone()).device);
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('Signing in again needs a connection.')).toBeVisible();
+});
+
+test('Sign out first counts the visits that the office lacks', async () => {
   const { device, runtime } = await createOfflinePhone();
   createClosedVisit(runtime, { in: 2500 });
   createOpenVisit(runtime, { in: 3000 });
@@ -61,7 +69,6 @@ test('Sign out first says what is unsent, and that signing in needs a connection
 
   await pressButton('Sign out');
 
-  expect(screen.getByText('Signing in again needs a connection.')).toBeVisible();
   expect(screen.getByText(/^1 visit is still unsent/)).toBeVisible();
   expect(screen.getByText(/^1 visit still has to be closed/)).toBeVisible();
 });

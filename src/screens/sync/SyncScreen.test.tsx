@@ -87,7 +87,7 @@ test('the last sync time is kept over a restart', async () => {
 test.each([
   [{ type: 'dropRequest' }, 'The office could not be reached.'],
   [{ type: 'status', status: 500 }, 'The office’s system has a problem.'],
-])('after %j, a visit shows its error and next retry until Sync now sends it', async (fault, message) => {
+])('after %j, a visit shows its error and next retry', async (fault, message) => {
   const { device, runtime, server } = await createConnectedPhone();
   Object.assign(device.adapters, {
     getCurrentTime: () => new Date('2027-01-12T07:12:00Z'),
@@ -95,8 +95,18 @@ test.each([
   });
   server.addFault({ ...fault, path: '/visits', count: 1 });
   createClosedVisit(runtime);
+
   await renderSyncScreen(device);
+
   expect(await screen.findByText(`${message} 1 attempt · next one in 10 s`)).toBeVisible();
+});
+
+test('Sync now sends a failed visit before its next retry', async () => {
+  const { device, runtime, server } = await createConnectedPhone();
+  server.addFault({ type: 'status', status: 500, path: '/visits', count: 1 });
+  createClosedVisit(runtime);
+  await renderSyncScreen(device);
+  await screen.findByText(/1 attempt/);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Sync now', busy: false }));
 
@@ -126,7 +136,7 @@ test('a pending visit leads to its receipt', async () => {
   expect(screen.getByText(/07-000001/)).toBeVisible();
 });
 
-test('a rejected visit is listed, and leads to its correction', async () => {
+test('a rejected visit leads to its correction', async () => {
   const { device, runtime, server } = await createConnectedPhone();
   server.addFault({ type: 'status', status: 422, path: '/visits' });
   createClosedVisit(runtime);
@@ -137,16 +147,23 @@ test('a rejected visit is listed, and leads to its correction', async () => {
   expect(screen.getByRole('button', { name: 'Close visit' })).toBeVisible();
 });
 
-test('a lost photo is reported until it is dismissed', async () => {
-  const { device, runtime } = await createConnectedPhone();
-  const { photoIds } = await createVisitWithPhotos(runtime, 1);
-  device.adapters.photoFiles.deletePhoto(photoIds[0]);
-  await renderSyncScreen(device);
-  expect(await screen.findByText(/1 photo could not be sent/)).toBeVisible();
+describe('a lost photo', () => {
+  beforeEach(async () => {
+    const { device, runtime } = await createConnectedPhone();
+    const { photoIds } = await createVisitWithPhotos(runtime, 1);
+    device.adapters.photoFiles.deletePhoto(photoIds[0]);
+    await renderSyncScreen(device);
+  });
 
-  await pressButton('Dismiss lost photos');
+  test('is reported', async () => {
+    expect(await screen.findByText(/1 photo could not be sent/)).toBeVisible();
+  });
 
-  expect(screen.queryByText(/1 photo could not be sent/)).toBeNull();
+  test('can be dismissed', async () => {
+    await pressButton('Dismiss lost photos');
+
+    expect(screen.queryByText(/1 photo could not be sent/)).toBeNull();
+  });
 });
 
 test("a WiFi portal is explained in a collector's words", async () => {
@@ -167,26 +184,39 @@ test('Sync now with no network says that sync will start by itself', async () =>
   expect(await screen.findByText('No network. Sync starts by itself when it is back.')).toBeVisible();
 });
 
-test("another user's unsent visits are mentioned and not counted", async () => {
-  const { device, runtime } = await createConnectedPhone();
-  createClosedVisit(runtime);
-  await signInTestUser(runtime, SECOND_COLLECTOR_USER);
+describe("another user's unsent visit", () => {
+  beforeEach(async () => {
+    const { device, runtime } = await createConnectedPhone();
+    createClosedVisit(runtime);
+    await signInTestUser(runtime, SECOND_COLLECTOR_USER);
+    await renderSyncScreen(device);
+  });
 
-  await renderSyncScreen(device);
+  test('is mentioned', () => {
+    expect(screen.getByText(/^Luca Conti has 1 unsent visit on this phone/)).toBeVisible();
+  });
 
-  expect(screen.getByText(/^Luca Conti has 1 unsent visit on this phone/)).toBeVisible();
-  expect(screen.getByRole('heading', { name: '0 pending' })).toBeVisible();
+  test('is not counted as pending', () => {
+    expect(screen.getByRole('heading', { name: '0 pending' })).toBeVisible();
+  });
 });
 
-test('after continuing offline it says why nothing is sent, and Sync now leads to Sign-in', async () => {
-  const { device, runtime } = await createConnectedPhone();
-  await switchUser(runtime);
-  await continueOffline(runtime);
-  await renderSyncScreen(device);
-  expect(screen.getByText('Nothing is sent until you sign in')).toBeVisible();
+describe('after continuing offline', () => {
+  beforeEach(async () => {
+    const { device, runtime } = await createConnectedPhone();
+    await switchUser(runtime);
+    await continueOffline(runtime);
+    await renderSyncScreen(device);
+  });
 
-  await pressButton('Sync now');
+  test('says why nothing is sent', () => {
+    expect(screen.getByText('Nothing is sent until you sign in')).toBeVisible();
+  });
 
-  expect(screen.getByLabelText('Username')).toHaveDisplayValue('l.conti');
-  expect(screen.getByRole('button', { name: 'Continue offline as Luca Conti' })).toBeVisible();
+  test('Sync now leads to Sign-in for the last user', async () => {
+    await pressButton('Sync now');
+
+    expect(screen.getByLabelText('Username')).toHaveDisplayValue('l.conti');
+    expect(screen.getByRole('button', { name: 'Continue offline as Luca Conti' })).toBeVisible();
+  });
 });

@@ -54,16 +54,29 @@ test('shows a loading state while the first master fetch is slow', async () => {
   expect(await screen.findByRole('button', { name: /^Bar Centrale/ })).toBeVisible();
 });
 
-test('a failed first fetch is explained, and Sync now tries again', async () => {
-  const { device, server } = await createFreshInstall();
-  server.addFault({ type: 'status', status: 503, path: '/master' });
-  await renderVenuesAfterSignIn(device);
-  expect(await screen.findByText('The office’s system has a problem.')).toBeVisible();
-  server.clearFaults();
+describe('a failed first fetch', () => {
+  async function renderFailedFetch() {
+    const { device, server } = await createFreshInstall();
+    server.addFault({ type: 'status', status: 503, path: '/master' });
+    await renderVenuesAfterSignIn(device);
+    return server;
+  }
 
-  await pressButton('Sync now');
+  test('is explained', async () => {
+    await renderFailedFetch();
 
-  expect(await screen.findByRole('button', { name: /^Bar Centrale/ })).toBeVisible();
+    expect(await screen.findByText('The office’s system has a problem.')).toBeVisible();
+  });
+
+  test('is retried by Sync now', async () => {
+    const server = await renderFailedFetch();
+    await screen.findByText('The office’s system has a problem.');
+    server.clearFaults();
+
+    await pressButton('Sync now');
+
+    expect(await screen.findByRole('button', { name: /^Bar Centrale/ })).toBeVisible();
+  });
 });
 
 test('pull to refresh brings a share of 60% to Venue detail', async () => {

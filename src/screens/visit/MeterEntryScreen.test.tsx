@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { buildMachine } from '../../../dev/testing/builders';
 import { renderMeterEntry } from '../../../dev/testing/meterEntry';
 import { createOfflinePhone, storeMasterRows } from '../../../dev/testing/phone';
 import {
+  doublePressButton,
   enterReadings,
   enterText,
-  flushUpdates,
   pressButton,
   renderVisitScreen,
 } from '../../../dev/testing/screens';
@@ -17,10 +17,7 @@ test('a double tap on Save returns to the visit with one reading', async () => {
   await renderMeterEntry();
   await enterReadings('1500', '600');
 
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await flushUpdates();
+  await doublePressButton('Save');
 
   expect(screen.getByLabelText('Net so far €300.00')).toBeVisible();
 });
@@ -141,14 +138,23 @@ test.each([
   expect(screen.getByText(expectedNotice)).toBeVisible();
 });
 
-test('no field takes the focus under the rollover question', async () => {
-  await renderMeterEntry();
-  await enterReadings('900', '600');
-  const focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+describe('the rollover dialog', () => {
+  let focusInput;
 
-  await pressButton('Save');
-  expect(focusInput).not.toHaveBeenCalled();
+  beforeEach(async () => {
+    await renderMeterEntry();
+    await enterReadings('900', '600');
+    focusInput = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+    await pressButton('Save');
+  });
 
-  await pressButton('No, correct the reading');
-  expect(focusInput).toHaveBeenCalled();
+  test('focuses no field while it is open', () => {
+    expect(focusInput).not.toHaveBeenCalled();
+  });
+
+  test('focuses a field when it is declined', async () => {
+    await pressButton('No, correct the reading');
+
+    expect(focusInput).toHaveBeenCalled();
+  });
 });

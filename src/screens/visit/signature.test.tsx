@@ -51,12 +51,19 @@ async function syncManagerShare({ device, office }, managerSharePct) {
   await flushUpdates();
 }
 
-test('a signature is stored in view box units and shown on the receipt', async () => {
+test('a signature is stored in view box units', async () => {
   const { getSubmission } = await renderSignedTotalCount();
 
   await pressButton('Confirm');
 
   expect(getSubmission().signatureSvgPath).toBe('M0 0L0 0L300 150');
+});
+
+test('the receipt shows the signature', async () => {
+  await renderSignedTotalCount();
+
+  await pressButton('Confirm');
+
   expect(screen.getByRole('img', { name: 'Signed by the manager' })).toBeVisible();
 });
 
@@ -120,12 +127,19 @@ test('a signature survives a restart', async () => {
   expect(screen.getByRole('button', { name: 'Manager’s signature, Signed' })).toBeVisible();
 });
 
-test('a discount clears the signature, and deleting the discount does not restore it', async () => {
-  const { getSubmission } = await renderSignedTotalCount();
+test('a discount clears the signature', async () => {
+  await renderSignedTotalCount();
 
   await enterText('Discount or rebate', '5');
-  await enterText('Discount or rebate', '');
+
   expect(screen.getByText(CLEARED_NOTICE)).toBeVisible();
+});
+
+test('undoing a change does not restore the signature', async () => {
+  const { getSubmission } = await renderSignedTotalCount();
+  await enterText('Discount or rebate', '5');
+
+  await enterText('Discount or rebate', '');
   await pressButton('Confirm');
 
   expect(getSubmission().signatureSvgPath).toBeUndefined();
