@@ -1,4 +1,4 @@
-import { DATABASE_KEY } from '../../../dev/preview/browserStorage';
+import { DATABASE_KEY, KEY_VALUE_PREFIX } from '../../../dev/preview/browserStorage';
 import { COLLECTOR_USER, SECOND_COLLECTOR_USER } from '../../../dev/seed/users';
 import { test } from '../support/appFixtures';
 
@@ -22,12 +22,12 @@ test('first sign-in', async ({ app, server }) => {
   await app.pressControls('signIn.submit');
   await app.captureScene('visits-first-sync-failed', 'sync.error.server_error');
 
-  const releaseRequests = await app.holdRequests('/master');
+  const resumeRequests = await app.suspendRequests('/master');
   server.clearFaults();
   await app.pressControls('common.tabs.venues');
   await app.returnToForeground();
   await app.captureScene('venues-loading', 'venues.loading');
-  releaseRequests();
+  resumeRequests();
   await app.pressControls('common.tabs.visits');
   await app.captureScene('visits-empty', 'visits.empty.noVisits');
 });
@@ -77,16 +77,28 @@ test('settings and switching user', async ({ app, phone, server }) => {
 
   await app.setDeviceConditions({ networkType: 'wifi' });
   await app.enterText('signIn.username', SECOND_COLLECTOR_USER.username);
-  const releaseRequests = await app.holdRequests('/auth/login');
+  const resumeRequests = await app.suspendRequests('/auth/login');
   await app.pressControls('signIn.submit');
   await app.captureScene('sign-in-submitting', 'signIn.submit');
-  releaseRequests();
+  resumeRequests();
   await app.pressControls('common.tabs.sync');
   await app.captureScene('sync-other-user', /^Luca Conti/);
 
   server.expireCollectorTokens();
   await app.returnToForeground();
   await app.captureScene('sign-in-session-expired', 'signIn.notice.token_invalid');
+});
+
+test('slow storage', async ({ app }) => {
+  // The preview's key-value storage awaits the result of getItem, so the runtime never loads.
+  await app.page.addInitScript((keyPrefix) => {
+    const getItem = localStorage.getItem.bind(localStorage);
+    Object.assign(Storage.prototype, {
+      getItem: (key: string) => (key.startsWith(keyPrefix) ? new Promise(() => undefined) : getItem(key)),
+    });
+  }, KEY_VALUE_PREFIX);
+  await app.launchApp();
+  await app.captureSceneAt('start-up', app.getByLabel('common.loading'));
 });
 
 test('corrupt database', async ({ app, recorder }) => {

@@ -36,3 +36,20 @@ test('day report', async ({ app, phone, office, server }) => {
   await app.pressControls('dayReport.history.title');
   await app.captureScene('hand-over-list', 'dayReport.state.confirmed');
 });
+
+test('refused day report', async ({ app, phone, server }) => {
+  await phone.signIn();
+  await phone.createClosedVisit('Bar Mercato', { minutesAgo: 24 * 60 });
+  server.addFault({ type: 'status', status: 409, path: '/day-reports' });
+  await app.launchApp();
+  await app.captureScene('visits-new-day', 'visits.emptyToday.title');
+
+  await app.pressControls('dayReport.title');
+  await app.enterText('dayReport.countedCash', '566');
+  await app.pressControls('cashCount.modes.denominations', 'dayReport.handOver');
+  await app.captureScene('day-report-denominations-invalid', 'validation.quantitiesRequired');
+  await app.pressControls('cashCount.modes.total', 'dayReport.handOver', 'dayReport.confirm.action');
+  await app.captureScene('hand-over-refused', 'dayReport.sync.conflict');
+  await app.pressControls('common.done', 'common.tabs.sync');
+  await app.captureScene('sync-day-report-refused', 'dayReport.sync.conflict');
+});

@@ -60,3 +60,36 @@ test('breakdowns and movements', async ({ app, phone }) => {
   await app.pressControls('common.save');
   await app.captureScene('visit-entries', 'entries.movement.title.install');
 });
+
+test('decided movements and a correction', async ({ app, phone, office }) => {
+  await phone.signIn();
+  const visitId = await phone.createOpenVisit('Bar Luna');
+  await app.launchApp();
+
+  await app.pressControls('visits.resume');
+  for (const machineCode of [/^SL-009/, /^SL-010/]) {
+    await app.pressControls('entries.kind.movement', 'entries.movement.action.remove');
+    await app.pressControls('machine.picker.label', machineCode, 'common.save');
+  }
+  await app.pressControls(
+    'visit.close',
+    'totalCount.suggestion.fromVenue',
+    'totalCount.confirm',
+    'common.done',
+  );
+  await app.captureScene('visits-synced', 'visits.state.synced');
+
+  const [firstMovement, secondMovement] = (await office.client.getVisit(visitId)).movements;
+  await office.client.applyMovement(firstMovement!.id);
+  await office.client.cancelMovement(secondMovement!.id);
+  await office.rejectVisit(visitId);
+  await app.returnToForeground();
+  await app.pressControls(/differs from the photo$/);
+  await app.captureScene('visit-decided-movements', 'entries.movement.state.cancelled');
+  await app.pressControls(/, SL-009 ·/);
+  await app.captureScene('entry-movement-applied', 'entries.movement.applied.title');
+  await app.pressControls('common.back', /, SL-010 ·/);
+  await app.captureScene('entry-movement-cancelled', 'entries.movement.cancelled.title');
+  await app.pressControls('common.back', 'visit.close', 'totalCount.confirm');
+  await app.captureScene('receipt-revision', 'receipt.revision');
+});

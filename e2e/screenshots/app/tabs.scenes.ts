@@ -106,6 +106,16 @@ test('venues', async ({ app, phone, office }) => {
   await app.captureScene('venue-deactivated', 'errors.venue_unavailable');
 });
 
+test('empty venue filter', async ({ app, phone, office }) => {
+  await office.updateVenue('Bowling Riviera', { active: false });
+  await office.updateVenue('Caffè del Porto', { active: false });
+  await phone.signIn();
+  await app.launchApp();
+
+  await app.pressControls('common.tabs.venues', 'venues.filter.options.breakdowns');
+  await app.captureScene('venues-filter-empty', 'venues.filter.empty.breakdowns.title');
+});
+
 function formatDaysAgo(dayCount: number): string {
   return format(subDays(new Date(), dayCount), 'yyyy-MM-dd');
 }

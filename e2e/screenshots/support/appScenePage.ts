@@ -47,8 +47,15 @@ export class AppScenePage {
 
   /** Waits for `expectedText`, and scrolls it into view in each variant. */
   async captureScene(sceneName: string, expectedText: Label): Promise<void> {
+    await this.captureSceneAt(
+      sceneName,
+      selectTopmost(this.page.getByText(this.createPattern(expectedText))),
+    );
+  }
+
+  /** For a state that shows no text. */
+  async captureSceneAt(sceneName: string, anchor: Locator): Promise<void> {
     const { recorder } = this.dependencies;
-    const anchor = selectTopmost(this.page.getByText(this.createPattern(expectedText)));
     await anchor.waitFor();
     if (!isSceneSelected(sceneName)) return;
 
@@ -94,7 +101,7 @@ export class AppScenePage {
   }
 
   /** Keeps the API requests for `pathname` pending until the returned function is called. */
-  async holdRequests(pathname: string): Promise<() => void> {
+  async suspendRequests(pathname: string): Promise<() => void> {
     const controller = new AbortController();
     const release = once(controller.signal, 'abort');
     await this.page.route(
