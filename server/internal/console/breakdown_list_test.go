@@ -24,6 +24,16 @@ func TestOpenBreakdownsAreListedOldestFirstWithTheirAge(t *testing.T) {
 		office.openPage(breakdownsPath).listTexts(faultAndAgeCells))
 }
 
+func TestOpenBreakdownFoundByVenueLinksToItsVisit(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	visit := server.Collector.NewVisit("V001").AddBreakdown(apitest.NewOutage("No power")).Submit()
+
+	list := office.openPage(breakdownsPath).submitForm("Search", fieldValues{"search": "sl-001", "venue": "centrale"})
+
+	require.Equal(t, "/console/visits/"+visit.ID.String(), list.followLink(visit.ReceiptNumber).url.Path)
+}
+
 func TestRepairedBreakdownIsListedAsFixedOnly(t *testing.T) {
 	t.Parallel()
 	server, office := openConsoleWithMachine(t)

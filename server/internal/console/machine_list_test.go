@@ -1,6 +1,7 @@
 package console_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -44,6 +45,18 @@ func TestSearchFindsAMachineByItsCurrentCodeOnly(t *testing.T) {
 
 	require.Contains(t, office.openPage("/console/machines?search=awp-77").getText("tbody"), "AWP-77")
 	require.Empty(t, office.openPage("/console/machines?search=sl-001").getText("tbody"))
+}
+
+func TestSearchWithManyMatchesSelectsThemAll(t *testing.T) {
+	t.Parallel()
+	server, office := openConsoleWithMachine(t)
+	for number := range 202 {
+		putWarehouseMachine(server, fmt.Sprintf("VL-%03d", number))
+	}
+
+	form := office.openPage("/console/machines?search=vl-").submitForm("Everything that matches", nil)
+
+	require.Equal(t, "202 machines selected", form.getText("h2"))
 }
 
 // putWarehouseMachine stores a slot with no serial number, whose id is its code.

@@ -5,15 +5,10 @@ const MaxAttentionCount = 100
 
 // Overview is the state of the route in one period.
 type Overview struct {
-	Setup     SetupProgress
-	Attention Attention
-	PeriodFigures
-}
-
-// PeriodFigures is the money of an Overview.
-type PeriodFigures struct {
+	Setup      SetupProgress
 	Totals     ReportAmounts
 	WeeklyNets []PeriodNet // oldest first, up to the week in which the period ends
+	Attention  Attention
 }
 
 // SetupProgress says which first steps a new office has taken.

@@ -16,37 +16,38 @@ const (
 	maxSyncInterval = 72 * time.Hour
 )
 
-// GetOverview returns the figures of period, and what needs attention now. It reads the two concurrently.
-func (s *Service) GetOverview(ctx context.Context, period domain.Period) (domain.Overview, error) {
-	var overview domain.Overview
+// GetOverview returns the figures of period, and what needs attention now. It reads its independent parts concurrently.
+func (s *Service) GetOverview(ctx context.Context, period domain.Period) (overview domain.Overview, err error) {
+	if overview.Setup, err = s.store.GetSetupProgress(ctx); err != nil {
+		return overview, err
+	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() (err error) {
-		overview.PeriodFigures, err = readSnapshot(ctx, s.store, func(tx *storage.Store) (domain.PeriodFigures, error) {
-			return loadPeriodFigures(ctx, tx, period)
-		})
+		overview.Totals, err = s.store.GetReportTotals(ctx, period)
 		return err
 	})
 	group.Go(func() (err error) {
-		if overview.Setup, err = s.store.GetSetupProgress(ctx); err != nil {
-			return err
-		}
+		overview.WeeklyNets, err = s.listWeeklyNets(ctx, period.GetLastDay())
+		return err
+	})
+	group.Go(func() (err error) {
 		overview.Attention, err = readSnapshot(ctx, s.store, func(tx *storage.Store) (domain.Attention, error) { return s.loadAttention(ctx, tx) })
 		return err
 	})
-	err := group.Wait()
+	err = group.Wait()
 	return overview, err
 }
 
-func loadPeriodFigures(ctx context.Context, tx *storage.Store, period domain.Period) (figures domain.PeriodFigures, err error) {
-	for _, week := range domain.ListWeeks(period.GetLastDay(), overviewWeekCount) {
-		netCents, err := tx.SumNetCents(ctx, week)
+func (s *Service) listWeeklyNets(ctx context.Context, lastDay time.Time) ([]domain.PeriodNet, error) {
+	var nets []domain.PeriodNet
+	for _, week := range domain.ListWeeks(lastDay, overviewWeekCount) {
+		netCents, err := s.store.SumNetCents(ctx, week)
 		if err != nil {
-			return figures, err
+			return nil, err
 		}
-		figures.WeeklyNets = append(figures.WeeklyNets, domain.PeriodNet{Period: week, NetCents: netCents})
+		nets = append(nets, domain.PeriodNet{Period: week, NetCents: netCents})
 	}
-	figures.Totals, err = tx.GetReportTotals(ctx, period)
-	return figures, err
+	return nets, nil
 }
 
 func (s *Service) loadAttention(ctx context.Context, tx *storage.Store) (attention domain.Attention, err error) {

@@ -14,20 +14,22 @@ const breakdownMachineColumns = "machines.id AS machine_id, machines.code AS mac
 func (s *Store) ListOpenBreakdownSummaries(
 	ctx context.Context, filter domain.MachineFilter, page domain.PageRequest,
 ) (domain.Page[domain.BreakdownSummary], error) {
-	faults := applyMachineFilter(s.db.Table("machines"), filter).
-		Select(breakdownMachineColumns + `, b.id, b.description, b."outOfService" AS out_of_service, b."reportedAt" AS reported_at,
-			(SELECT visit_id FROM breakdowns WHERE machine_id = machines.id AND id = b.id ORDER BY effective_at LIMIT 1)`).
+	faults := applyMachineFilter(s.db.WithContext(ctx).Table("machines"), filter).
+		Select(breakdownMachineColumns + `, b.id, b.description, b."outOfService" AS out_of_service, b."reportedAt" AS reported_at`).
 		Joins(`CROSS JOIN jsonb_to_recordset(open_breakdowns) b (id uuid, description text, "outOfService" boolean, "reportedAt" timestamptz)`).
 		Where("open_breakdowns <> '[]' AND machines.status <> 'removed'")
-	const order = "reported_at, b.id" // In faults too, or its subquery would run for each use of visit_id.
-	return findPage[domain.BreakdownSummary](s.selectBreakdownSummaries(ctx, faults.Order(order)).Order(order), page)
+	const order = "reported_at, id"
+	// faults is sorted first, so that the lateral subquery runs for one page of rows only.
+	reports := s.db.Raw(`SELECT * FROM (?) fault,
+		LATERAL (SELECT visit_id FROM breakdowns WHERE machine_id = fault.machine_id AND id = fault.id LIMIT 1) report`, faults.Order(order))
+	return findPage[domain.BreakdownSummary](s.selectBreakdownSummaries(ctx, reports).Order(order), page)
 }
 
 // ListFixedBreakdownSummaries returns one page of repairs, newest first.
 func (s *Store) ListFixedBreakdownSummaries(
 	ctx context.Context, filter domain.MachineFilter, page domain.PageRequest,
 ) (domain.Page[domain.BreakdownSummary], error) {
-	repairs := applyMachineFilter(s.db.Table("breakdowns b"), filter).
+	repairs := applyMachineFilter(s.db.WithContext(ctx).Table("breakdowns b"), filter).
 		Select(breakdownMachineColumns + `, b.id, b.visit_id, b.arrival_number, coalesce(fault.description, b.description) AS description,
 			least(fault.effective_at, b.effective_at) AS reported_at, b.effective_at AS fixed_at`).
 		Joins("JOIN machines ON machines.id = b.machine_id").

@@ -27,13 +27,16 @@ func (s *Store) selectMachineSummaries(ctx context.Context) *gorm.DB {
 }
 
 func applyMachineFilter(query *gorm.DB, filter domain.MachineFilter) *gorm.DB {
-	query = applyIndexedSearch(query, "machines.id", machineSearchTable, filter.Search)
-	query = applyIndexedSearch(query, "machines.venue_id", venueSearchTable, filter.VenueSearch)
+	query = applyIndexedSearch(query, "machines", filter.Search)
 	if filter.ID != "" {
 		query = query.Where("machines.id = ?", filter.ID)
 	}
 	if filter.VenueID != "" {
 		query = query.Where("machines.venue_id = ?", filter.VenueID)
+	}
+	if filter.VenueSearch != "" {
+		venues := query.Session(&gorm.Session{NewDB: true}).Table("venues").Select("venues.id")
+		query = query.Where("machines.venue_id IN (?)", applyIndexedSearch(venues, "venues", filter.VenueSearch))
 	}
 	if filter.Kind != "" {
 		query = query.Where("machines.kind = ?", filter.Kind)

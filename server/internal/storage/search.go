@@ -1,6 +1,7 @@
 package storage
 
 import (
+	"regexp"
 	"strings"
 
 	"gorm.io/gorm"
@@ -8,24 +9,35 @@ import (
 	"tallyroute/server/internal/domain"
 )
 
-const (
-	venueSearchTable   = "venue_search_texts"
-	machineSearchTable = "machine_search_texts"
-)
+// maxIndexedMatchCount is the number of matches above which reading a table in list order fills a page sooner.
+const maxIndexedMatchCount = 200
+
+// searchTables names each table's copy of search_text that has a trigram index.
+var searchTables = map[string]string{"venues": "venue_search_texts", "machines": "machine_search_texts"}
+
+// trigramPattern matches a search that a trigram index can narrow.
+var trigramPattern = regexp.MustCompile(`[\pL\d]{3}`)
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
-// selectMatchingIDs selects from searchTable the ids of the venues or machines that match search.
-func selectMatchingIDs(db *gorm.DB, searchTable, search string) *gorm.DB {
-	return applySearch(db.Session(&gorm.Session{NewDB: true}).Table(searchTable).Select("id"), "search_text", search)
-}
-
-// applyIndexedSearch requires idColumn to be among selectMatchingIDs, unless search is blank.
-func applyIndexedSearch(query *gorm.DB, idColumn, searchTable, search string) *gorm.DB {
-	if strings.TrimSpace(search) == "" {
+// applyIndexedSearch is applySearch for one of searchTables. For few matches, it adds their ids, so that table is not scanned.
+func applyIndexedSearch(query *gorm.DB, table, search string) *gorm.DB {
+	query = applySearch(query, table+".search_text", search)
+	if !trigramPattern.MatchString(search) {
 		return query
 	}
-	return query.Where(idColumn+" IN (?)", selectMatchingIDs(query, searchTable, search))
+	if ids, isComplete := findMatchingIDs(query, table, search, maxIndexedMatchCount); isComplete {
+		return query.Where(table+".id = ANY(?)", newArrayParameter(ids))
+	}
+	return query
+}
+
+// findMatchingIDs runs at once, because the planner cannot estimate the matches. isComplete is false for
+// more than maxCount of them. An error is added to query.
+func findMatchingIDs(query *gorm.DB, table, search string, maxCount int) (ids []string, isComplete bool) {
+	matches := applySearch(query.Session(&gorm.Session{NewDB: true}).Table(searchTables[table]), "search_text", search)
+	err := query.AddError(matches.Limit(maxCount+1).Pluck("id", &ids).Error)
+	return ids, err == nil && len(ids) <= maxCount
 }
 
 // applySearch requires a search_text column to contain every word of search.

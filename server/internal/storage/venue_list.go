@@ -31,7 +31,7 @@ func (s *Store) selectVenueSummaries(ctx context.Context, now time.Time) *gorm.D
 }
 
 func applyVenueFilter(query *gorm.DB, filter domain.VenueFilter, now time.Time) *gorm.DB {
-	query = applyIndexedSearch(query, "id", venueSearchTable, filter.Search)
+	query = applyIndexedSearch(query, "venues", filter.Search)
 	switch filter.Status {
 	case "":
 		return query

@@ -73,17 +73,12 @@ func applyVisitFilter(query *gorm.DB, filter domain.VisitFilter) *gorm.DB {
 	return query
 }
 
-// applyVisitSearch matches a whole receipt number or the words of a venue. The planner cannot estimate
-// how many venues match, so they are counted first. ANY(ARRAY(...)) makes it read and sort every visit
-// of those venues, and IN makes it read the newest visits until the page is full.
+// applyVisitSearch matches a whole receipt number or the words of a venue. ANY makes the planner read and
+// sort every visit of a few venues, and IN makes it read the newest visits until the page is full.
 func applyVisitSearch(query *gorm.DB, search string) *gorm.DB {
-	selectVenueIDs := func() *gorm.DB { return selectMatchingIDs(query, venueSearchTable, search) }
-	var venueCount int64
-	if result := selectVenueIDs().Count(&venueCount); result.Error != nil {
-		return result
+	if venueIDs, isComplete := findMatchingIDs(query, "venues", search, maxNarrowSearchVenueCount); isComplete {
+		return query.Where("v.receipt_number = ? OR v.venue_id = ANY(?)", search, newArrayParameter(venueIDs))
 	}
-	if venueCount > maxNarrowSearchVenueCount {
-		return query.Where("v.receipt_number = ? OR v.venue_id IN (?)", search, selectVenueIDs())
-	}
-	return query.Where("v.receipt_number = ? OR v.venue_id = ANY(ARRAY(?))", search, selectVenueIDs())
+	venues := query.Session(&gorm.Session{NewDB: true}).Table("venues").Select("id")
+	return query.Where("v.receipt_number = ? OR v.venue_id IN (?)", search, applySearch(venues, "search_text", search))
 }
