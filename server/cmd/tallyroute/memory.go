@@ -14,7 +14,7 @@ const (
 )
 
 // ballast counts as live heap. It is never written, so it takes no physical memory.
-var ballast []byte
+var ballast []byte //nolint:unused // Only the garbage collector reads it.
 
 // configureGarbageCollector does nothing when the operator has set GOGC.
 func configureGarbageCollector() {

@@ -70,16 +70,13 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 	h.addCompanyRoutes(office)
 }
 
-// NewNotFoundHandler answers an unknown path under /console with an HTML page, and redirects "/" to the console.
+// NewNotFoundHandler answers an unknown path under /console with an HTML page, and ignores other paths.
 // It ignores other paths.
 func NewNotFoundHandler(services *service.Service, logger *slog.Logger) gin.HandlerFunc {
 	office := router{handler: &handler{service: services, logger: logger}, maxBodyBytes: maxFormBytes}
 	showNotFound := office.adaptHandler(func(r *request) error { return r.newNotFoundError() })
 	return func(c *gin.Context) {
-		if c.Request.URL.Path == "/" {
-			c.Redirect(http.StatusSeeOther, rootPath)
-			c.Abort()
-		} else if isConsolePath(c.Request.URL.Path) {
+		if isConsolePath(c.Request.URL.Path) {
 			setSecurityHeaders(c)
 			showNotFound(c)
 			c.Abort()

@@ -6,6 +6,8 @@
 
 {{define "content"}}
 {{$isPending := eq .State "pending"}}
+{{$applyLabel := t "movements.apply"}}
+{{$cancelLabel := t "common.cancel"}}
 {{if .IsRefreshed}}<p class="banner warning" role="alert">{{template "icon" "alert"}}{{t "movements.refreshed"}}</p>{{end}}
 {{if .Rows}}
 <section class="card table-card">
@@ -35,8 +37,8 @@
           <form method="post" action="{{buildPath "movements" .ID.String "apply"}}">
             <input type="hidden" name="origin" value="{{formatLocation .CurrentLocation.VenueID}}">
             <input type="hidden" name="venueId" value="{{formatLocation .Target.VenueID}}">
-            <button class="button small primary" aria-label="{{t "movements.apply"}} {{.MachineCode}}">{{t "movements.apply"}}</button>
-            <a class="button small" href="{{buildPath "movements" .ID.String "cancel"}}" aria-label="{{t "common.cancel"}} {{.MachineCode}}">{{t "common.cancel"}}</a>
+            <button class="button small primary" aria-label="{{$applyLabel}} {{.MachineCode}}">{{$applyLabel}}</button>
+            <a class="button small" href="{{buildPath "movements" .ID.String "cancel"}}" aria-label="{{$cancelLabel}} {{.MachineCode}}">{{$cancelLabel}}</a>
           </form>
         </td>
         {{end}}
