@@ -15,7 +15,7 @@ const (
 	// A body above it is processed alone.
 	maxUploadMemoryBytes = 4 << 20
 	// minUploadMemoryBytes is the least that a body counts as, which covers its decoded values.
-	minUploadMemoryBytes = 128 << 10
+	minUploadMemoryBytes = 256 << 10
 	uploadBufferBytes    = 8 << 10
 )
 
