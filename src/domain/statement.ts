@@ -39,7 +39,10 @@ interface ProfitSharing {
   share: StatementSection & { items: [StatementLine] };
 }
 
-export type StatementGroup = ProfitSharing & Pick<TermsGroup, 'taxRatePct' | 'managerSharePct'>;
+export interface StatementGroup extends ProfitSharing, Pick<TermsGroup, 'taxRatePct' | 'managerSharePct'> {
+  /** True when it has only change machines that balance. A receipt omits such a group. */
+  isBalanced: boolean;
+}
 
 export interface Statement extends ProfitSharing {
   /** False for a service stop that settles no meter. Its lines up to the operator's share are not shown. */
@@ -84,14 +87,20 @@ export function omitZeroItems(section: StatementSection): StatementSection {
 
 /** The terms of change machines that balance affect no amount. */
 function omitBalancedGroups(groups: TermsGroup[]): TermsGroup[] {
-  return groups.filter(({ lines }) =>
-    lines.some(({ reading, netCents }) => reading.machineKind !== 'changeMachine' || netCents !== 0),
-  );
+  return groups.filter((group) => !isGroupBalanced(group));
+}
+
+function isGroupBalanced({ lines }: TermsGroup): boolean {
+  return lines.every(({ reading, netCents }) => reading.machineKind === 'changeMachine' && netCents === 0);
 }
 
 function buildGroup(input: SettlementInput, group: TermsGroup): StatementGroup {
-  const { taxRatePct, managerSharePct } = group;
-  return { taxRatePct, managerSharePct, ...buildProfitSharing(input, [group], 'groupNet') };
+  return {
+    taxRatePct: group.taxRatePct,
+    managerSharePct: group.managerSharePct,
+    isBalanced: isGroupBalanced(group),
+    ...buildProfitSharing(input, [group], 'groupNet'),
+  };
 }
 
 function buildProfitSharing(

@@ -4,7 +4,7 @@ import { omitZeroItems, type Statement } from '../../domain/statement';
 import type { VisitSnapshot } from '../../domain/visit/types';
 import { useFormatContext } from '../../hooks/useFormatContext';
 import {
-  formatGroupSummary,
+  formatGroupSummaries,
   formatItems,
   formatLine,
   formatSections,
@@ -38,8 +38,8 @@ export function StatementSummary({ statement, snapshot }: { statement: Statement
         <Divider />
         <StatementRows rows={formatSections(context, [balance])} />
       </Card>
-      {statement.groups.map((group, index) => (
-        <StatementCard key={index} {...formatGroupSummary(context, group)} />
+      {formatGroupSummaries(context, statement.groups).map((table, index) => (
+        <StatementCard key={index} {...table} />
       ))}
     </>
   );

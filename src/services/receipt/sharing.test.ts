@@ -71,6 +71,23 @@ describe('contract terms', () => {
     expect(text).toContain('Total net: €2,000.00\nTax: −€300.00');
   });
 
+  test('a balanced change machine has no group beside two others', async () => {
+    const phone = await createOfflinePhone({
+      machines: [
+        buildMachine(),
+        buildMachine({ id: 'M002', taxRatePct: 10 }),
+        buildMachine({ id: 'M003', kind: 'changeMachine', taxRatePct: 0, lastIn: 0, lastOut: 0 }),
+      ],
+    });
+    createOpenVisit(phone.runtime, { machineId: 'M001' });
+    createOpenVisit(phone.runtime, { machineId: 'M002' });
+    const visitId = createClosedVisit(phone.runtime, { machineId: 'M003', in: 500, out: 500 });
+
+    const { text } = await shareBothFormats(phone, visitId);
+
+    expect(text.match(/^TAX \d+%/gm)).toEqual(['TAX 20%', 'TAX 10%']);
+  });
+
   test('only a refill that the venue funded is deducted', async () => {
     const phone = await createOfflinePhone();
     const visitId = createOpenVisit(phone.runtime);

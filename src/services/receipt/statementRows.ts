@@ -64,8 +64,12 @@ export function formatGroup(context: FormatContext, group: StatementGroup): Stat
   };
 }
 
-/** Names the machines on one row, for a receipt, whose readings already show each net. */
-export function formatGroupSummary(context: FormatContext, group: StatementGroup): StatementTable {
+/** Each names its machines on one row, for a receipt, whose readings already show each net. */
+export function formatGroupSummaries(context: FormatContext, groups: StatementGroup[]): StatementTable[] {
+  return groups.filter(({ isBalanced }) => !isBalanced).map((group) => formatGroupSummary(context, group));
+}
+
+function formatGroupSummary(context: FormatContext, group: StatementGroup): StatementTable {
   const machineCodes = formatItems(context, group.net).map(({ label }) => label);
   return {
     title: formatGroupTitle(context, group),

@@ -3,7 +3,7 @@ import type { Receipt } from './loading';
 import { formatReading, type ReadingRow } from './readingRows';
 import {
   type FormatContext,
-  formatGroupSummary,
+  formatGroupSummaries,
   formatLine,
   formatSections,
   formatTotal,
@@ -58,7 +58,7 @@ export function buildVenueCopy(context: FormatContext, { visit, submission, stat
       { label: t('receipt.collector'), name: collectorName },
     ].filter(({ name }) => name !== ''),
     readings: submission.readings.map((reading) => formatReading(context, reading)),
-    groups: statement.groups.map((group) => formatGroupSummary(context, group)),
+    groups: formatGroupSummaries(context, statement.groups),
     settlement: {
       title: t('receipt.settlement'),
       rows: [...formatProfitSharing(context, statement), ...formatSections(context, [omitZeroItems(due)])],
