@@ -28,10 +28,17 @@ export async function loadSettings(adapters: Adapters): Promise<Settings> {
   };
 }
 
-export async function updateSettings(runtime: Runtime, changes: Partial<Settings>): Promise<void> {
-  runtime.settingsStore.setState(changes);
-  await runtime.adapters.keyValueStorage.setItem(
-    SETTINGS_KEY,
-    JSON.stringify(runtime.settingsStore.getState()),
-  );
+/** Applies `changes` at once, and reverts them if they cannot be stored. */
+export async function updateSettings(
+  { settingsStore, adapters }: Runtime,
+  changes: Partial<Settings>,
+): Promise<void> {
+  const previousSettings = settingsStore.getState();
+  settingsStore.setState(changes);
+  try {
+    await adapters.keyValueStorage.setItem(SETTINGS_KEY, JSON.stringify(settingsStore.getState()));
+  } catch (error) {
+    settingsStore.setState(previousSettings);
+    throw error;
+  }
 }
