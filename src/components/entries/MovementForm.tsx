@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EntryFormFrame } from './EntryFormFrame';
+import { MovementRow } from './EntryRows';
 import { FormVenueField } from './FormVenueField';
 import type { Movement } from '../../domain/types';
 import { createMovementFormSchema, MOVEMENT_ACTIONS } from '../../domain/visit/movementForm';
@@ -13,13 +14,14 @@ import { useRootNavigation } from '../../navigation/types';
 import { createMovementSources, isMachineUnread } from '../../services/visit/movements';
 import { FormMachineField } from '../machines/FormMachineField';
 import { Banner } from '../ui/Banner';
+import { CardList } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { FormChipField } from '../ui/FormFields';
 import { Hint } from '../ui/Hint';
 
 export function MovementForm(props: EntryFormProps) {
   const { t } = useTranslation();
-  const { control, actions, sources, state } = useMovementForm(props);
+  const { control, actions, sources, record } = useMovementForm(props);
   const [action, machineId] = useWatch({ control, name: ['action', 'machineId'] });
   const installedMachine = props.detail.machines.find(
     ({ movement }) => movement?.action === 'install' && movement.id === props.recordId,
@@ -29,7 +31,9 @@ export function MovementForm(props: EntryFormProps) {
   const isInstallReplaced = installedMachine && (action !== 'install' || machineId !== installedMachine.id);
 
   // The office can decide a movement of a visit that it then rejects. The server ignores later edits to it.
-  if (state !== 'pending') {
+  if (record?.state && record.state !== 'pending') {
+    const { state } = record;
+    const machine = props.detail.visit.snapshot.machines.find(({ id }) => id === record.machineId);
     return (
       <EntryFormFrame
         {...props}
@@ -38,6 +42,9 @@ export function MovementForm(props: EntryFormProps) {
         canSave={false}
         canDelete={state === 'cancelled'}
       >
+        <CardList>
+          <MovementRow record={record} machineCode={machine?.code} />
+        </CardList>
         <EmptyState
           icon="lock-closed"
           title={t(`entries.movement.${state}.title`)}
@@ -96,5 +103,5 @@ function useMovementForm(props: EntryFormProps) {
     },
     navigateAfterSave,
   });
-  return { ...entryForm, sources, state: record?.state ?? 'pending' };
+  return { ...entryForm, sources, record };
 }
