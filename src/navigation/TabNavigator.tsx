@@ -12,7 +12,7 @@ import { SyncScreen } from '../screens/sync/SyncScreen';
 import { VenuesScreen } from '../screens/venues/VenuesScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
 import { countPendingRecords } from '../services/sync/overview';
-import { listEditableVisits } from '../services/visit/history';
+import { countRejectedVisits } from '../services/visit/history';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -28,7 +28,7 @@ export function TabNavigator() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const pendingCount = useQuery(countPendingRecords);
-  const rejectedCount = useQuery(listEditableVisits).filter(({ visit }) => visit.state === 'rejected').length;
+  const rejectedCount = useQuery(countRejectedVisits);
 
   function getTabOptions(tab: keyof typeof TAB_ICONS): BottomTabNavigationOptions {
     const icon = TAB_ICONS[tab];

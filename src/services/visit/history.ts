@@ -37,6 +37,11 @@ export function listEditableVisits(runtime: Runtime): VisitDetail[] {
   ].map((visit) => buildVisitDetail(runtime, visit));
 }
 
+export function countRejectedVisits(runtime: Runtime): number {
+  const session = findSession(runtime);
+  return session ? listVisitsByState(runtime.db, session, 'rejected').length : 0;
+}
+
 export function listHistoryDays(runtime: Runtime, { day, limit }: HistoryQuery): HistoryDay[] {
   const session = findSession(runtime);
   if (!session) return [];
