@@ -22,7 +22,7 @@ CREATE TABLE day_report_entries (
     flows         jsonb NOT NULL,
     PRIMARY KEY (day_report_id, visit_id)
 );
-CREATE INDEX day_report_entries_visit_id ON day_report_entries (visit_id);
+CREATE INDEX day_report_entries_visit_user ON day_report_entries (visit_id, user_id);
 
 -- +goose Down
 DROP TABLE day_report_entries, day_reports;

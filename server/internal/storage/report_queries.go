@@ -66,11 +66,12 @@ const collectorReportQuery = `
 	JOIN users ON users.id = user_id`
 
 const machineReportQuery = `
-	SELECT sums.*, machines.code AS machine_code, machines.search_text, machines.venue_id, venues.name AS venue_name
+	SELECT sums.*, gross_in_cents - gross_out_cents AS net_cents,
+		gross_in_cents - gross_out_cents - tax_cents - venue_share_cents AS operator_share_cents,
+		machines.code AS machine_code, machines.search_text, machines.venue_id, venues.name AS venue_name
 	FROM ((
 		SELECT machine_id, sum(gross_in_cents) AS gross_in_cents, sum(gross_out_cents) AS gross_out_cents,
-			sum(net_cents) AS net_cents, sum(tax_cents) AS tax_cents, sum(venue_share_cents) AS venue_share_cents,
-			sum(net_cents - tax_cents - venue_share_cents) AS operator_share_cents
+			sum(tax_cents) AS tax_cents, sum(venue_share_cents) AS venue_share_cents
 		FROM readings WHERE effective_at >= @Start AND effective_at < @End GROUP BY machine_id
 	) takings FULL JOIN (
 		SELECT machine_id,
