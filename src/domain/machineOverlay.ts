@@ -21,16 +21,18 @@ interface Correction {
   originalMachines: Machine[];
 }
 
-/** The machine as the server will have it after the overlay's visit. */
-export function applyMachineOverlay(machine: Machine, overlay: MachineOverlay): Machine {
-  const { machineIds, supersededMachineIds, correction } = overlay;
-  if (!machineIds.includes(machine.id)) return machine;
+/** The machine as the server will have it after the visits of `overlays`, which are oldest first. */
+export function applyMachineOverlays(machine: Machine, overlays: MachineOverlay[]): Machine {
+  const ownOverlays = overlays.filter(({ machineIds }) => machineIds.includes(machine.id));
+  // Every revert comes first, so that none overwrites the reading of an earlier unsent visit.
+  return ownOverlays.reduce(applyOverlay, ownOverlays.reduce(revertWithdrawnRecords, machine));
+}
 
-  const revertedMachine = correction ? revertWithdrawnRecords(machine, correction) : machine;
-  const updatedMachine = applySubmission(revertedMachine, mergeMovementStates(overlay));
-  return supersededMachineIds.includes(machine.id)
-    ? { ...updatedMachine, ...getLastReadings(machine) }
-    : updatedMachine;
+function applyOverlay(machine: Machine, overlay: MachineOverlay): Machine {
+  return {
+    ...applySubmission(machine, mergeMovementStates(overlay)),
+    ...(overlay.supersededMachineIds.includes(machine.id) && getLastReadings(machine)),
+  };
 }
 
 function mergeMovementStates({ submission, recordedMovements }: MachineOverlay): VisitSubmission {
@@ -43,13 +45,21 @@ function mergeMovementStates({ submission, recordedMovements }: MachineOverlay):
 
 function revertWithdrawnRecords(
   machine: Machine,
-  { withdrawnRecords, originalMachines }: Correction,
+  { correction, supersededMachineIds }: MachineOverlay,
 ): Machine {
-  const { readings, breakdowns, movements } = withdrawnRecords;
-  const original = originalMachines.find(({ id }) => id === machine.id) ?? machine;
+  if (!correction) return machine;
+
+  const { readings, breakdowns, movements } = correction.withdrawnRecords;
+  const original = correction.originalMachines.find(({ id }) => id === machine.id) ?? machine;
+  const reading = readings.find(({ machineId }) => machineId === machine.id);
+  // After a lost response, master data can already include the correction.
+  const isLastReadingWithdrawn =
+    reading?.in === machine.lastIn &&
+    reading.out === machine.lastOut &&
+    !supersededMachineIds.includes(machine.id);
   return {
     ...revertBreakdowns(machine, original, breakdowns),
-    ...(readings.some(({ machineId }) => machineId === machine.id) && getLastReadings(original)),
+    ...(isLastReadingWithdrawn && getLastReadings(original)),
     pendingMovements: machine.pendingMovements.filter(
       (pending) => !movements.some(({ id }) => id === pending.id),
     ),

@@ -10,7 +10,7 @@ import {
 import { listUnsentNets } from '../db/repositories/routeRepository';
 import { findVenue } from '../db/repositories/venueRepository';
 import { getMachinePlacement } from '../domain/machine';
-import { applyMachineOverlay } from '../domain/machineOverlay';
+import { applyMachineOverlays } from '../domain/machineOverlay';
 import type { Machine, Venue } from '../domain/types';
 import { mergeRecentNets } from '../domain/venue';
 
@@ -36,9 +36,7 @@ export function applyVenueOverlay(runtime: Runtime, venue: Venue): Venue {
 export function listCurrentMachines(runtime: Runtime, machineIds: string[]): Machine[] {
   if (machineIds.length === 0) return [];
   const overlays = listMachineOverlays(runtime.db, requireSession(runtime).company.id, machineIds);
-  return listMachinesByIds(runtime.db, machineIds).map((machine) =>
-    overlays.reduce(applyMachineOverlay, machine),
-  );
+  return listMachinesByIds(runtime.db, machineIds).map((machine) => applyMachineOverlays(machine, overlays));
 }
 
 /** The machines at the venue, and those that a pending movement has taken away from it. */

@@ -9,7 +9,13 @@ import { createWarehouseSource } from './warehouse';
 import { buildMachine } from '../../dev/testing/builders';
 import { createConnectedPhone } from '../../dev/testing/connectedPhone';
 import { storeMasterRows } from '../../dev/testing/phone';
-import { closeTestVisit, getStoredVisit, getVisitDetail, saveTestReading } from '../../dev/testing/visits';
+import {
+  closeTestVisit,
+  createClosedVisit,
+  getStoredVisit,
+  getVisitDetail,
+  saveTestReading,
+} from '../../dev/testing/visits';
 
 const OUTAGE = { id: crypto.randomUUID(), description: 'No power', status: 'open', outOfService: true };
 const REPAIR = { description: 'New fuse', status: 'fixed', fixedBreakdownId: OUTAGE.id };
@@ -83,6 +89,29 @@ describe('a deleted reading', () => {
     closeWithoutRecord(visitId, 'meterEntries');
 
     expect(getNextVisitMachine().machine.lastIn).toBe(7000);
+  });
+
+  test.each([1500, 2500])(
+    'leaves the reading of %i in an earlier visit that the server lacks',
+    async (lastIn) => {
+      createClosedVisit(runtime, { in: lastIn });
+      server.addFault({ type: 'status', status: 422, code: 'totals_mismatch', path: '/visits', count: 1 });
+      await requestSync(runtime, 'manual');
+
+      closeWithoutRecord(await createRejectedStop(), 'meterEntries');
+
+      expect(getNextVisitMachine().machine.lastIn).toBe(lastIn);
+    },
+  );
+
+  test("leaves another phone's earlier reading, once master data has dropped the deleted one", async () => {
+    closeWithoutRecord(await createRejectedStop(), 'meterEntries');
+    const lastReadAt = addHours(new Date(), -1).toISOString();
+    const updatedAt = addHours(new Date(), 1).toISOString();
+
+    storeMasterRows(runtime, { machines: [buildMachine({ lastIn: 1800, lastReadAt, updatedAt })] });
+
+    expect(getNextVisitMachine().machine.lastIn).toBe(1800);
   });
 });
 
