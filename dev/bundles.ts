@@ -1,5 +1,5 @@
 // Exports the iOS and Android release bundles to dist/, and reads that export.
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY, waitForSuccess } from './childProcess';
@@ -21,10 +21,6 @@ export async function exportBundles(): Promise<void> {
   // The Hermes compiler has no build for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
   await waitForSuccess(await startExpoCli(args));
-}
-
-export function hasExport(): boolean {
-  return existsSync(getExportPath(METADATA_PATH));
 }
 
 export function readPlatformFiles(platform: Platform): PlatformFiles {
