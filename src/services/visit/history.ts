@@ -11,12 +11,12 @@ import {
   sumHistoryTotals,
   type TimeRange,
 } from '../../db/repositories/visitHistoryRepository';
-import { listVisitsByState } from '../../db/repositories/visitRepository';
+import { countVisitsByState, listVisitsByState } from '../../db/repositories/visitRepository';
 import { findSession, type Runtime } from '../runtime';
 
 export type { HistoryItem, HistoryTotals };
 
-export interface HistoryQuery {
+interface HistoryQuery {
   /** Null lists every day. */
   day: Date | null;
   limit: number;
@@ -39,7 +39,7 @@ export function listEditableVisits(runtime: Runtime): VisitDetail[] {
 
 export function countRejectedVisits(runtime: Runtime): number {
   const session = findSession(runtime);
-  return session ? listVisitsByState(runtime.db, session, 'rejected').length : 0;
+  return session ? countVisitsByState(runtime.db, session, 'rejected') : 0;
 }
 
 export function listHistoryDays(runtime: Runtime, { day, limit }: HistoryQuery): HistoryDay[] {
