@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 
 interface CardFlatListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'onEndReached' | 'refreshControl' | 'ListEmptyComponent'
+  'onEndReached' | 'refreshControl' | 'renderScrollComponent' | 'ListEmptyComponent'
 > {
   items: Item[];
   getKey: (item: Item) => string;

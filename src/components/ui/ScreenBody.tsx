@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +12,7 @@ const FOCUSED_FIELD_CLEARANCE = 56;
 /** The padding of a screen's scrolling content. */
 export const SCREEN_CONTENT_STYLE = { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.md } as const;
 
-interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
+interface ScreenBodyProps extends ScrollViewProps {
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** The height of a main action that follows the last field instead, and must also clear the keyboard. */
@@ -20,12 +20,7 @@ interface ScreenBodyProps extends Pick<ScrollViewProps, 'refreshControl'> {
 }
 
 /** Scrolling content that keeps the focused field visible. */
-export function ScreenBody({
-  footer,
-  inlineActionHeight = 0,
-  refreshControl,
-  children,
-}: PropsWithChildren<ScreenBodyProps>) {
+export function ScreenBody({ footer, inlineActionHeight = 0, ...scrollViewProps }: ScreenBodyProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -35,11 +30,9 @@ export function ScreenBody({
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + inlineActionHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
         contentContainerStyle={styles.content}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+        {...scrollViewProps}
+      />
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <ScreenFooter

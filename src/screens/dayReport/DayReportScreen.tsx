@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormCashCountField } from '../../components/cash/FormCashCountField';
-import { CoveredVisits } from '../../components/dayReport/CoveredVisits';
+import { CoveredVisitList } from '../../components/dayReport/CoveredVisitList';
 import { FigureCards } from '../../components/dayReport/FigureCards';
 import { HandOverBar } from '../../components/dayReport/HandOverBar';
 import { HandOverDialog } from '../../components/dayReport/HandOverDialog';
@@ -10,7 +10,6 @@ import { FormAmountField, FormNoteField } from '../../components/ui/FormFields';
 import { Hint } from '../../components/ui/Hint';
 import { IconButton } from '../../components/ui/IconButton';
 import { StackScreen } from '../../components/ui/Screen';
-import { ScreenBody } from '../../components/ui/ScreenBody';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { MAX_DAY_REPORT_ENTRIES } from '../../domain/limits';
 import { useDayReport } from '../../hooks/useDayReport';
@@ -33,7 +32,8 @@ export function DayReportScreen({ navigation }: RootScreenProps<'DayReport'>) {
         />
       }
     >
-      <ScreenBody
+      <CoveredVisitList
+        entries={figures.entries}
         footer={
           <HandOverBar
             cashInHandCents={figures.cashInHandCents}
@@ -59,8 +59,7 @@ export function DayReportScreen({ navigation }: RootScreenProps<'DayReport'>) {
         <FormCashCountField control={form.control} name="countedCash" label={t('dayReport.countedCash')} />
         <FormNoteField control={form.control} name="note" label={t('common.noteOptional')} />
         {figures.entries.length === 0 && <Hint text={t('dayReport.noVisits')} />}
-        <CoveredVisits entries={figures.entries} />
-      </ScreenBody>
+      </CoveredVisitList>
       {unconfirmedRequest && (
         <HandOverDialog
           request={unconfirmedRequest}

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { CountStats } from '../../components/dayReport/CountStats';
-import { CoveredVisits } from '../../components/dayReport/CoveredVisits';
+import { CoveredVisitList } from '../../components/dayReport/CoveredVisitList';
 import { FigureCards } from '../../components/dayReport/FigureCards';
 import { OfficeConfirmation } from '../../components/dayReport/OfficeConfirmation';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { StackScreen } from '../../components/ui/Screen';
-import { ScreenBody } from '../../components/ui/ScreenBody';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -32,7 +31,9 @@ export function HandOverScreen({ route }: RootScreenProps<'HandOver'>) {
       title={t('dayReport.handedOver', { amount: formatMoney(submission.countedCashCents) })}
       subtitle={formatDate(submission.handedOverAt, 'dateTime')}
     >
-      <ScreenBody
+      <CoveredVisitList
+        entries={submission.entries}
+        currency={currency}
         refreshControl={refreshControl}
         footer={<Button label={t('common.done')} onPress={goBack} />}
       >
@@ -48,8 +49,7 @@ export function HandOverScreen({ route }: RootScreenProps<'HandOver'>) {
           {submission.note ? <AppText tone="secondary">{submission.note}</AppText> : null}
         </Card>
         <FigureCards figures={submission} currency={currency} />
-        <CoveredVisits entries={submission.entries} currency={currency} />
-      </ScreenBody>
+      </CoveredVisitList>
     </StackScreen>
   );
 }

@@ -30,7 +30,6 @@ export const dayReport = {
   visitCount_other: '{{count}} visits',
   noVisits: 'Each visit that you close is added here.',
   correction: 'Changed after an earlier hand-over',
-  showMore: 'Show more visits',
   handOver: 'Hand over',
   confirm: {
     title: 'Hand over {{amount}}?',

@@ -39,7 +39,6 @@ export const dayReport: typeof english = {
   visitCount_other: '{{count}} visite',
   noVisits: 'Ogni visita che chiudi viene aggiunta qui.',
   correction: 'Modificata dopo una consegna precedente',
-  showMore: 'Mostra altre visite',
   handOver: 'Consegna',
   confirm: {
     title: 'Consegnare {{amount}}?',
