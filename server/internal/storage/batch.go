@@ -49,6 +49,9 @@ func (b *Batch) queueWrite(statement *gorm.DB) *pgx.QueuedQuery {
 // queueQuery adds a statement of b.builder that ends in Find.
 func (b *Batch) queueQuery(query *gorm.DB) {
 	b.queueWrite(query).Query(func(rows pgx.Rows) error {
+		if err := rows.Err(); err != nil { // The driver panics when asked for the columns of a failed statement.
+			return err
+		}
 		gorm.Scan(batchRows{rows}, query, 0)
 		return query.Error
 	})

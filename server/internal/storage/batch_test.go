@@ -48,6 +48,32 @@ func TestFailedBatchStatementRollsBackEarlierOnes(t *testing.T) {
 	assert.Zero(t, getDebtCents(t, store, "V001"))
 }
 
+func TestFailedBatchQueryReturnsItsDatabaseError(t *testing.T) {
+	store := openStoreWithVenue(t, "V001")
+
+	err := store.RunTransaction(t.Context(), func(tx *storage.Store) error {
+		return tx.RunBatch(t.Context(), func(batch *storage.Batch) { batch.LockVenues([]string{"\x00"}, new([]string)) })
+	})
+
+	require.ErrorContains(t, err, "invalid byte sequence")
+}
+
+func TestBatchThatWaitsForRowLockEndsWithItsContext(t *testing.T) {
+	store := openStoreWithVenue(t, "V001")
+	lockVenue := func(batch *storage.Batch) { batch.LockVenues([]string{"V001"}, new([]string)) }
+
+	err := store.RunTransaction(t.Context(), func(lockingTx *storage.Store) error {
+		require.NoError(t, lockingTx.RunBatch(t.Context(), lockVenue))
+		return store.RunTransaction(t.Context(), func(blockedTx *storage.Store) error {
+			ctx, cancel := context.WithTimeout(t.Context(), 200*time.Millisecond)
+			defer cancel()
+			return blockedTx.RunBatch(ctx, lockVenue)
+		})
+	})
+
+	require.ErrorIs(t, err, context.DeadlineExceeded)
+}
+
 func TestBatchWritesNothingAfterCancellationRolledBackItsTransaction(t *testing.T) {
 	store := openStoreWithVenue(t, "V001")
 	transactionContext, cancel := context.WithCancel(t.Context())

@@ -31,7 +31,7 @@ func (s *Store) ListAllMachineIDs(ctx context.Context) (ids []string, err error)
 
 // WithRowLocks returns a Store whose queries lock the rows that they read, until the transaction ends.
 func (s *Store) WithRowLocks() *Store {
-	return &Store{db: s.db.Clauses(rowLock).Session(&gorm.Session{}), pool: s.pool}
+	return &Store{db: s.db.Clauses(rowLock).Session(&gorm.Session{}), pool: s.pool, connection: s.connection}
 }
 
 // FindVenuesByID returns the venues among any number of ids that exist.
