@@ -71,7 +71,6 @@ func Register(engine *gin.Engine, services *service.Service, logger *slog.Logger
 }
 
 // NewNotFoundHandler answers an unknown path under /console with an HTML page, and ignores other paths.
-// It ignores other paths.
 func NewNotFoundHandler(services *service.Service, logger *slog.Logger) gin.HandlerFunc {
 	office := router{handler: &handler{service: services, logger: logger}, maxBodyBytes: maxFormBytes}
 	showNotFound := office.adaptHandler(func(r *request) error { return r.newNotFoundError() })

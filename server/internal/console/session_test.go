@@ -146,6 +146,28 @@ func TestCrossOriginPostIsRefused(t *testing.T) {
 	require.Equal(t, http.StatusForbidden, office.sendRequest(request).status)
 }
 
+func TestCrossOriginPostIsNotKeptForAfterSignIn(t *testing.T) {
+	t.Parallel()
+	anonymous := newBrowser(t, apitest.NewServer(t))
+	request := anonymous.newRequest(http.MethodPost, "/console/company", url.Values{"name": {"Forged"}})
+	request.Header.Set("Sec-Fetch-Site", "cross-site")
+
+	result := anonymous.sendRequest(request)
+
+	require.Equal(t, http.StatusForbidden, result.status)
+	require.Zero(t, result.Find("[name=unsavedForm]").Length())
+}
+
+func TestLinkCannotSupplyAnUnsavedForm(t *testing.T) {
+	t.Parallel()
+	login := newBrowser(t, apitest.NewServer(t)).openPage("/console/login?next=/console/company&unsavedForm=name%3DForged")
+
+	result := login.submitForm("Sign in", officeCredentials)
+
+	require.Equal(t, "/console/company", result.url.Path)
+	require.Empty(t, result.getFieldValue("name"))
+}
+
 func TestPagesHaveContentSecurityPolicy(t *testing.T) {
 	t.Parallel()
 	_, office := openConsole(t)
