@@ -16,10 +16,10 @@ const (
 // ballast counts as live heap. It is never written, so it takes no physical memory.
 var ballast []byte //nolint:unused // Only the garbage collector reads it.
 
-// configureGarbageCollector does nothing when the operator has set GOGC.
+// configureGarbageCollector lets the operator's GOGC replace gcPercent.
 func configureGarbageCollector() {
+	ballast = make([]byte, ballastBytes)
 	if os.Getenv("GOGC") == "" {
-		ballast = make([]byte, ballastBytes)
 		debug.SetGCPercent(gcPercent)
 	}
 }
