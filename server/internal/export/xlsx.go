@@ -35,7 +35,6 @@ type Workbook struct {
 // NewWorkbook returns a workbook that needs AddSheet before its first row.
 func NewWorkbook() (*Workbook, error) {
 	w := &Workbook{file: excelize.NewFile()}
-	w.file.SetZipWriter(newZipWriter)
 	var errs [4]error
 	w.headerStyle, errs[0] = w.file.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}})
 	w.textStyle, errs[1] = w.file.NewStyle(&excelize.Style{NumFmt: textFormatID})
@@ -69,7 +68,9 @@ func (w *Workbook) WriteFile(output io.Writer) error {
 	if err := w.stream.Flush(); err != nil {
 		return err
 	}
-	return w.file.Write(output)
+	// excelize's own zip writer collects the whole file in memory, and has a slower compressor.
+	w.file.SetZipWriter(func(io.Writer) excelize.ZipWriter { return zip.NewWriter(output) })
+	return w.file.Write(io.Discard)
 }
 
 // Close removes the temporary files.
@@ -122,9 +123,4 @@ func (w *Workbook) styleCell(cell any) any {
 	default:
 		return value
 	}
-}
-
-// newZipWriter has a faster compressor than the standard library's, which takes a third of an export's time.
-func newZipWriter(output io.Writer) excelize.ZipWriter {
-	return zip.NewWriter(output)
 }
