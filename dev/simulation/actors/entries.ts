@@ -83,10 +83,7 @@ function addBreakdown({ model, random, runtime }: CollectorContext, { visit, mac
 function addMovement({ model, random, route, runtime }: CollectorContext, detail: EntryStep): void {
   const { visit } = detail;
   const action = random.selectItem(['install', 'install', 'remove', 'transfer']);
-  const machines = createMovementSources(runtime, { detail })[action].searchMachines(
-    '',
-    route.machines.size,
-  );
+  const machines = createMovementSources(runtime, { detail })[action].searchMachines('', route.machines.size);
   if (machines.length === 0) return;
 
   const otherVenues = route.venues.filter(({ id }) => id !== visit.venueId);
