@@ -88,11 +88,23 @@ export class ServerProcess {
     await this.startProcess();
   }
 
-  /** Kills the server when it has written the new revision of `request`, and not yet its ledger entry. */
+  /**
+   * Kills the server inside the transaction of `request`, which has a new revision, before its ledger entry.
+   * A request with an expired token starts no transaction, so the server is killed after its 401.
+   */
   async restartDuringTransaction(request: RequestMessage): Promise<void> {
     await this.queryRows('BEGIN; LOCK TABLE ledger_entries IN SHARE MODE');
-    const outcome = Promise.allSettled([this.sendRequest(request)]);
-    await this.waitForBlockedLedgerWrite();
+    let status: number | undefined;
+    const outcome = Promise.allSettled([
+      this.sendRequest(request).then((response) => (status = response.status)),
+    ]);
+    const deadlineMs = Date.now() + REAL_TIMEOUT_MS;
+    while (status !== 401 && !(await this.hasBlockedLedgerWrite())) {
+      if (status !== undefined || Date.now() > deadlineMs) {
+        throw new Error(`a new revision caused no write to ledger_entries: status=${status}`);
+      }
+      await waitForDelay(2);
+    }
     await this.restartProcess();
     await outcome;
     await this.queryRows('ROLLBACK');
@@ -108,16 +120,11 @@ export class ServerProcess {
     });
   }
 
-  private async waitForBlockedLedgerWrite(): Promise<void> {
-    const deadlineMs = Date.now() + REAL_TIMEOUT_MS;
-    while (Date.now() < deadlineMs) {
-      const blockedLocks = await this.queryRows(
-        `SELECT FROM pg_locks
-         WHERE NOT granted AND mode = 'RowExclusiveLock' AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`,
-      );
-      if (blockedLocks.length > 0) return;
-      await waitForDelay(2);
-    }
-    throw new Error(`a new revision caused no write to ledger_entries within ${REAL_TIMEOUT_MS} ms`);
+  private async hasBlockedLedgerWrite(): Promise<boolean> {
+    const blockedLocks = await this.queryRows(
+      `SELECT FROM pg_locks
+       WHERE NOT granted AND mode = 'RowExclusiveLock' AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`,
+    );
+    return blockedLocks.length > 0;
   }
 }
