@@ -66,7 +66,10 @@ export function checkUserVisits({ context: { model }, name, runtime, users }: Ph
       revision: revisions.length,
       receiptSequence: index + 1,
       unsentPhotoIds: [],
-      movementStates: revisions.at(-1)?.movements.map(({ id }) => model.movementStates.get(id) ?? 'pending'),
+      // A visit that is voided during its correction keeps the edits that no revision has.
+      movementStates: [...model.getTypedRecords(id).movements.keys()].map(
+        (movementId) => model.movementStates.get(movementId) ?? 'pending',
+      ),
     }))
     .filter(({ username }) => username === users[0].username);
 
